@@ -1,0 +1,90 @@
+"""The only writer of the rollup tables. It runs under the business lock."""
+
+from collections import Counter, defaultdict
+from collections.abc import Iterable
+from functools import cache
+from typing import Any, get_args
+from uuid import UUID
+
+from sqlalchemy.dialects.postgresql import Insert, insert
+from sqlmodel import Session, SQLModel
+
+from jualan.analytics.models import DailySales, OrderCounter, ProductSales
+from jualan.orders.models import Order, OrderItem
+from jualan.orders.transitions import VOID_STATUSES
+from jualan.periods import Period, get_local_date, get_period_start
+from jualan.tables import get_table
+
+
+@cache
+def build_increment_statement(model: type[SQLModel]) -> Insert:
+    """Return an upsert that adds to every column of `model` outside its primary key."""
+    table = get_table(model)
+    statement = insert(model)
+    return statement.on_conflict_do_update(
+        index_elements=list(table.primary_key),
+        set_={
+            column.name: column + statement.excluded[column.name]
+            for column in table.columns
+            if not column.primary_key
+        },
+    )
+
+
+class RollupChanges:
+    """Collects the net effect of adding and subtracting orders, then saves it."""
+
+    def __init__(self, business_id: UUID) -> None:
+        self.business_id = business_id
+        self.increments: dict[type[SQLModel], dict[tuple[Any, ...], Counter[str]]] = defaultdict(
+            lambda: defaultdict(Counter)
+        )
+
+    def add_order(self, order: Order, items: Iterable[OrderItem]) -> None:
+        self._apply_order(order, items, sign=1)
+
+    def subtract_order(self, order: Order, items: Iterable[OrderItem]) -> None:
+        self._apply_order(order, items, sign=-1)
+
+    def save(self, session: Session) -> None:
+        for model, increments_by_key in self.increments.items():
+            rows = [
+                {"business_id": self.business_id, **dict(key), **increments}
+                for key, increments in increments_by_key.items()
+                if any(increments.values())
+            ]
+            if rows:
+                session.connection().execute(build_increment_statement(model), rows)
+
+    def _get_increments(self, model: type[SQLModel], **key: Any) -> Counter[str]:
+        return self.increments[model][tuple(key.items())]
+
+    def _apply_order(self, order: Order, items: Iterable[OrderItem], sign: int) -> None:
+        is_revenue = order.status not in VOID_STATUSES
+        is_unpaid = is_revenue and order.paid_at is None
+        self._get_increments(
+            OrderCounter, status=order.status, source=order.source, is_unpaid=is_unpaid
+        ).update(order_count=sign)
+        if not is_revenue:
+            return
+
+        day = get_local_date(order.created_at)
+        self._get_increments(
+            DailySales, day=day, currency=order.currency, source=order.source
+        ).update(
+            revenue=sign * order.total,
+            order_count=sign,
+            unpaid_amount=sign * order.total if is_unpaid else 0,
+        )
+        for item in items:
+            if item.product_id is None:
+                continue
+            for period in get_args(Period):
+                self._get_increments(
+                    ProductSales,
+                    period=period,
+                    period_start=get_period_start(period, day),
+                    product_id=item.product_id,
+                    variation_id=item.get_stock_variation_id(),
+                    currency=order.currency,
+                ).update(unit_count=sign * item.qty, revenue=sign * item.qty * item.unit_price)

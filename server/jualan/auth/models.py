@@ -1,0 +1,25 @@
+from datetime import datetime
+from uuid import UUID, uuid4
+
+from sqlmodel import Field, SQLModel
+
+
+class User(SQLModel, table=True):
+    __tablename__ = "app_user"
+
+    id: UUID = Field(default_factory=uuid4, primary_key=True)
+    email: str = Field(unique=True)
+    name: str
+    password_hash: str
+    created_at: datetime
+
+
+class AuthSession(SQLModel, table=True):
+    """A signed-in device. Deleting the row revokes its token."""
+
+    __tablename__ = "auth_session"
+
+    id: UUID = Field(default_factory=uuid4, primary_key=True)
+    user_id: UUID = Field(foreign_key="app_user.id", ondelete="CASCADE", index=True)
+    created_at: datetime
+    expires_at: datetime

@@ -1,0 +1,61 @@
+"""The business lock, under which every write to a business's data happens."""
+
+from collections.abc import Iterator
+from contextlib import contextmanager
+from dataclasses import dataclass, field
+from datetime import datetime
+from typing import Literal
+from uuid import UUID
+
+from sqlmodel import Session, col, update
+
+from jualan.businesses.models import Business
+from jualan.database import begin_transaction
+from jualan.errors import NotFoundError
+from jualan.periods import get_current_time
+from jualan.sync.events import Event, EventType, publish_events
+
+ActorKind = Literal["member", "channel", "courier"]
+
+
+@dataclass(frozen=True)
+class Actor:
+    kind: ActorKind
+    user_id: UUID | None = None
+    name: str | None = None
+
+
+@dataclass
+class BusinessTransaction:
+    session: Session
+    business: Business
+    actor: Actor
+    now: datetime
+    events: list[Event] = field(default_factory=list)
+
+    def add_event(self, event_type: EventType, row_id: UUID) -> None:
+        """Queue an event for the business's sockets. It is sent only after the commit."""
+        event = Event(business_id=self.business.id, type=event_type, id=row_id)
+        if event not in self.events:
+            self.events.append(event)
+
+
+@contextmanager
+def begin_business_transaction(business_id: UUID, actor: Actor) -> Iterator[BusinessTransaction]:
+    """Lock the business by incrementing its revision; commit, then publish events, on exit.
+
+    The row lock serialises order numbers, stock and duplicate checks, and puts revisions in commit
+    order, which the change feed relies on. Make no network call and write no file inside.
+    """
+    with begin_transaction() as session:
+        business = session.scalar(
+            update(Business)
+            .where(col(Business.id) == business_id)
+            .values(revision=Business.revision + 1)
+            .returning(Business)
+        )
+        if business is None:
+            raise NotFoundError(f"Business {business_id} does not exist.")
+        transaction = BusinessTransaction(session, business, actor, get_current_time())
+        yield transaction
+    publish_events(transaction.events)

@@ -1,0 +1,45 @@
+"""Engine and sessions.
+
+Endpoints open a session themselves instead of receiving one from a `yield` dependency. Such a
+dependency commits after the response is sent, and deadlocks the thread pool under load.
+"""
+
+from collections.abc import Iterator
+from contextlib import contextmanager
+from functools import cache
+
+from sqlalchemy import Engine, make_url
+from sqlmodel import Session, create_engine
+
+from jualan.config import get_settings
+
+POOL_SIZE = 10
+LOCK_TIMEOUT = "20s"
+
+
+@cache
+def get_engine() -> Engine:
+    return create_engine(
+        make_url(get_settings().database_url).set(drivername="postgresql+psycopg"),
+        pool_size=POOL_SIZE,
+        max_overflow=0,
+        hide_parameters=True,
+        connect_args={"options": f"-c timezone=UTC -c lock_timeout={LOCK_TIMEOUT}"},
+    )
+
+
+@cache
+def get_autocommit_engine() -> Engine:
+    return get_engine().execution_options(isolation_level="AUTOCOMMIT")
+
+
+def open_read_session() -> Session:
+    """Return a session for reads, which skips the BEGIN and ROLLBACK round trips."""
+    return Session(get_autocommit_engine())
+
+
+@contextmanager
+def begin_transaction() -> Iterator[Session]:
+    """Yield a session that commits on exit. Business data uses `begin_business_transaction`."""
+    with Session(get_engine(), expire_on_commit=False) as session, session.begin():
+        yield session

@@ -1,0 +1,57 @@
+"""Validation and re-encoding of uploaded images. Re-encoding drops EXIF, including location."""
+
+from io import BytesIO
+
+from fastapi import UploadFile
+from PIL import Image, ImageOps
+
+from jualan.errors import ApiError
+
+MAX_IMAGE_BYTES = 1024 * 1024
+MAX_IMAGE_SIDE = 1600
+THUMBNAIL_SIDE = 360
+JPEG_QUALITY = 82
+
+
+class InvalidImageError(ApiError):
+    status_code = 422
+    code = "invalid_image"
+
+
+class ImageTooLargeError(ApiError):
+    status_code = 413
+    code = "image_too_large"
+
+
+def read_image(upload: UploadFile) -> Image.Image:
+    """Return the upload as an upright RGB image. The limits are checked before decoding."""
+    if (upload.size or 0) > MAX_IMAGE_BYTES:
+        raise ImageTooLargeError(f"file exceeds {MAX_IMAGE_BYTES} bytes.")
+    try:
+        image = Image.open(upload.file, formats=["JPEG", "PNG", "WEBP"])
+        if max(image.size) > MAX_IMAGE_SIDE:
+            raise ImageTooLargeError(f"file exceeds {MAX_IMAGE_SIDE} pixels in width or height.")
+        upright_image = ImageOps.exif_transpose(image).convert("RGBA")
+    except (OSError, SyntaxError, ValueError, Image.DecompressionBombError) as error:
+        raise InvalidImageError("file is not a JPEG, PNG or WebP image.") from error
+    opaque_image = Image.new("RGB", upright_image.size, "white")
+    opaque_image.paste(upright_image, mask=upright_image)
+    return opaque_image
+
+
+def encode_photo(image: Image.Image) -> bytes:
+    output = BytesIO()
+    image.save(output, "JPEG", quality=JPEG_QUALITY)
+    return output.getvalue()
+
+
+def encode_thumbnail(image: Image.Image) -> bytes:
+    thumbnail = image.copy()
+    thumbnail.thumbnail((THUMBNAIL_SIDE, THUMBNAIL_SIDE))
+    return encode_photo(thumbnail)
+
+
+def encode_lossless_image(image: Image.Image) -> bytes:
+    output = BytesIO()
+    image.save(output, "PNG")
+    return output.getvalue()

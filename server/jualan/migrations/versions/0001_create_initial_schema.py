@@ -1,0 +1,370 @@
+"""Create initial schema"""
+
+import sqlalchemy as sa
+from alembic import op
+from sqlalchemy.dialects import postgresql
+
+revision = "0001"
+down_revision = None
+
+
+def upgrade() -> None:
+    op.execute("CREATE EXTENSION IF NOT EXISTS pg_trgm")
+    op.execute("CREATE EXTENSION IF NOT EXISTS btree_gin")
+    op.create_table(
+        "app_user",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("email", sa.String(), nullable=False),
+        sa.Column("name", sa.String(), nullable=False),
+        sa.Column("password_hash", sa.String(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.PrimaryKeyConstraint("id"),
+        sa.UniqueConstraint("email"),
+    )
+    op.create_table(
+        "business",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("name", sa.String(), nullable=False),
+        sa.Column("default_country", sa.Text(), nullable=False),
+        sa.Column("phone", sa.String(), nullable=True),
+        sa.Column("address", sa.String(), nullable=True),
+        sa.Column("is_cash_rounding_enabled", sa.Boolean(), nullable=False),
+        sa.Column("payment_qr_url", sa.String(), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("last_order_number", sa.BigInteger(), nullable=False),
+        sa.Column("revision", sa.BigInteger(), nullable=False),
+        sa.Column("sync_epoch", sa.Uuid(), nullable=False),
+        sa.PrimaryKeyConstraint("id"),
+    )
+    op.create_table(
+        "auth_session",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(["user_id"], ["app_user.id"], ondelete="CASCADE"),
+        sa.PrimaryKeyConstraint("id"),
+    )
+    op.create_index(op.f("ix_auth_session_user_id"), "auth_session", ["user_id"], unique=False)
+    op.create_table(
+        "daily_sales",
+        sa.Column("business_id", sa.Uuid(), nullable=False),
+        sa.Column("day", sa.Date(), nullable=False),
+        sa.Column("currency", sa.Text(), nullable=False),
+        sa.Column("source", sa.Text(), nullable=False),
+        sa.Column("revenue", sa.BigInteger(), nullable=False),
+        sa.Column("order_count", sa.BigInteger(), nullable=False),
+        sa.Column("unpaid_amount", sa.BigInteger(), nullable=False),
+        sa.ForeignKeyConstraint(["business_id"], ["business.id"], ondelete="CASCADE"),
+        sa.PrimaryKeyConstraint("business_id", "day", "currency", "source"),
+    )
+    op.create_table(
+        "member",
+        sa.Column("business_id", sa.Uuid(), nullable=False),
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("role", sa.Text(), nullable=False),
+        sa.Column("notification_sound", sa.String(), nullable=False),
+        sa.Column("notify_new_orders", sa.Boolean(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(["business_id"], ["business.id"], ondelete="CASCADE"),
+        sa.ForeignKeyConstraint(["user_id"], ["app_user.id"], ondelete="CASCADE"),
+        sa.PrimaryKeyConstraint("business_id", "id"),
+        sa.UniqueConstraint("user_id"),
+    )
+    op.create_table(
+        "order_counter",
+        sa.Column("business_id", sa.Uuid(), nullable=False),
+        sa.Column("status", sa.Text(), nullable=False),
+        sa.Column("source", sa.Text(), nullable=False),
+        sa.Column("is_unpaid", sa.Boolean(), nullable=False),
+        sa.Column("order_count", sa.BigInteger(), nullable=False),
+        sa.ForeignKeyConstraint(["business_id"], ["business.id"], ondelete="CASCADE"),
+        sa.PrimaryKeyConstraint("business_id", "status", "source", "is_unpaid"),
+    )
+    op.create_table(
+        "product",
+        sa.Column("business_id", sa.Uuid(), nullable=False),
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("name", sa.String(), nullable=False),
+        sa.Column("sku", sa.String(), nullable=True),
+        sa.Column("barcode", sa.String(), nullable=True),
+        sa.Column("base_price", sa.BigInteger(), nullable=False),
+        sa.Column("currency", sa.Text(), nullable=False),
+        sa.Column("image_url", sa.String(), nullable=True),
+        sa.Column("thumbnail_url", sa.String(), nullable=True),
+        sa.Column("low_stock_threshold", sa.Integer(), nullable=False),
+        sa.Column("active", sa.Boolean(), nullable=False),
+        sa.Column("is_deleted", sa.Boolean(), nullable=False),
+        sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("revision", sa.BigInteger(), nullable=False),
+        sa.CheckConstraint("base_price >= 0", name="product_base_price_check"),
+        sa.ForeignKeyConstraint(["business_id"], ["business.id"], ondelete="CASCADE"),
+        sa.PrimaryKeyConstraint("business_id", "id"),
+    )
+    op.create_index(
+        "ix_product_revision", "product", ["business_id", "revision", "id"], unique=False
+    )
+    op.create_table(
+        "product_sales",
+        sa.Column("business_id", sa.Uuid(), nullable=False),
+        sa.Column("period", sa.Text(), nullable=False),
+        sa.Column("period_start", sa.Date(), nullable=False),
+        sa.Column("product_id", sa.Uuid(), nullable=False),
+        sa.Column("variation_id", sa.Uuid(), nullable=False),
+        sa.Column("currency", sa.Text(), nullable=False),
+        sa.Column("unit_count", sa.BigInteger(), nullable=False),
+        sa.Column("revenue", sa.BigInteger(), nullable=False),
+        sa.ForeignKeyConstraint(["business_id"], ["business.id"], ondelete="CASCADE"),
+        sa.PrimaryKeyConstraint(
+            "business_id", "period", "period_start", "product_id", "variation_id", "currency"
+        ),
+    )
+    op.create_table(
+        "sales_order",
+        sa.Column("business_id", sa.Uuid(), nullable=False),
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("number", sa.BigInteger(), nullable=False),
+        sa.Column("short_reference", sa.String(), nullable=False),
+        sa.Column("source", sa.Text(), nullable=False),
+        sa.Column("status", sa.Text(), nullable=False),
+        sa.Column("status_changed_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("country", sa.Text(), nullable=False),
+        sa.Column("currency", sa.Text(), nullable=False),
+        sa.Column("customer_name", sa.String(), nullable=True),
+        sa.Column("customer_phone", sa.String(), nullable=True),
+        sa.Column("address", sa.String(), nullable=True),
+        sa.Column("notes", sa.String(), nullable=True),
+        sa.Column("subtotal", sa.BigInteger(), nullable=False),
+        sa.Column("discount", sa.BigInteger(), nullable=False),
+        sa.Column("shipping_fee", sa.BigInteger(), nullable=False),
+        sa.Column("rounding_amount", sa.BigInteger(), nullable=False),
+        sa.Column("channel_adjustment_amount", sa.BigInteger(), nullable=False),
+        sa.Column("total", sa.BigInteger(), nullable=False),
+        sa.Column("payment_method", sa.Text(), nullable=True),
+        sa.Column("amount_tendered", sa.BigInteger(), nullable=True),
+        sa.Column("change_due", sa.BigInteger(), nullable=True),
+        sa.Column("paid_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("paid_by_user_id", sa.Uuid(), nullable=True),
+        sa.Column("paid_by_name", sa.String(), nullable=True),
+        sa.Column("external_ref", sa.String(), nullable=True),
+        sa.Column("channel_updated_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("ship_by_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("flag", sa.Text(), nullable=True),
+        sa.Column("is_history_import", sa.Boolean(), nullable=False),
+        sa.Column("search_text", sa.String(), nullable=False),
+        sa.Column("phone_digits", sa.String(), nullable=True),
+        sa.Column("customer_phone_e164", sa.String(), nullable=True),
+        sa.Column("created_by_user_id", sa.Uuid(), nullable=True),
+        sa.Column("last_edit_id", sa.Uuid(), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("revision", sa.BigInteger(), nullable=False),
+        sa.CheckConstraint(
+            "total = subtotal - discount + shipping_fee + rounding_amount + channel_adjustment_amount",
+            name="sales_order_total_check",
+        ),
+        sa.CheckConstraint(
+            "total >= 0 AND shipping_fee >= 0 AND discount BETWEEN 0 AND subtotal",
+            name="sales_order_amounts_check",
+        ),
+        sa.ForeignKeyConstraint(["business_id"], ["business.id"], ondelete="CASCADE"),
+        sa.PrimaryKeyConstraint("business_id", "id"),
+        sa.UniqueConstraint("business_id", "number", name="sales_order_number_key"),
+        sa.UniqueConstraint(
+            "business_id", "source", "external_ref", name="sales_order_external_key"
+        ),
+    )
+    op.create_index(
+        "ix_sales_order_created_at",
+        "sales_order",
+        ["business_id", "created_at", "number"],
+        unique=False,
+    )
+    op.create_index(
+        "ix_sales_order_customer",
+        "sales_order",
+        ["business_id", "customer_phone_e164", "created_at"],
+        unique=False,
+        postgresql_where=sa.text("customer_phone_e164 IS NOT NULL"),
+    )
+    op.create_index(
+        "ix_sales_order_paid_at", "sales_order", ["business_id", "paid_at"], unique=False
+    )
+    op.create_index(
+        "ix_sales_order_phone_digits",
+        "sales_order",
+        ["business_id", "phone_digits"],
+        unique=False,
+        postgresql_using="gin",
+        postgresql_ops={"phone_digits": "gin_trgm_ops"},
+    )
+    op.create_index(
+        "ix_sales_order_revision", "sales_order", ["business_id", "revision", "id"], unique=False
+    )
+    op.create_index(
+        "ix_sales_order_search_text",
+        "sales_order",
+        ["business_id", "search_text"],
+        unique=False,
+        postgresql_using="gin",
+        postgresql_ops={"search_text": "gin_trgm_ops"},
+    )
+    op.create_index(
+        "ix_sales_order_status",
+        "sales_order",
+        ["business_id", "status", "created_at", "number"],
+        unique=False,
+    )
+    op.create_table(
+        "delivery_proof",
+        sa.Column("business_id", sa.Uuid(), nullable=False),
+        sa.Column("order_id", sa.Uuid(), nullable=False),
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("photo_url", sa.String(), nullable=False),
+        sa.Column("thumbnail_url", sa.String(), nullable=False),
+        sa.Column("taken_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("by_user_id", sa.Uuid(), nullable=True),
+        sa.Column("by_name", sa.String(), nullable=True),
+        sa.Column("is_deleted", sa.Boolean(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["business_id", "order_id"],
+            ["sales_order.business_id", "sales_order.id"],
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(["business_id"], ["business.id"], ondelete="CASCADE"),
+        sa.PrimaryKeyConstraint("business_id", "order_id", "id"),
+    )
+    op.create_table(
+        "order_change",
+        sa.Column("business_id", sa.Uuid(), nullable=False),
+        sa.Column("order_id", sa.Uuid(), nullable=False),
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("is_applied", sa.Boolean(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["business_id", "order_id"],
+            ["sales_order.business_id", "sales_order.id"],
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(["business_id"], ["business.id"], ondelete="CASCADE"),
+        sa.PrimaryKeyConstraint("business_id", "order_id", "id"),
+    )
+    op.create_table(
+        "order_item",
+        sa.Column("business_id", sa.Uuid(), nullable=False),
+        sa.Column("order_id", sa.Uuid(), nullable=False),
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("position", sa.Integer(), nullable=False),
+        sa.Column("product_id", sa.Uuid(), nullable=True),
+        sa.Column("variation_id", sa.Uuid(), nullable=True),
+        sa.Column("channel_item_ref", sa.String(), nullable=True),
+        sa.Column("name_snapshot", sa.String(), nullable=False),
+        sa.Column("variation_label", sa.String(), nullable=True),
+        sa.Column("unit_price", sa.BigInteger(), nullable=False),
+        sa.Column("qty", sa.Integer(), nullable=False),
+        sa.CheckConstraint("qty >= 1 AND unit_price >= 0", name="order_item_amounts_check"),
+        sa.ForeignKeyConstraint(
+            ["business_id", "order_id"],
+            ["sales_order.business_id", "sales_order.id"],
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(["business_id"], ["business.id"], ondelete="CASCADE"),
+        sa.PrimaryKeyConstraint("business_id", "order_id", "id"),
+    )
+    op.create_table(
+        "shipment",
+        sa.Column("business_id", sa.Uuid(), nullable=False),
+        sa.Column("order_id", sa.Uuid(), nullable=False),
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("courier", sa.String(), nullable=False),
+        sa.Column("tracking_number", sa.String(), nullable=False),
+        sa.Column("status", sa.Text(), nullable=False),
+        sa.Column("events", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column("last_checked_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("next_check_at", sa.DateTime(timezone=True), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["business_id", "order_id"],
+            ["sales_order.business_id", "sales_order.id"],
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(["business_id"], ["business.id"], ondelete="CASCADE"),
+        sa.PrimaryKeyConstraint("business_id", "order_id"),
+    )
+    op.create_index(
+        "ix_shipment_next_check_at",
+        "shipment",
+        ["next_check_at"],
+        unique=False,
+        postgresql_where=sa.text("next_check_at IS NOT NULL"),
+    )
+    op.create_table(
+        "status_event",
+        sa.Column("business_id", sa.Uuid(), nullable=False),
+        sa.Column("order_id", sa.Uuid(), nullable=False),
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("from_status", sa.Text(), nullable=True),
+        sa.Column("to_status", sa.Text(), nullable=False),
+        sa.Column("actor_kind", sa.Text(), nullable=False),
+        sa.Column("by_user_id", sa.Uuid(), nullable=True),
+        sa.Column("by_name", sa.String(), nullable=True),
+        sa.Column("at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("position", sa.Integer(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["business_id", "order_id"],
+            ["sales_order.business_id", "sales_order.id"],
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(["business_id"], ["business.id"], ondelete="CASCADE"),
+        sa.PrimaryKeyConstraint("business_id", "order_id", "id"),
+    )
+    op.create_table(
+        "variation",
+        sa.Column("business_id", sa.Uuid(), nullable=False),
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("product_id", sa.Uuid(), nullable=False),
+        sa.Column("position", sa.Integer(), nullable=False),
+        sa.Column("label", sa.String(), nullable=False),
+        sa.Column("price", sa.BigInteger(), nullable=True),
+        sa.Column("sku", sa.String(), nullable=True),
+        sa.Column("barcode", sa.String(), nullable=True),
+        sa.Column("stock", sa.BigInteger(), nullable=True),
+        sa.Column("counted_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("is_deleted", sa.Boolean(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["business_id", "product_id"], ["product.business_id", "product.id"], ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(["business_id"], ["business.id"], ondelete="CASCADE"),
+        sa.PrimaryKeyConstraint("business_id", "id"),
+    )
+    op.create_index(
+        "ix_variation_product", "variation", ["business_id", "product_id"], unique=False
+    )
+    op.create_table(
+        "stock_movement",
+        sa.Column("business_id", sa.Uuid(), nullable=False),
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("sequence_number", sa.BigInteger(), sa.Identity(always=False), nullable=False),
+        sa.Column("variation_id", sa.Uuid(), nullable=False),
+        sa.Column("order_id", sa.Uuid(), nullable=True),
+        sa.Column("reason", sa.Text(), nullable=False),
+        sa.Column("quantity", sa.BigInteger(), nullable=False),
+        sa.Column("stock_after", sa.BigInteger(), nullable=False),
+        sa.Column("by_name", sa.String(), nullable=True),
+        sa.Column("at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["business_id", "variation_id"],
+            ["variation.business_id", "variation.id"],
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(["business_id"], ["business.id"], ondelete="CASCADE"),
+        sa.PrimaryKeyConstraint("business_id", "id"),
+    )
+    op.create_index(
+        "ix_stock_movement_order", "stock_movement", ["business_id", "order_id"], unique=False
+    )
+    op.create_index(
+        "ix_stock_movement_variation",
+        "stock_movement",
+        ["business_id", "variation_id", "sequence_number"],
+        unique=False,
+    )

@@ -1,0 +1,110 @@
+"""An order as the services change it, and the one place that keeps its derived data current."""
+
+from collections import Counter
+from collections.abc import Iterator, Sequence
+from contextlib import contextmanager
+from dataclasses import dataclass
+from uuid import UUID
+
+from sqlmodel import select
+
+from jualan.analytics.rollups import RollupChanges
+from jualan.businesses.transaction import BusinessTransaction
+from jualan.customers.rollups import update_customers
+from jualan.errors import NotFoundError
+from jualan.orders.models import Order, OrderChange, OrderItem
+from jualan.orders.schemas import OrderItemWrite
+from jualan.phones import format_e164, get_national_digits
+from jualan.shipments.models import Shipment
+from jualan.text import fold_text
+
+
+@dataclass
+class OrderRecord:
+    order: Order
+    items: Sequence[OrderItem]
+    shipment: Shipment | None
+
+    def count_quantities(self) -> Counter[UUID]:
+        """Return the ordered quantity of each variation."""
+        quantities: Counter[UUID] = Counter()
+        for item in self.items:
+            if variation_id := item.get_stock_variation_id():
+                quantities[variation_id] += item.qty
+        return quantities
+
+
+def load_order(transaction: BusinessTransaction, order_id: UUID) -> OrderRecord:
+    session, business_id = transaction.session, transaction.business.id
+    order = session.get(Order, (business_id, order_id))
+    if order is None:
+        raise NotFoundError(f"Order {order_id} does not exist.")
+    items = session.exec(
+        select(OrderItem).where(
+            OrderItem.business_id == business_id, OrderItem.order_id == order_id
+        )
+    ).all()
+    return OrderRecord(order, items, session.get(Shipment, (business_id, order_id)))
+
+
+def build_items(order: Order, requests: Sequence[OrderItemWrite]) -> list[OrderItem]:
+    return [
+        OrderItem(business_id=order.business_id, order_id=order.id, position=index, **dict(request))
+        for index, request in enumerate(requests)
+    ]
+
+
+def update_search_columns(record: OrderRecord) -> None:
+    order = record.order
+    texts = (
+        order.customer_name,
+        record.shipment.tracking_number if record.shipment else None,
+        f"#{order.number}",
+        order.short_reference,
+        order.external_ref,
+    )
+    order.search_text = fold_text("\n".join(filter(None, texts)))
+    phone = order.customer_phone
+    order.phone_digits = get_national_digits(phone) if phone else None
+    order.customer_phone_e164 = format_e164(phone, order.country) if phone else None
+
+
+def stamp_order(transaction: BusinessTransaction, order: Order) -> None:
+    """Put the order in the change feed."""
+    order.revision = transaction.business.revision
+    order.updated_at = transaction.now
+
+
+@contextmanager
+def track_order_update(transaction: BusinessTransaction, record: OrderRecord) -> Iterator[None]:
+    """Wrap a change to `record`, so that rollups, search, customers and the feed follow it."""
+    order = record.order
+    rollup_changes = RollupChanges(order.business_id)
+    rollup_changes.subtract_order(order, record.items)
+    previous_phone = order.customer_phone_e164
+    yield
+    update_search_columns(record)
+    stamp_order(transaction, order)
+    rollup_changes.add_order(order, record.items)
+    rollup_changes.save(transaction.session)
+    update_customers(transaction, {previous_phone, order.customer_phone_e164})
+    transaction.add_event("order.updated", order.id)
+
+
+def find_change(
+    transaction: BusinessTransaction, order_id: UUID, change_id: UUID
+) -> OrderChange | None:
+    return transaction.session.get(OrderChange, (transaction.business.id, order_id, change_id))
+
+
+def record_change(
+    transaction: BusinessTransaction, order_id: UUID, change_id: UUID, *, is_applied: bool = True
+) -> None:
+    transaction.session.add(
+        OrderChange(
+            business_id=transaction.business.id,
+            order_id=order_id,
+            id=change_id,
+            is_applied=is_applied,
+        )
+    )

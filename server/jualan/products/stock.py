@@ -1,0 +1,140 @@
+"""The stock ledger. `record_movement` is the only writer of `Variation.stock`."""
+
+from collections.abc import Iterable, Mapping, Sequence
+from datetime import datetime
+from uuid import UUID, uuid4
+
+from sqlmodel import col, func, select, update
+
+from jualan.businesses.transaction import BusinessTransaction
+from jualan.errors import NotFoundError
+from jualan.products.models import MovementReason, Product, StockMovement, Variation
+from jualan.products.schemas import StockAdjustment
+
+
+def record_movement(
+    transaction: BusinessTransaction,
+    variation: Variation,
+    reason: MovementReason,
+    quantity: int,
+    *,
+    order_id: UUID | None = None,
+    movement_id: UUID | None = None,
+) -> None:
+    stock_after = (variation.stock or 0) + quantity
+    variation.stock = None if reason == "untrack" else stock_after
+    transaction.session.add(
+        StockMovement(
+            business_id=variation.business_id,
+            id=movement_id or uuid4(),
+            variation_id=variation.id,
+            order_id=order_id,
+            reason=reason,
+            quantity=quantity,
+            stock_after=stock_after,
+            by_name=transaction.actor.name,
+            at=transaction.now,
+        )
+    )
+
+
+def stamp_products(transaction: BusinessTransaction, variations: Sequence[Variation]) -> None:
+    """Put the variations' products in the change feed, so that phones see the new stock."""
+    if variations:
+        transaction.session.exec(
+            update(Product)
+            .where(
+                col(Product.business_id) == transaction.business.id,
+                col(Product.id).in_({variation.product_id for variation in variations}),
+            )
+            .values(revision=transaction.business.revision),
+            execution_options={"synchronize_session": False},
+        )
+
+
+def load_tracked_variations(
+    transaction: BusinessTransaction, variation_ids: Iterable[UUID]
+) -> Sequence[Variation]:
+    return transaction.session.exec(
+        select(Variation).where(
+            Variation.business_id == transaction.business.id,
+            col(Variation.id).in_(list(variation_ids)),
+            col(Variation.stock).is_not(None),
+        )
+    ).all()
+
+
+def get_taken_quantities(transaction: BusinessTransaction, order_id: UUID) -> dict[UUID, int]:
+    """Return the net quantity that the order has taken from each variation."""
+    rows = transaction.session.exec(
+        select(StockMovement.variation_id, func.sum(StockMovement.quantity))
+        .where(
+            StockMovement.business_id == transaction.business.id,
+            StockMovement.order_id == order_id,
+        )
+        .group_by(col(StockMovement.variation_id))
+    )
+    return {variation_id: -int(quantity) for variation_id, quantity in rows}
+
+
+def take_stock(
+    transaction: BusinessTransaction,
+    order_id: UUID,
+    quantities: Mapping[UUID, int],
+    sold_at: datetime,
+) -> None:
+    variations = load_tracked_variations(transaction, quantities)
+    for variation in variations:
+        quantity = quantities[variation.id]
+        record_movement(transaction, variation, "sale", -quantity, order_id=order_id)
+        if variation.counted_at and sold_at < variation.counted_at:
+            # The count already excluded these units. The sale stays in the ledger for a return.
+            record_movement(transaction, variation, "already_counted", quantity)
+    stamp_products(transaction, variations)
+
+
+def move_stock_for_edit(
+    transaction: BusinessTransaction, order_id: UUID, quantity_changes: Mapping[UUID, int]
+) -> None:
+    """Apply changes in ordered quantity, giving back no more than the order has taken."""
+    taken_quantities = get_taken_quantities(transaction, order_id)
+    variations = load_tracked_variations(transaction, quantity_changes)
+    for variation in variations:
+        quantity = min(-quantity_changes[variation.id], taken_quantities.get(variation.id, 0))
+        if quantity:
+            record_movement(transaction, variation, "edit", quantity, order_id=order_id)
+    stamp_products(transaction, variations)
+
+
+def restore_stock(transaction: BusinessTransaction, order_id: UUID) -> None:
+    taken_quantities = get_taken_quantities(transaction, order_id)
+    variations = load_tracked_variations(transaction, taken_quantities)
+    for variation in variations:
+        if quantity := taken_quantities[variation.id]:
+            record_movement(transaction, variation, "restore", quantity, order_id=order_id)
+    stamp_products(transaction, variations)
+
+
+def adjust_stock(
+    transaction: BusinessTransaction, product_id: UUID, adjustment: StockAdjustment
+) -> None:
+    session, business_id = transaction.session, transaction.business.id
+    if session.get(StockMovement, (business_id, adjustment.id)):
+        return
+    variation = session.get(Variation, (business_id, adjustment.variation_id))
+    if variation is None or variation.is_deleted or variation.product_id != product_id:
+        raise NotFoundError(f"Product {product_id} has no variation {adjustment.variation_id}.")
+
+    reason: MovementReason
+    stock = variation.stock or 0
+    match adjustment.kind:
+        case "add":
+            reason, quantity = "adjustment", adjustment.quantity
+        case "count":
+            reason, quantity = "count", adjustment.quantity - stock
+            variation.counted_at = transaction.now
+        case "untrack":
+            reason, quantity = "untrack", -stock
+    record_movement(transaction, variation, reason, quantity, movement_id=adjustment.id)
+    stamp_products(transaction, [variation])
+    transaction.add_event("product.updated", product_id)

@@ -1,0 +1,49 @@
+from typing import Annotated
+from uuid import UUID
+
+from fastapi import APIRouter, Form, UploadFile
+from pydantic import AwareDatetime
+
+from jualan.auth.dependencies import CurrentMember
+from jualan.businesses.transaction import begin_business_transaction
+from jualan.database import open_read_session
+from jualan.media.images import read_image
+from jualan.media.storage import delete_media, store_photo
+from jualan.orders.queries import get_order
+from jualan.orders.schemas import OrderPublic
+from jualan.proofs import service
+from jualan.proofs.schemas import ProofPublic
+
+router = APIRouter(prefix="/orders/{order_id}/proofs", tags=["proofs"])
+
+
+class ProofUploadResult(ProofPublic):
+    order: OrderPublic
+
+
+@router.post("")
+def upload_proof(
+    member: CurrentMember,
+    order_id: UUID,
+    proof_id: Annotated[UUID, Form(alias="id")],
+    taken_at: Annotated[AwareDatetime, Form(alias="takenAt")],
+    file: UploadFile,
+) -> ProofUploadResult:
+    with open_read_session() as session:
+        get_order(session, member.business_id, order_id)
+    photo = store_photo(member.business_id, read_image(file))
+    with begin_business_transaction(member.business_id, member.actor) as transaction:
+        proof = service.add_proof(transaction, order_id, proof_id, taken_at, photo)
+        order = get_order(transaction.session, member.business_id, order_id)
+    if proof.photo_url != photo.url:
+        delete_media(member.business_id, *photo)
+    return ProofUploadResult(order=order, **proof.model_dump())
+
+
+@router.delete("/{proof_id}")
+def delete_proof(member: CurrentMember, order_id: UUID, proof_id: UUID) -> OrderPublic:
+    with begin_business_transaction(member.business_id, member.actor) as transaction:
+        urls = service.delete_proof(transaction, order_id, proof_id)
+        order = get_order(transaction.session, member.business_id, order_id)
+    delete_media(member.business_id, *urls)
+    return order

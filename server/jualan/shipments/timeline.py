@@ -1,0 +1,41 @@
+"""Stores what a courier or Shopee reports about a parcel."""
+
+from dataclasses import dataclass
+
+from jualan.businesses.transaction import BusinessTransaction
+from jualan.orders.records import OrderRecord, stamp_order, track_order_update
+from jualan.orders.status import change_status
+from jualan.shipments.models import ShipmentStatus
+from jualan.shipments.schemas import TrackingEvent
+
+
+@dataclass(frozen=True)
+class Timeline:
+    # None when the report does not determine a status.
+    status: ShipmentStatus | None
+    events: list[TrackingEvent]
+
+
+def save_timeline(
+    transaction: BusinessTransaction, record: OrderRecord, timeline: Timeline
+) -> None:
+    """Merge `timeline` into the order's shipment. Events that are already stored stay once."""
+    shipment = record.shipment
+    if shipment is None:
+        return
+    stored_events = [TrackingEvent.model_validate(event) for event in shipment.events]
+    events = {(event.at, event.description): event for event in timeline.events + stored_events}
+    newest_first = sorted(events.values(), key=lambda event: event.at, reverse=True)
+    shipment.events = [event.model_dump(mode="json") for event in newest_first]
+    shipment.status = timeline.status or shipment.status
+    shipment.last_checked_at = transaction.now
+    stamp_order(transaction, record.order)
+    transaction.add_event("shipment.updated", record.order.id)
+
+
+def complete_delivered_order(transaction: BusinessTransaction, record: OrderRecord) -> None:
+    """Complete an in_transit order whose parcel has been delivered."""
+    shipment = record.shipment
+    if shipment and shipment.status == "delivered" and record.order.status == "in_transit":
+        with track_order_update(transaction, record):
+            change_status(transaction, record, "completed", transaction.now)

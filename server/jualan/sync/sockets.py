@@ -1,0 +1,91 @@
+"""One client's WebSocket: authentication, events and heartbeats."""
+
+import asyncio
+from contextlib import suppress
+
+import anyio
+from fastapi import WebSocket, WebSocketDisconnect, status
+from fastapi.concurrency import run_in_threadpool
+from fastapi.security.utils import get_authorization_scheme_param
+from pydantic import BaseModel, ValidationError
+from sqlalchemy.exc import SQLAlchemyError
+
+from jualan.auth.dependencies import MemberCaller, authenticate_token, require_member
+from jualan.database import open_read_session
+from jualan.errors import ApiError
+from jualan.sync.changes import load_business
+from jualan.sync.hub import EventQueue, event_hub
+
+AUTHENTICATION_TIMEOUT_SECONDS = 10
+HEARTBEAT_INTERVAL_SECONDS = 25
+UNAUTHORIZED_CLOSE_CODE = 4401
+
+
+class AuthenticationMessage(BaseModel):
+    token: str
+
+
+async def receive_token(websocket: WebSocket) -> str:
+    """Return the bearer header's token or, as a browser cannot set it, the first message's."""
+    _, token = get_authorization_scheme_param(websocket.headers.get("authorization"))
+    if token:
+        return token
+    async with asyncio.timeout(AUTHENTICATION_TIMEOUT_SECONDS):
+        message = await websocket.receive()
+    if message["type"] == "websocket.disconnect":
+        raise WebSocketDisconnect
+    return AuthenticationMessage.model_validate_json(message.get("text") or "").token
+
+
+async def authenticate_member(token: str) -> MemberCaller:
+    return await require_member(await run_in_threadpool(authenticate_token, token))
+
+
+def get_revision(member: MemberCaller) -> int:
+    with open_read_session() as session:
+        return load_business(session, member.business_id).revision
+
+
+async def forward_events(websocket: WebSocket, queue: EventQueue, member: MemberCaller) -> None:
+    """Forward events, and return when the next heartbeat is due."""
+    with suppress(TimeoutError):
+        async with asyncio.timeout(HEARTBEAT_INTERVAL_SECONDS):
+            while event := await queue.get():
+                if event.type != "access.changed":
+                    await websocket.send_text(event.model_dump_json(include={"type", "id"}))
+                elif event.id == member.user_id:
+                    return
+
+
+async def send_messages(websocket: WebSocket, token: str) -> None:
+    member = await authenticate_member(token)
+    with event_hub.subscribe(member.business_id) as queue:
+        while True:
+            revision = await run_in_threadpool(get_revision, member)
+            await websocket.send_json({"type": "heartbeat", "revision": revision})
+            await forward_events(websocket, queue, member)
+            await authenticate_member(token)
+
+
+async def wait_for_disconnect(websocket: WebSocket) -> None:
+    while (await websocket.receive())["type"] != "websocket.disconnect":
+        pass
+    raise WebSocketDisconnect
+
+
+async def serve_socket(websocket: WebSocket) -> None:
+    await websocket.accept()
+    close_code = None
+    try:
+        token = await receive_token(websocket)
+        async with anyio.create_task_group() as tasks:
+            tasks.start_soon(send_messages, websocket, token)
+            tasks.start_soon(wait_for_disconnect, websocket)
+    except* (ApiError, ValidationError):
+        close_code = UNAUTHORIZED_CLOSE_CODE
+    except* (SQLAlchemyError, TimeoutError):
+        close_code = status.WS_1013_TRY_AGAIN_LATER
+    except* WebSocketDisconnect:
+        close_code = None
+    if close_code:
+        await websocket.close(close_code)

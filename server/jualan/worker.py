@@ -1,0 +1,17 @@
+"""Entry point of the worker and the scheduler: `celery --app jualan.worker worker|beat`."""
+
+from jualan.config import get_settings
+from jualan.jobs import celery_app
+
+celery_app.conf.update(
+    broker_url=get_settings().redis_url,
+    broker_connection_max_retries=None,
+    broker_connection_retry_on_startup=True,
+    task_ignore_result=True,
+    include=[
+        "jualan.mail.tasks",
+        "jualan.shipments.tasks",
+        "jualan.shopee.tasks",
+        "jualan.website.tasks",
+    ],
+)
