@@ -1,0 +1,40 @@
+const TRANSFORMED_PACKAGES = [
+  '@bam.tech',
+  '@dr.pogodin',
+  '@gorhom',
+  '@react-native',
+  '@react-navigation',
+  '@shopify',
+  'mobx',
+  'react-native',
+  'uuid',
+];
+
+const sharedConfig = {
+  preset: '@react-native/jest-preset',
+  resolver: 'react-native-reanimated/jest/resolver',
+  roots: ['<rootDir>/src', '<rootDir>/dev'],
+  setupFiles: ['<rootDir>/dev/testing/setup.js'],
+  transformIgnorePatterns: [
+    `node_modules/(?!${TRANSFORMED_PACKAGES.join('|')})`,
+  ],
+};
+
+const PLATFORM_TEST_PATTERNS = [
+  '<rootDir>/src/*.test.js',
+  '<rootDir>/src/(components|navigation|screens|services/device)/**/*.test.js',
+];
+
+module.exports = {
+  // The first test of a file also pays for transforming the app.
+  testTimeout: 120_000,
+  projects: [
+    {...sharedConfig, displayName: 'ios'},
+    {
+      ...sharedConfig,
+      displayName: 'android',
+      haste: {defaultPlatform: 'android', platforms: ['android', 'native']},
+      testMatch: PLATFORM_TEST_PATTERNS,
+    },
+  ],
+};
