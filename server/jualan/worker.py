@@ -9,7 +9,10 @@ celery_app.conf.update(
     broker_connection_retry_on_startup=True,
     task_ignore_result=True,
     include=[
+        "jualan.account.tasks",
+        "jualan.auth.tasks",
         "jualan.mail.tasks",
+        "jualan.rate_limits.tasks",
         "jualan.shipments.tasks",
         "jualan.shopee.tasks",
         "jualan.website.tasks",

@@ -1,7 +1,12 @@
 from datetime import datetime
+from typing import Literal
 from uuid import UUID, uuid4
 
+from sqlalchemy import Text
 from sqlmodel import Field, SQLModel
+
+Language = Literal["en", "ms"]
+DEFAULT_LANGUAGE: Language = "en"
 
 
 class User(SQLModel, table=True):
@@ -11,6 +16,7 @@ class User(SQLModel, table=True):
     email: str = Field(unique=True)
     name: str
     password_hash: str
+    language: Language = Field(default=DEFAULT_LANGUAGE, sa_type=Text)
     created_at: datetime
 
 

@@ -3,6 +3,7 @@ from uuid import UUID
 
 from pydantic import AfterValidator, EmailStr, StringConstraints
 
+from jualan.auth.models import DEFAULT_LANGUAGE, Language
 from jualan.businesses.schemas import BusinessPublic, MemberPublic
 from jualan.schemas import CleanText, Name, Schema
 
@@ -23,12 +24,14 @@ class SignUpRequest(Schema):
     name: Name
     email: Email
     password: NewPassword
+    language: Language = DEFAULT_LANGUAGE
 
 
 class UserPublic(Schema):
     id: UUID
     name: str
     email: str
+    language: Language
 
 
 class Profile(Schema):
