@@ -157,6 +157,15 @@ def upgrade() -> None:
         "ix_product_revision", "product", ["business_id", "revision", "id"], unique=False
     )
     op.create_table(
+        "product_import",
+        sa.Column("business_id", sa.Uuid(), nullable=False),
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("counts", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(["business_id"], ["business.id"], ondelete="CASCADE"),
+        sa.PrimaryKeyConstraint("business_id", "id"),
+    )
+    op.create_table(
         "product_sales",
         sa.Column("business_id", sa.Uuid(), nullable=False),
         sa.Column("period", sa.Text(), nullable=False),
