@@ -22,6 +22,19 @@ class Settings(EnvironmentSettings):
     # The address at which outside services reach this server, without a trailing slash.
     public_url: str | None = None
 
+    @field_validator("database_url")
+    @classmethod
+    def validate_database_url(cls, database_url: str) -> str:
+        # The event listener passes the URL to libpq, which rejects SQLAlchemy's driver suffix.
+        if not database_url.startswith(("postgresql://", "postgres://")):
+            raise ValueError("DATABASE_URL must start with postgresql://")
+        return database_url
+
+    @field_validator("public_url")
+    @classmethod
+    def remove_trailing_slash(cls, public_url: str | None) -> str | None:
+        return public_url and public_url.rstrip("/")
+
     @field_validator("secret_key")
     @classmethod
     def validate_secret_key(cls, secret_key: SecretStr) -> SecretStr:

@@ -97,3 +97,9 @@ def register_error_handlers(app: FastAPI) -> None:
         logger.error("Database unavailable: %s", error)
         body = ErrorResponse(code="service_unavailable", message="The database is unavailable.")
         return build_error_response(HTTPStatus.SERVICE_UNAVAILABLE, body)
+
+    # Starlette raises the error again after this response, so uvicorn still logs it.
+    @app.exception_handler(Exception)
+    async def handle_unexpected_error(_: Request, error: Exception) -> JSONResponse:
+        body = ErrorResponse(code="internal_error", message="The server failed unexpectedly.")
+        return build_error_response(HTTPStatus.INTERNAL_SERVER_ERROR, body)

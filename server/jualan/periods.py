@@ -18,7 +18,9 @@ def get_current_time() -> datetime:
 
 def clamp_client_time(client_time: datetime | None, now: datetime) -> datetime:
     """Return `client_time`, or `now` if it is missing or comes from a clock that must be wrong."""
-    return client_time if client_time and EARLIEST_TIME <= client_time <= now else now
+    if client_time and EARLIEST_TIME <= client_time <= now:
+        return client_time.astimezone(UTC)
+    return now
 
 
 def get_local_date(moment: datetime) -> date:

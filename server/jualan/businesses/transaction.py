@@ -35,9 +35,7 @@ class BusinessTransaction:
 
     def add_event(self, event_type: EventType, row_id: UUID) -> None:
         """Queue an event for the business's sockets. It is sent only after the commit."""
-        event = Event(business_id=self.business.id, type=event_type, id=row_id)
-        if event not in self.events:
-            self.events.append(event)
+        self.events.append(Event(business_id=self.business.id, type=event_type, id=row_id))
 
 
 @contextmanager

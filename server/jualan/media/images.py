@@ -3,7 +3,7 @@
 from io import BytesIO
 
 from fastapi import UploadFile
-from PIL import Image, ImageOps
+from PIL import ExifTags, Image
 
 from jualan.errors import ApiError
 
@@ -11,6 +11,17 @@ MAX_IMAGE_BYTES = 1024 * 1024
 MAX_IMAGE_SIDE = 1600
 THUMBNAIL_SIDE = 360
 JPEG_QUALITY = 82
+
+# `ImageOps.exif_transpose` also rewrites the other EXIF tags, and raises on a mistyped one.
+TRANSPOSE_BY_ORIENTATION = {
+    2: Image.Transpose.FLIP_LEFT_RIGHT,
+    3: Image.Transpose.ROTATE_180,
+    4: Image.Transpose.FLIP_TOP_BOTTOM,
+    5: Image.Transpose.TRANSPOSE,
+    6: Image.Transpose.ROTATE_270,
+    7: Image.Transpose.TRANSVERSE,
+    8: Image.Transpose.ROTATE_90,
+}
 
 
 class InvalidImageError(ApiError):
@@ -23,6 +34,11 @@ class ImageTooLargeError(ApiError):
     code = "image_too_large"
 
 
+def rotate_upright(image: Image.Image) -> Image.Image:
+    method = TRANSPOSE_BY_ORIENTATION.get(image.getexif().get(ExifTags.Base.Orientation, 1))
+    return image if method is None else image.transpose(method)
+
+
 def read_image(upload: UploadFile) -> Image.Image:
     """Return the upload as an upright RGB image. The limits are checked before decoding."""
     if (upload.size or 0) > MAX_IMAGE_BYTES:
@@ -31,7 +47,7 @@ def read_image(upload: UploadFile) -> Image.Image:
         image = Image.open(upload.file, formats=["JPEG", "PNG", "WEBP"])
         if max(image.size) > MAX_IMAGE_SIDE:
             raise ImageTooLargeError(f"file exceeds {MAX_IMAGE_SIDE} pixels in width or height.")
-        upright_image = ImageOps.exif_transpose(image).convert("RGBA")
+        upright_image = rotate_upright(image).convert("RGBA")
     except (OSError, SyntaxError, ValueError, Image.DecompressionBombError) as error:
         raise InvalidImageError("file is not a JPEG, PNG or WebP image.") from error
     opaque_image = Image.new("RGB", upright_image.size, "white")

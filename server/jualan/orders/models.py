@@ -144,7 +144,7 @@ class StatusEvent(BusinessRow, table=True):
 
 
 class OrderChange(BusinessRow, table=True):
-    """The permanent idempotency record of a status change, an edit or a payment."""
+    """The permanent idempotency record of a status change or an edit."""
 
     __tablename__ = "order_change"
     __table_args__ = (build_parent_constraint("order_id", "sales_order"),)

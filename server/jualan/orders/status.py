@@ -67,7 +67,7 @@ def change_status(
     if to_status in VOID_STATUSES:
         order.flag = None
         if should_restore_stock:
-            restore_stock(transaction, order.id)
+            restore_stock(transaction, order.id, order.status_changed_at)
 
 
 def validate_status_change(record: OrderRecord, change: StatusChange) -> None:
@@ -82,7 +82,7 @@ def validate_status_change(record: OrderRecord, change: StatusChange) -> None:
 def should_apply_change(order: Order, change: StatusChange, now: datetime) -> bool:
     if order.status == change.from_status:
         return True
-    is_later = clamp_client_time(change.updated_at, now) > order.status_changed_at
+    is_later = min(change.updated_at, now) > order.status_changed_at
     return is_later and is_move_allowed(order.status, change.to_status)
 
 

@@ -1,8 +1,8 @@
 from datetime import datetime
-from typing import Annotated, Literal
+from typing import Annotated, Literal, Self
 from uuid import UUID
 
-from pydantic import Field
+from pydantic import Field, model_validator
 
 from jualan.money import Amount, Currency
 from jualan.schemas import Identified, Name, OptionalCode, Schema, UniqueIds
@@ -49,6 +49,12 @@ class StockAdjustment(Schema):
     variation_id: UUID
     kind: Literal["add", "count", "untrack"]
     quantity: Stock = 0
+
+    @model_validator(mode="after")
+    def require_quantity(self) -> Self:
+        if self.kind != "untrack" and "quantity" not in self.model_fields_set:
+            raise ValueError("quantity is required unless kind is untrack")
+        return self
 
 
 class VariationPublic(Schema):

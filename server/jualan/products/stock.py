@@ -77,6 +77,21 @@ def get_taken_quantities(transaction: BusinessTransaction, order_id: UUID) -> di
     return {variation_id: -int(quantity) for variation_id, quantity in rows}
 
 
+def record_order_movement(
+    transaction: BusinessTransaction,
+    variation: Variation,
+    reason: MovementReason,
+    quantity: int,
+    order_id: UUID,
+    moved_at: datetime,
+) -> None:
+    """Record a sale or a restore that happened at `moved_at`, possibly before the last count."""
+    record_movement(transaction, variation, reason, quantity, order_id=order_id)
+    if variation.counted_at and moved_at < variation.counted_at:
+        # The count already reflects the movement, which stays in the ledger for the order's sum.
+        record_movement(transaction, variation, "already_counted", -quantity)
+
+
 def take_stock(
     transaction: BusinessTransaction,
     order_id: UUID,
@@ -86,10 +101,7 @@ def take_stock(
     variations = load_tracked_variations(transaction, quantities)
     for variation in variations:
         quantity = quantities[variation.id]
-        record_movement(transaction, variation, "sale", -quantity, order_id=order_id)
-        if variation.counted_at and sold_at < variation.counted_at:
-            # The count already excluded these units. The sale stays in the ledger for a return.
-            record_movement(transaction, variation, "already_counted", quantity)
+        record_order_movement(transaction, variation, "sale", -quantity, order_id, sold_at)
     stamp_products(transaction, variations)
 
 
@@ -106,12 +118,15 @@ def move_stock_for_edit(
     stamp_products(transaction, variations)
 
 
-def restore_stock(transaction: BusinessTransaction, order_id: UUID) -> None:
+def restore_stock(
+    transaction: BusinessTransaction, order_id: UUID, restored_at: datetime | None = None
+) -> None:
+    moved_at = restored_at or transaction.now
     taken_quantities = get_taken_quantities(transaction, order_id)
     variations = load_tracked_variations(transaction, taken_quantities)
     for variation in variations:
         if quantity := taken_quantities[variation.id]:
-            record_movement(transaction, variation, "restore", quantity, order_id=order_id)
+            record_order_movement(transaction, variation, "restore", quantity, order_id, moved_at)
     stamp_products(transaction, variations)
 
 

@@ -36,10 +36,10 @@ class Event(BaseModel):
 
 
 def publish_events(events: Sequence[Event]) -> None:
-    """Send `events`. Call it after the commit: inside a transaction, NOTIFY takes a global lock."""
+    """Send each distinct event. Call it after the commit, as NOTIFY takes a global lock."""
     if not events:
         return
-    payloads = [event.model_dump_json() for event in events]
+    payloads = list(dict.fromkeys(event.model_dump_json() for event in events))
     try:
         with get_autocommit_engine().connect() as connection:
             connection.execute(NOTIFY_STATEMENT, {"payloads": payloads})

@@ -8,6 +8,7 @@ from contextlib import contextmanager, suppress
 from uuid import UUID
 
 import psycopg
+from pydantic import ValidationError
 
 from jualan.sync.events import NOTIFY_CHANNEL, Event
 
@@ -57,8 +58,16 @@ class EventHub:
             for business_id in self.queues_by_business:
                 self.dispatch_event(business_id, None)
             async for notification in connection.notifies():
-                event = Event.model_validate_json(notification.payload)
-                self.dispatch_event(event.business_id, event)
+                self.dispatch_payload(notification.payload)
+
+    def dispatch_payload(self, payload: str) -> None:
+        try:
+            event = Event.model_validate_json(payload)
+        except ValidationError:
+            # During a deployment, a newer worker can send a type that this one does not know.
+            logger.warning("Ignored an unknown event on channel %s", NOTIFY_CHANNEL)
+        else:
+            self.dispatch_event(event.business_id, event)
 
 
 event_hub = EventHub()

@@ -12,7 +12,7 @@ from sqlalchemy.exc import SQLAlchemyError
 
 from jualan.auth.dependencies import MemberCaller, authenticate_token, require_member
 from jualan.database import open_read_session
-from jualan.errors import ApiError
+from jualan.errors import ApiError, UnauthorizedError
 from jualan.sync.changes import load_business
 from jualan.sync.hub import EventQueue, event_hub
 
@@ -64,7 +64,8 @@ async def send_messages(websocket: WebSocket, token: str) -> None:
             revision = await run_in_threadpool(get_revision, member)
             await websocket.send_json({"type": "heartbeat", "revision": revision})
             await forward_events(websocket, queue, member)
-            await authenticate_member(token)
+            if (await authenticate_member(token)).business_id != member.business_id:
+                raise UnauthorizedError("The user has moved to another business.")
 
 
 async def wait_for_disconnect(websocket: WebSocket) -> None:
@@ -88,4 +89,5 @@ async def serve_socket(websocket: WebSocket) -> None:
     except* WebSocketDisconnect:
         close_code = None
     if close_code:
-        await websocket.close(close_code)
+        with suppress(WebSocketDisconnect):
+            await websocket.close(close_code)

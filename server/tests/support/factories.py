@@ -1,5 +1,6 @@
 """Request bodies, and calls that set up data through the API."""
 
+from datetime import timedelta
 from uuid import uuid4
 
 from jualan.periods import get_current_time
@@ -79,3 +80,41 @@ def move_order(account, order, *statuses):
 
 def get_analytics(owner, period="day", **parameters):
     return read_json(owner.get("/analytics", params={"period": period, **parameters}))
+
+
+def get_error(response):
+    return response.status_code, response.json().get("code")
+
+
+def post_status_change(account, order, from_status, to_status, **overrides):
+    change = build_status_change(from_status, to_status, **overrides)
+    return account.post(f"/orders/{order['id']}/status", json=change)
+
+
+def post_edit(account, order, **fields):
+    edit = {"id": generate_id(), "baseEditId": order["lastEditId"], **fields}
+    return account.post(f"/orders/{order['id']}/edits", json=edit)
+
+
+def edit_items(account, order, items, **pricing):
+    pricing = {"country": order["country"], "items": items, **pricing}
+    return read_json(post_edit(account, order, pricing=pricing))
+
+
+def pay_order(account, order, **overrides):
+    payment = {"id": generate_id(), "paymentMethod": "qr", **overrides}
+    return read_json(account.post(f"/orders/{order['id']}/payments", json=payment))
+
+
+def post_stock_adjustment(owner, product, kind, **fields):
+    variation_id = product["variations"][0]["id"]
+    adjustment = {"id": generate_id(), "variationId": variation_id, "kind": kind, **fields}
+    return owner.post(f"/products/{product['id']}/stock-adjustments", json=adjustment)
+
+
+def adjust_stock(owner, product, kind, **fields):
+    return read_json(post_stock_adjustment(owner, product, kind, **fields))
+
+
+def format_past_time(**duration):
+    return (get_current_time() - timedelta(**duration)).isoformat()
