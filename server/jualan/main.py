@@ -19,6 +19,7 @@ from jualan.health.router import router as health_router
 from jualan.imports.router import router as imports_router
 from jualan.media.router import router as media_router
 from jualan.orders.router import router as orders_router
+from jualan.product_reports.router import router as product_reports_router
 from jualan.products.router import router as products_router
 from jualan.proofs.router import router as proofs_router
 from jualan.shipments.router import router as shipments_router
@@ -53,6 +54,7 @@ for router in (
     sync_router,
     analytics_router,
     products_router,
+    product_reports_router,
     media_router,
     proofs_router,
     shipments_router,
