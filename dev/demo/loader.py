@@ -5,6 +5,7 @@ from datetime import datetime, timedelta
 from functools import partial
 from pathlib import Path
 from random import Random
+from typing import Literal
 from uuid import UUID, uuid4
 
 from PIL import Image
@@ -17,9 +18,12 @@ from jualan.auth.passwords import hash_password
 from jualan.auth.service import create_user
 from jualan.businesses.models import Business, Member
 from jualan.businesses.transaction import Actor, BusinessTransaction
+from jualan.daily_summary.schemas import CashDrawerUpdate
+from jualan.daily_summary.service import get_daily_summary, update_cash_drawer
 from jualan.database import begin_transaction
 from jualan.media.storage import StoredPhoto, store_photo
 from jualan.orders.transitions import VOID_STATUSES
+from jualan.periods import get_day_start_time, get_local_date
 from jualan.products.schemas import ProductCreate, StockAdjustment, VariationWrite
 from jualan.products.service import create_product, set_product_image
 from jualan.products.stock import adjust_stock
@@ -28,7 +32,9 @@ from jualan.proofs.service import add_proof
 DEMO_DIRECTORY = Path(__file__).parent
 BUSINESS_ID = derive_id("Kedai Demo")
 RANDOM_SEED = 7
-RESTOCK_INTERVAL = timedelta(days=31)
+# Stock is tracked for the last intervals only, which keeps the load time short.
+RESTOCK_COUNT = 2
+RESTOCK_INTERVAL = timedelta(days=5)
 PROOF_IMAGE_NAMES = ("proof-1", "proof-2", "proof-3")
 
 
@@ -57,7 +63,6 @@ def add_product(product: DemoProduct, transaction: BusinessTransaction) -> None:
             label=variation.label,
             sku=variation.sku,
             price=variation.price,
-            stock=variation.final_stock,
         )
         for variation in product.variations
         if variation.label
@@ -67,7 +72,6 @@ def add_product(product: DemoProduct, transaction: BusinessTransaction) -> None:
         name=product.name,
         sku=product.sku,
         base_price=product.base_price,
-        stock=product.variations[0].final_stock,
         variations=variations,
     )
     create_product(transaction, request)
@@ -75,24 +79,49 @@ def add_product(product: DemoProduct, transaction: BusinessTransaction) -> None:
         set_product_image(transaction, product.id, *store_artwork(product.image_name))
 
 
-def build_restock_steps(plans: list[OrderPlan], owner: Actor, start_at: datetime) -> Iterator[Step]:
-    """Restock what each interval will sell, so that stock ends at its opening level."""
+def build_stock_steps(plans: list[OrderPlan], owner: Actor, now: datetime) -> Iterator[Step]:
+    """Count the stock, then restock what each interval will sell, to end at the counted level."""
+    start_at = now - RESTOCK_COUNT * RESTOCK_INTERVAL
     quantities_by_interval: dict[int, Counter[UUID | None]] = defaultdict(Counter)
     for plan in plans:
-        if plan.final_status not in VOID_STATUSES:
+        if plan.created_at >= start_at and plan.final_status not in VOID_STATUSES:
             quantities = quantities_by_interval[(plan.created_at - start_at) // RESTOCK_INTERVAL]
             quantities.update({item.variation_id: item.qty for item in plan.request.items})
 
-    for interval_index, quantities in quantities_by_interval.items():
-        for product, variation in VARIATIONS:
-            variation_id = product.get_variation_id(variation)
-            quantity = quantities[variation_id]
-            if quantity and variation.final_stock is not None:
-                adjustment = StockAdjustment(
-                    id=uuid4(), variation_id=variation_id, kind="add", quantity=quantity
-                )
-                restock = partial(adjust_stock, product_id=product.id, adjustment=adjustment)
-                yield Step(start_at + interval_index * RESTOCK_INTERVAL, owner, restock)
+    for product, variation in VARIATIONS:
+        if variation.final_stock is None:
+            continue
+        variation_id = product.get_variation_id(variation)
+        adjust = partial(add_stock_adjustment, product.id, variation_id)
+        yield Step(start_at, owner, partial(adjust, "count", variation.final_stock))
+        for interval_index, quantities in quantities_by_interval.items():
+            if quantity := quantities[variation_id]:
+                restocked_at = start_at + interval_index * RESTOCK_INTERVAL
+                yield Step(restocked_at, owner, partial(adjust, "add", quantity))
+
+
+def add_stock_adjustment(
+    product_id: UUID,
+    variation_id: UUID,
+    kind: Literal["add", "count"],
+    quantity: int,
+    transaction: BusinessTransaction,
+) -> None:
+    adjustment = StockAdjustment(
+        id=uuid4(), variation_id=variation_id, kind=kind, quantity=quantity
+    )
+    adjust_stock(transaction, product_id, adjustment)
+
+
+def save_cash_drawers(transaction: BusinessTransaction) -> None:
+    """Set the float for today and yesterday, and count yesterday's drawer RM2.00 short."""
+    today = get_local_date(transaction.now)
+    yesterday = today - timedelta(days=1)
+    for day in (yesterday, today):
+        update_cash_drawer(transaction, day, "MYR", CashDrawerUpdate(opening_float=10000))
+    summary = get_daily_summary(transaction.session, BUSINESS_ID, yesterday)
+    count = CashDrawerUpdate(counted_cash=summary.currencies[0].cash_drawer.expected_cash - 200)
+    update_cash_drawer(transaction, yesterday, "MYR", count)
 
 
 def add_proofs(
@@ -128,6 +157,7 @@ def load_demo(now: datetime) -> int:
             phone="+60 5-241 0188",
             address="12, Jalan Panglima, 30000 Ipoh, Perak",
             created_at=start_at,
+            revision=1,
         )
         session.add(business)
         session.flush()
@@ -135,11 +165,11 @@ def load_demo(now: datetime) -> int:
 
         plans = generate_plans(Random(RANDOM_SEED), now)
         steps = [Step(start_at, owner, partial(add_product, product)) for product in PRODUCTS]
-        steps += build_restock_steps(plans, owner, start_at)
+        steps += build_stock_steps(plans, owner, now)
         for plan in plans:
             steps += build_order_steps(plan, members[plan.member_index], now)
         steps += build_proof_steps(plans, staff, now)
+        steps.append(Step(get_day_start_time(get_local_date(now)), owner, save_cash_drawers))
         for step in sorted(steps, key=lambda step: step.at):
-            business.revision += 1
             step.run(BusinessTransaction(session, business, step.actor, step.at))
     return len(plans)

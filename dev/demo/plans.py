@@ -81,7 +81,7 @@ def generate_order_times(random: Random, now: datetime, age_in_days: int) -> lis
     if age_in_days == 0:
         order_count, closing = TODAY_ORDER_COUNT, elapsed
     else:
-        trend = 0.8 + 1.6 * (1 - age_in_days / DAY_COUNT) ** 2 + 17 * exp(-age_in_days / 14)
+        trend = 0.5 + 1.1 * (1 - age_in_days / DAY_COUNT) ** 2 + 15 * exp(-age_in_days / 11)
         order_count = int(trend * WEEKDAY_FACTORS[day_start.weekday()] + random.random())
         closing = CLOSING_TIME
     fractions = [(index + random.uniform(-1, 2)) / order_count for index in range(order_count)]

@@ -21,7 +21,7 @@ from jualan.shipments.service import replace_shipment
 from jualan.shipments.timeline import Timeline, save_timeline
 
 # An older channel order arrives already completed, which keeps the load time short.
-FULL_HISTORY_AGE = timedelta(days=10)
+FULL_HISTORY_AGE = timedelta(days=3)
 STATUS_PATHS: dict[OrderStatus, tuple[OrderStatus, ...]] = {
     "new": (),
     "pending": ("pending",),
