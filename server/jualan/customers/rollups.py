@@ -80,7 +80,7 @@ def update_customer(transaction: BusinessTransaction, phone_e164: str) -> None:
             add_to_customer_count(transaction, -1)
         return
 
-    values = summary._asdict() | {
+    values: dict[str, Any] = summary._asdict() | {
         "is_name_missing": summary.name is None,
         "folded_name": fold_text(summary.name or "")[:MAX_FOLDED_NAME_LENGTH].strip(),
     }

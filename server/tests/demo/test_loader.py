@@ -1,6 +1,12 @@
+from datetime import datetime
+from random import Random
+
+import pytest
+
 from dev.demo.catalogue import VARIATIONS
-from dev.demo.loader import load_demo
-from jualan.periods import get_current_time
+from dev.demo.loader import RANDOM_SEED, load_demo
+from dev.demo.plans import TODAY_ORDER_COUNT, generate_plans
+from jualan.periods import LOCAL_TIME_ZONE, get_current_time, get_local_date
 from tests.support.accounts import Account
 from tests.support.factories import get_analytics, read_json
 
@@ -29,3 +35,13 @@ def test_demo_loads_once_and_fills_the_first_screens(client):
         str(product.get_variation_id(variation)): variation.final_stock
         for product, variation in VARIATIONS
     }
+
+
+@pytest.mark.parametrize("hour", [0, 6, 13, 23])
+def test_today_has_orders_in_the_past_at_any_hour(hour):
+    now = datetime(2026, 3, 2, hour, 5, tzinfo=LOCAL_TIME_ZONE)
+
+    times = [plan.created_at for plan in generate_plans(Random(RANDOM_SEED), now)]
+
+    assert max(times) <= now
+    assert [get_local_date(time) for time in times].count(now.date()) == TODAY_ORDER_COUNT

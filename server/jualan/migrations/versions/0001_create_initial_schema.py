@@ -55,6 +55,88 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_auth_session_user_id"), "auth_session", ["user_id"], unique=False)
     op.create_table(
+        "cash_drawer",
+        sa.Column("business_id", sa.Uuid(), nullable=False),
+        sa.Column("day", sa.Date(), nullable=False),
+        sa.Column("currency", sa.Text(), nullable=False),
+        sa.Column("opening_float", sa.BigInteger(), nullable=False),
+        sa.Column("counted_cash", sa.BigInteger(), nullable=True),
+        sa.Column("counted_by_name", sa.String(), nullable=True),
+        sa.Column("counted_at", sa.DateTime(timezone=True), nullable=True),
+        sa.CheckConstraint("opening_float >= 0 AND counted_cash >= 0", name="cash_drawer_check"),
+        sa.ForeignKeyConstraint(["business_id"], ["business.id"], ondelete="CASCADE"),
+        sa.PrimaryKeyConstraint("business_id", "day", "currency"),
+    )
+    op.create_table(
+        "customer",
+        sa.Column("business_id", sa.Uuid(), nullable=False),
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("phone_e164", sa.String(), nullable=False),
+        sa.Column("phone_digits", sa.String(), nullable=False),
+        sa.Column("name", sa.String(), nullable=True),
+        sa.Column("is_name_missing", sa.Boolean(), nullable=False),
+        sa.Column("folded_name", sa.String(), nullable=False),
+        sa.Column("address", sa.String(), nullable=True),
+        sa.Column("country", sa.Text(), nullable=False),
+        sa.Column("first_order_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("last_order_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("order_count", sa.Integer(), nullable=False),
+        sa.Column("myr_spend", sa.BigInteger(), nullable=False),
+        sa.Column("myr_order_count", sa.Integer(), nullable=False),
+        sa.Column("sgd_spend", sa.BigInteger(), nullable=False),
+        sa.Column("sgd_order_count", sa.Integer(), nullable=False),
+        sa.Column("bnd_spend", sa.BigInteger(), nullable=False),
+        sa.Column("bnd_order_count", sa.Integer(), nullable=False),
+        sa.ForeignKeyConstraint(["business_id"], ["business.id"], ondelete="CASCADE"),
+        sa.PrimaryKeyConstraint("business_id", "id"),
+        sa.UniqueConstraint("business_id", "phone_e164", name="customer_phone_key"),
+    )
+    op.create_index(
+        "ix_customer_bnd_spend",
+        "customer",
+        ["business_id", "bnd_spend", "myr_spend", "sgd_spend", "id"],
+        unique=False,
+    )
+    op.create_index(
+        "ix_customer_last_order_at",
+        "customer",
+        ["business_id", "last_order_at", "id"],
+        unique=False,
+    )
+    op.create_index(
+        "ix_customer_myr_spend",
+        "customer",
+        ["business_id", "myr_spend", "sgd_spend", "bnd_spend", "id"],
+        unique=False,
+    )
+    op.create_index(
+        "ix_customer_name",
+        "customer",
+        ["business_id", "is_name_missing", "folded_name", "id"],
+        unique=False,
+    )
+    op.create_index(
+        "ix_customer_search",
+        "customer",
+        ["business_id", "folded_name", "phone_digits"],
+        unique=False,
+        postgresql_using="gin",
+        postgresql_ops={"folded_name": "gin_trgm_ops", "phone_digits": "gin_trgm_ops"},
+    )
+    op.create_index(
+        "ix_customer_sgd_spend",
+        "customer",
+        ["business_id", "sgd_spend", "myr_spend", "bnd_spend", "id"],
+        unique=False,
+    )
+    op.create_table(
+        "customer_counter",
+        sa.Column("business_id", sa.Uuid(), nullable=False),
+        sa.Column("customer_count", sa.Integer(), nullable=False),
+        sa.ForeignKeyConstraint(["business_id"], ["business.id"], ondelete="CASCADE"),
+        sa.PrimaryKeyConstraint("business_id"),
+    )
+    op.create_table(
         "daily_sales",
         sa.Column("business_id", sa.Uuid(), nullable=False),
         sa.Column("day", sa.Date(), nullable=False),
@@ -258,6 +340,13 @@ def upgrade() -> None:
         unique=False,
         postgresql_using="gin",
         postgresql_ops={"phone_digits": "gin_trgm_ops"},
+    )
+    op.create_index(
+        "ix_sales_order_refund",
+        "sales_order",
+        ["business_id", "status_changed_at"],
+        unique=False,
+        postgresql_where=sa.text("status IN ('returned', 'cancelled') AND paid_at IS NOT NULL"),
     )
     op.create_index(
         "ix_sales_order_revision", "sales_order", ["business_id", "revision", "id"], unique=False
