@@ -1,6 +1,10 @@
+import logging
 import unicodedata
 
 from passlib.context import CryptContext
+
+# passlib logs a traceback as a warning because bcrypt 4.1 moved its version attribute.
+logging.getLogger("passlib.handlers.bcrypt").setLevel(logging.ERROR)
 
 # bcrypt reads only 72 bytes; bcrypt_sha256 hashes the password first, so none of it is ignored.
 password_context = CryptContext(schemes=["bcrypt_sha256"])

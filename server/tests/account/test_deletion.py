@@ -124,3 +124,13 @@ def test_invite_stays_used_after_its_user_is_deleted(client, owner):
     delete_account(account).raise_for_status()
 
     assert get_error(accept_invite(create_account(client), code)) == (409, "invite_used")
+
+
+def test_every_business_table_cascades():
+    tables = [table for table in SQLModel.metadata.sorted_tables if "business_id" in table.c]
+
+    assert [
+        table.name
+        for table in tables
+        if not any(key.ondelete == "CASCADE" for key in table.c.business_id.foreign_keys)
+    ] == []
