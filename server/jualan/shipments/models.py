@@ -11,6 +11,9 @@ from jualan.tables import BusinessRow, build_parent_constraint
 ShipmentStatus = Literal[
     "label_created", "picked_up", "in_transit", "out_for_delivery", "delivered", "failed"
 ]
+# A provider is one API. It serves one or more courier codes.
+CourierProvider = Literal["jnt", "ninja_van", "spx", "dhl"]
+CourierErrorCode = Literal["credentials_rejected", "rate_limited", "unreachable"]
 
 
 class Shipment(BusinessRow, table=True):
@@ -34,3 +37,20 @@ class Shipment(BusinessRow, table=True):
     last_checked_at: datetime | None = None
     # None when there is nothing to fetch.
     next_check_at: datetime | None = None
+
+
+class CourierAccount(BusinessRow, table=True):
+    __tablename__ = "courier_account"
+
+    provider: CourierProvider = Field(sa_type=Text, primary_key=True)
+    # A JSON object of the adapter's credential fields.
+    encrypted_credentials: str
+    encrypted_access_token: str | None = None
+    saved_at: datetime
+    # The outcome of the last request, if it failed.
+    error_code: CourierErrorCode | None = Field(default=None, sa_type=Text)
+    error_at: datetime | None = None
+    # Spaces requests for the courier's rate limit, and after an error.
+    next_request_at: datetime
+    # Set while a worker uses the account, so that no shipment is fetched twice at once.
+    lease_expires_at: datetime | None = None

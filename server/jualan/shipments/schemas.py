@@ -4,8 +4,8 @@ from uuid import UUID
 
 from pydantic import Field, model_validator
 
-from jualan.schemas import Code, OptionalCode, Schema
-from jualan.shipments.models import ShipmentStatus
+from jualan.schemas import Code, LongText, OptionalCode, Schema
+from jualan.shipments.models import CourierErrorCode, CourierProvider, ShipmentStatus
 
 SELF_DELIVERY_COURIERS = ("pickup", "own_delivery")
 
@@ -36,3 +36,32 @@ class ShipmentPublic(Schema):
     status: ShipmentStatus
     last_checked_at: datetime | None
     events: list[TrackingEvent]
+
+
+class CourierCredentialsWrite(Schema):
+    credentials: dict[Code, LongText] = Field(description="A value for each name in `fields`.")
+
+
+class CredentialFieldPublic(Schema):
+    name: str
+    is_secret: bool
+    is_numeric: bool
+
+
+class CourierAccountPublic(Schema):
+    provider: CourierProvider
+    couriers: list[str] = Field(description="The courier codes that these credentials track.")
+    fields: list[CredentialFieldPublic]
+    saved_at: datetime | None = Field(description="Null while no credentials are saved.")
+    error_code: CourierErrorCode | None = Field(description="Set if the last request failed.")
+    error_at: datetime | None
+
+
+class CourierAccountList(Schema):
+    items: list[CourierAccountPublic]
+
+
+class TrackedCouriers(Schema):
+    couriers: list[str] = Field(
+        description="Courier codes with a timeline. A Shopee order has one whatever its courier."
+    )

@@ -68,6 +68,20 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("business_id", "day", "currency"),
     )
     op.create_table(
+        "courier_account",
+        sa.Column("business_id", sa.Uuid(), nullable=False),
+        sa.Column("provider", sa.Text(), nullable=False),
+        sa.Column("encrypted_credentials", sa.String(), nullable=False),
+        sa.Column("encrypted_access_token", sa.String(), nullable=True),
+        sa.Column("saved_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("error_code", sa.Text(), nullable=True),
+        sa.Column("error_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("next_request_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("lease_expires_at", sa.DateTime(timezone=True), nullable=True),
+        sa.ForeignKeyConstraint(["business_id"], ["business.id"], ondelete="CASCADE"),
+        sa.PrimaryKeyConstraint("business_id", "provider"),
+    )
+    op.create_table(
         "customer",
         sa.Column("business_id", sa.Uuid(), nullable=False),
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -366,6 +380,19 @@ def upgrade() -> None:
         unique=False,
     )
     op.create_table(
+        "website_connection",
+        sa.Column("business_id", sa.Uuid(), nullable=False),
+        sa.Column("platform", sa.Text(), nullable=False),
+        sa.Column("key_hash", sa.String(), nullable=True),
+        sa.Column("encrypted_secret", sa.String(), nullable=True),
+        sa.Column("connected_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("last_delivery_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("signature_failed_at", sa.DateTime(timezone=True), nullable=True),
+        sa.ForeignKeyConstraint(["business_id"], ["business.id"], ondelete="CASCADE"),
+        sa.PrimaryKeyConstraint("business_id", "platform"),
+        sa.UniqueConstraint("key_hash"),
+    )
+    op.create_table(
         "delivery_proof",
         sa.Column("business_id", sa.Uuid(), nullable=False),
         sa.Column("order_id", sa.Uuid(), nullable=False),
@@ -487,6 +514,32 @@ def upgrade() -> None:
     )
     op.create_index(
         "ix_variation_product", "variation", ["business_id", "product_id"], unique=False
+    )
+    op.create_table(
+        "website_delivery",
+        sa.Column("business_id", sa.Uuid(), nullable=False),
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("platform", sa.Text(), nullable=False),
+        sa.Column("site_host", sa.String(), nullable=False),
+        sa.Column("body", sa.LargeBinary(), nullable=False),
+        sa.Column("received_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("external_ref", sa.String(), nullable=True),
+        sa.Column("failure_reason", sa.Text(), nullable=True),
+        sa.Column("failure_detail", sa.String(), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["business_id", "platform"],
+            ["website_connection.business_id", "website_connection.platform"],
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(["business_id"], ["business.id"], ondelete="CASCADE"),
+        sa.PrimaryKeyConstraint("business_id", "id"),
+    )
+    op.create_index(
+        "ix_website_delivery_unprocessed",
+        "website_delivery",
+        ["received_at"],
+        unique=False,
+        postgresql_where=sa.text("failure_reason IS NULL"),
     )
     op.create_table(
         "stock_movement",
