@@ -31,7 +31,7 @@ from jualan.proofs.service import add_proof
 
 DEMO_DIRECTORY = Path(__file__).parent
 BUSINESS_ID = derive_id("Kedai Demo")
-RANDOM_SEED = 7
+RANDOM_SEED = 8
 # Stock is tracked for the last intervals only, which keeps the load time short.
 RESTOCK_COUNT = 2
 RESTOCK_INTERVAL = timedelta(days=5)
