@@ -134,7 +134,8 @@ def list_customers(session: Session, business_id: UUID, query: CustomerListQuery
     customers = session.exec(statement).all()
     page = customers[: query.limit]
     has_more = len(customers) > query.limit
-    match_count = count_customers(session, business_id, query.q)
+    is_only_page = not has_more and not query.cursor
+    match_count = len(page) if is_only_page else count_customers(session, business_id, query.q)
     is_capped = bool(query.q) and match_count > MAX_SEARCH_COUNT
     return CustomerPage(
         items=[build_customer(customer, currency) for customer in page],

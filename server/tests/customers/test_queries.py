@@ -72,7 +72,7 @@ def test_search_count_is_capped(owner, monkeypatch):
     monkeypatch.setattr("jualan.customers.queries.MAX_SEARCH_COUNT", 2)
     create_customers(owner)
 
-    page = get_page(owner, q="a")
+    page = get_page(owner, q="a", limit=1)
 
     assert (page["totalCount"], page["isCapped"]) == (2, True)
 
