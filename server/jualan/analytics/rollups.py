@@ -6,7 +6,7 @@ from functools import cache
 from typing import Any, get_args
 from uuid import UUID
 
-from sqlalchemy.dialects.postgresql import Insert, insert
+from sqlalchemy import TextClause, text
 from sqlmodel import Session, SQLModel
 
 from jualan.analytics.models import DailySales, OrderCounter, ProductSales
@@ -17,17 +17,23 @@ from jualan.tables import get_table
 
 
 @cache
-def build_increment_statement(model: type[SQLModel]) -> Insert:
-    """Return an upsert that adds to every column of `model` outside its primary key."""
+def build_increment_statement(model: type[SQLModel]) -> TextClause:
+    """Return an upsert that adds to every column of `model` outside its primary key.
+
+    It is text because SQLAlchemy compiles `on_conflict_do_update` again on every execution.
+    """
     table = get_table(model)
-    statement = insert(model)
-    return statement.on_conflict_do_update(
-        index_elements=list(table.primary_key),
-        set_={
-            column.name: column + statement.excluded[column.name]
-            for column in table.columns
-            if not column.primary_key
-        },
+    column_names = table.columns.keys()
+    key_names = table.primary_key.columns.keys()
+    parameters = [f":{name}" for name in column_names]
+    increments = [
+        f"{name} = {table.name}.{name} + excluded.{name}"
+        for name in column_names
+        if name not in key_names
+    ]
+    return text(
+        f"INSERT INTO {table.name} ({', '.join(column_names)}) VALUES ({', '.join(parameters)}) "
+        f"ON CONFLICT ({', '.join(key_names)}) DO UPDATE SET {', '.join(increments)}"
     )
 
 
