@@ -15,7 +15,7 @@ def build_sample_order(external_ref: str) -> dict[str, Any]:
         "customerName": "Nurul Huda",
         "customerPhone": "012-345 6789",
         "address": "12 Jalan Melati 3, 43000 Kajang, Selangor",
-        "items": [{"sku": "TOTE-RED", "name": "Tote Bag (Red)", "unitPrice": 2500, "qty": 2}],
+        "items": [{"sku": "TOT-RED", "name": "Tote Bag", "unitPrice": 2500, "qty": 2}],
         "shippingFee": 800,
         "paymentMethod": "online",
     }

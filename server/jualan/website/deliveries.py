@@ -14,8 +14,14 @@ from sqlmodel import Session, col, delete, select, update
 from jualan.businesses.transaction import BusinessTransaction, begin_business_transaction
 from jualan.database import begin_transaction
 from jualan.errors import InvalidFieldError, NotFoundError, UnauthorizedError
-from jualan.orders.channel_import import CHANNEL_ACTOR, find_channel_order_id, import_channel_order
+from jualan.orders.channel_import import (
+    CHANNEL_ACTOR,
+    ChannelLine,
+    find_channel_order_id,
+    import_channel_order,
+)
 from jualan.orders.queries import get_order
+from jualan.orders.records import load_order
 from jualan.orders.schemas import OrderPublic
 from jualan.products.sku_matching import match_skus
 from jualan.website import custom, shopify, woocommerce
@@ -65,6 +71,20 @@ def delete_earlier_failures(session: Session, delivery: WebsiteDelivery, externa
     )
 
 
+def link_products(
+    transaction: BusinessTransaction, lines: list[ChannelLine], order_id: UUID | None
+) -> None:
+    """Match lines by SKU. Stored lines keep their link, so a changed catalogue moves no stock."""
+    stored_items = load_order(transaction, order_id).items if order_id else []
+    items_by_sku = {item.channel_item_ref: item for item in stored_items}
+    new_skus = {line.channel_item_ref for line in lines} - items_by_sku.keys()
+    matches = match_skus(transaction.session, transaction.business.id, new_skus)
+    for line in lines:
+        sku = line.channel_item_ref
+        if sku and (link := items_by_sku.get(sku) or matches.get(sku)):
+            line.product_id, line.variation_id = link.product_id, link.variation_id
+
+
 def import_order(
     transaction: BusinessTransaction, delivery: WebsiteDelivery, parsed: ParsedOrder
 ) -> UUID | None:
@@ -76,11 +96,7 @@ def import_order(
     if connection is None or not (parsed.can_update if order_id else parsed.can_create):
         return order_id
 
-    skus = [line.channel_item_ref for line in order.lines]
-    matches = match_skus(session, delivery.business_id, skus)
-    for line in order.lines:
-        if match := matches.get(line.channel_item_ref or ""):
-            line.product_id, line.variation_id = match.product_id, match.variation_id
+    link_products(transaction, order.lines, order_id)
     # Platforms report whole seconds.
     is_history_import = order.created_at < connection.connected_at.replace(microsecond=0)
     return import_channel_order(transaction, replace(order, is_history_import=is_history_import))

@@ -182,8 +182,6 @@ def parse_order(body: bytes) -> ParsedOrder | None:
             order.note,
         ),
         payment_method="online" if order.financial_status in PAID_STATUSES else None,
-        # The payload has no payment time; this applies to the first delivery that is paid.
-        paid_at=order.updated_at,
         shipment=convert_fulfillment(fulfillment) if fulfillment else None,
     )
     return ParsedOrder(channel_order)

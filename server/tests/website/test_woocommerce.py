@@ -88,6 +88,23 @@ def test_order_from_before_connection_moves_no_stock(owner, woocommerce):
     assert get_stock(owner, product) == 5
 
 
+def test_update_keeps_link_to_deleted_product(owner, woocommerce):
+    product = create_product(owner, sku="TOTE-RED", stock=5)
+    import_order(woocommerce)
+    owner.delete(f"/products/{product['id']}").raise_for_status()
+
+    assert import_order(woocommerce, status="completed")["items"][0]["productId"] == product["id"]
+
+
+def test_update_takes_no_stock_from_product_added_later(owner, woocommerce):
+    import_order(woocommerce)
+    product = create_product(owner, sku="TOTE-RED", stock=5)
+
+    import_order(woocommerce, status="completed")
+
+    assert get_stock(owner, product) == 5
+
+
 def test_deletion_notice_keeps_order(owner, woocommerce):
     order = import_order(woocommerce)
 
