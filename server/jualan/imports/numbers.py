@@ -20,6 +20,7 @@ CURRENCY_BY_SYMBOL: dict[str, Currency] = {
     "BND": "BND",
 }
 CURRENCY_SYMBOL = re.compile("|".join(map(re.escape, CURRENCY_BY_SYMBOL)))
+ACCOUNTING_NEGATIVE = re.compile(r"\((.+)\)|(.+)-")
 NUMBER_PATTERNS = {
     ".": re.compile(r"(\d*|[1-9]\d{0,2}(?:[, ']\d{3})+)(?:\.(\d*))?", re.ASCII),
     ",": re.compile(r"(\d*|[1-9]\d{0,2}(?:[. ']\d{3})+)(?:,(\d*))?", re.ASCII),
@@ -27,12 +28,15 @@ NUMBER_PATTERNS = {
 
 
 def split_currency(text: str) -> tuple[str, Currency | None]:
-    """Return `text` without a leading or trailing currency symbol, and the symbol's currency."""
+    """Return `text` without a leading or trailing currency symbol, and the symbol's currency.
+
+    A bare `$` names no currency.
+    """
     text = unicodedata.normalize("NFKC", text).upper()
     match = CURRENCY_SYMBOL.search(text)
     if match and (match.start() == 0 or match.end() == len(text)):
         return text.replace(match[0], "", 1).strip(), CURRENCY_BY_SYMBOL[match[0]]
-    return text, None
+    return text.removeprefix("$").strip(), None
 
 
 def list_interpretations(text: str) -> dict[str, Decimal]:
@@ -40,6 +44,8 @@ def list_interpretations(text: str) -> dict[str, Decimal]:
     if len(text) > MAX_NUMBER_LENGTH:
         return {}
     text = unicodedata.normalize("NFKC", text).replace("−", "-").replace("’", "'")
+    if match := ACCOUNTING_NEGATIVE.fullmatch(text):
+        text = f"-{match[1] or match[2]}"
     sign = "-" if text.startswith("-") else ""
     unsigned_text = text[1:] if text.startswith(("-", "+")) else text
     values = {}

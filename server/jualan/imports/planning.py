@@ -177,6 +177,8 @@ def plan_variations(
     is_product_changed = stored is not None and product != stored.record
     matches = match_variations(parsed.variations, existing)
     for variation, match in zip(parsed.variations, matches, strict=True):
+        if variation.row.dollar_field_name and product.currency == "MYR":
+            variation.row.add_error("ambiguous_currency", variation.row.dollar_field_name)
         if match:
             record = build_updated_variation(plan, variation, match, product)
         else:

@@ -9,6 +9,7 @@ MAX_LISTED_PROBLEM_COUNT = 100
 MAX_PARAMETER_LENGTH = 120
 
 ProblemCode = Literal[
+    "ambiguous_currency",
     "ambiguous_number",
     "currency_mismatch",
     "duplicate_column",

@@ -1,7 +1,9 @@
-from typing import Annotated
+from collections.abc import Callable, Coroutine
+from typing import Annotated, Any
 
-from fastapi import APIRouter, File
+from fastapi import APIRouter, File, Request, Response
 from fastapi.responses import StreamingResponse
+from fastapi.routing import APIRoute
 
 from jualan.auth.dependencies import CurrentOwner
 from jualan.businesses.transaction import begin_business_transaction
@@ -16,18 +18,38 @@ from jualan.imports.schemas import ImportCreate, ImportPreview, ImportResult, Im
 from jualan.imports.table import MAX_FILE_BYTES
 from jualan.sync.changes import load_business
 
+MAX_MULTIPART_OVERHEAD_BYTES = 16 * 1024
 TEMPLATE_ROWS: list[list[Cell]] = [
     ["Tote Bag", "Red", "TOTE-RED", None, "25.00", None, 10, 3, "Yes"],
     ["Tote Bag", "Blue", "TOTE-BLUE", None, "27.00", None, 8, 3, "Yes"],
     ["Gift Wrap", None, "WRAP", None, "3.50", None, None, None, "Yes"],
 ]
 
-router = APIRouter(prefix="/imports/products", tags=["imports"])
+
+def check_file_size(byte_count: int) -> None:
+    if byte_count > MAX_FILE_BYTES:
+        raise FileTooLargeError(f"file exceeds {MAX_FILE_BYTES} bytes.")
+
+
+class SizeLimitedRoute(APIRoute):
+    """Checks Content-Length first. FastAPI receives the whole body before any dependency runs."""
+
+    def get_route_handler(self) -> Callable[[Request], Coroutine[Any, Any, Response]]:
+        handle_request = super().get_route_handler()
+
+        async def handle_limited_request(request: Request) -> Response:
+            body_byte_count = int(request.headers.get("content-length", 0))
+            check_file_size(body_byte_count - MAX_MULTIPART_OVERHEAD_BYTES)
+            return await handle_request(request)
+
+        return handle_limited_request
+
+
+router = APIRouter(prefix="/imports/products", tags=["imports"], route_class=SizeLimitedRoute)
 
 
 def parse_upload(request: ImportUpload) -> ParsedFile:
-    if (request.file.size or 0) > MAX_FILE_BYTES:
-        raise FileTooLargeError(f"file exceeds {MAX_FILE_BYTES} bytes.")
+    check_file_size(request.file.size or 0)
     return parse_file(request.file.file.read(), request.store)
 
 
@@ -50,6 +72,8 @@ def preview_import(owner: CurrentOwner, request: Annotated[ImportUpload, File()]
 def apply_import(owner: CurrentOwner, request: Annotated[ImportCreate, File()]) -> ImportResult:
     """Import every row or none. A repeat of `id` returns the first result and changes nothing."""
     parsed_file = parse_upload(request)
-    service.require_no_errors(parsed_file.table.errors)
+    with open_read_session() as session:
+        business = load_business(session, owner.business_id)
+        prepared = service.prepare_import(session, business, parsed_file, request)
     with begin_business_transaction(owner.business_id, owner.actor) as transaction:
-        return service.apply_import(transaction, parsed_file, request)
+        return service.apply_import(transaction, prepared, request)

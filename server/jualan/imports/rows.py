@@ -30,6 +30,8 @@ class Row:
     cells: dict[str, str]
     # The currency that the cells read so far have named.
     currency: Currency | None = None
+    # A price written with a bare "$", which fits SGD and BND only.
+    dollar_field_name: str | None = None
 
     def add_error(self, code: ProblemCode, field_name: str, **parameters: str | int) -> None:
         parameters = {"value": self.get_text(field_name), **parameters}
@@ -61,7 +63,7 @@ class Row:
         return label[:MAX_NAME_LENGTH]
 
     def read_flag(self, field_name: str) -> bool | None:
-        text = self.get_text(field_name).lower()
+        text = self.get_text(field_name).lower().removesuffix(".0")
         if text and text not in FLAG_VALUES:
             self.add_error("invalid_flag", field_name)
         return FLAG_VALUES.get(text)
@@ -73,7 +75,7 @@ class Row:
 
     def read_currency(self, field_name: str) -> None:
         remainder, currency = split_currency(self.get_text(field_name))
-        if remainder:
+        if field_name in self.cells and (remainder or not currency):
             self.add_error("invalid_currency", field_name)
         self.set_currency(field_name, currency)
 
@@ -92,6 +94,8 @@ class Row:
             # Not None, which would report the same cell again as a missing price.
             return 0
         self.set_currency(field_name, currency)
+        if text.startswith("$"):
+            self.dollar_field_name = field_name
         if qualifier := self.table.format == "jualan" and self.table.columns[field_name].qualifier:
             self.set_currency(field_name, split_currency(qualifier)[1])
         return amount

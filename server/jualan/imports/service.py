@@ -1,4 +1,6 @@
-from sqlmodel import Session
+from dataclasses import dataclass
+
+from sqlmodel import Session, col, select
 
 from jualan.businesses.models import Business
 from jualan.businesses.transaction import BusinessTransaction
@@ -11,6 +13,16 @@ from jualan.imports.problems import ProblemList
 from jualan.imports.schemas import ImportCreate, ImportPreview, ImportResult, ImportUpload
 from jualan.money import CURRENCY_BY_COUNTRY
 from jualan.periods import get_current_time
+from jualan.products.models import Product
+
+
+@dataclass(frozen=True)
+class PreparedImport:
+    """A plan made without the business lock, from the catalogue as of `revision` or later."""
+
+    parsed_file: ParsedFile
+    plan: Plan
+    revision: int
 
 
 def plan_import(
@@ -53,15 +65,31 @@ def require_no_errors(errors: ProblemList) -> None:
         )
 
 
+def prepare_import(
+    session: Session, business: Business, parsed_file: ParsedFile, request: ImportCreate
+) -> PreparedImport:
+    plan = plan_import(session, business, parsed_file, request)
+    return PreparedImport(parsed_file, plan, business.revision)
+
+
+def is_plan_stale(transaction: BusinessTransaction, prepared: PreparedImport) -> bool:
+    changed_ids = select(Product.id).where(
+        Product.business_id == transaction.business.id, col(Product.revision) > prepared.revision
+    )
+    return transaction.session.exec(changed_ids.limit(1)).first() is not None
+
+
 def apply_import(
-    transaction: BusinessTransaction, parsed_file: ParsedFile, request: ImportCreate
+    transaction: BusinessTransaction, prepared: PreparedImport, request: ImportCreate
 ) -> ImportResult:
     session, business = transaction.session, transaction.business
     if record := session.get(ProductImport, (business.id, request.id)):
         return ImportResult.model_validate(record)
-    # Planned under the lock, so that a sale since the preview cannot unbalance the ledger.
-    plan = plan_import(session, business, parsed_file, request)
-    require_no_errors(parsed_file.table.errors)
+    plan, errors = prepared.plan, prepared.parsed_file.table.errors
+    # A sale or an edit since the plan was made would otherwise be overwritten.
+    if not errors.count and is_plan_stale(transaction, prepared):
+        plan = plan_import(session, business, prepared.parsed_file, request)
+    require_no_errors(errors)
     write_changes(transaction, plan.changes)
     counts = plan.build_counts()
     session.add(

@@ -24,6 +24,7 @@ MAX_ROW_NUMBER = 1_048_576
 MAX_HEADER_ROW_NUMBER = 20
 MAX_HEADER_OFFSET = 32 * 1024
 DELIMITERS = ",;\t|"
+TOTAL_ROW_LABELS = {"total", "grand total", "jumlah", "jumlah besar"}
 NUMBER_FIELDS = ("price", "base_price", "default_price", "sale_price", "stock", "low_stock")
 
 # A product description in HTML can exceed the default limit of 128 KiB.
@@ -123,6 +124,16 @@ def read_rows(table: Table, text: str) -> None:
         table.errors.add("malformed_row", row_number + 1, None)
 
 
+def remove_total_row(table: Table) -> None:
+    row_number, row = next(reversed(table.rows.items()), (0, {}))
+    field_name, label = next(iter(row.items()), ("", ""))
+    # An exported product may itself be named "Total".
+    is_product = "product_id" in row or (field_name != "name" and "name" in row)
+    if label.lower().rstrip(":") in TOTAL_ROW_LABELS and not is_product:
+        table.warnings.add("row_skipped", row_number, table.get_title(field_name), value=label)
+        del table.rows[row_number]
+
+
 def infer_decimal_separators(table: Table) -> None:
     """Decide what `1,250` means in each column from its other numbers, or else from the file's."""
     separators_by_field = {
@@ -141,6 +152,7 @@ def read_table(content: bytes, store: str | None) -> Table:
     table = find_header(text)
     select_columns(table, store)
     read_rows(table, text)
+    remove_total_row(table)
     if not table.rows and not table.errors.count:
         raise NoProductsError("file has a header and no product rows.")
     infer_decimal_separators(table)

@@ -32,6 +32,17 @@ def test_spreadsheet_variants_give_the_same_product(owner, content):
     assert list_catalogue_rows(owner) == [("Café 月饼", "", "007", 125050, 1200)]
 
 
+@pytest.mark.parametrize("stock", ["-2", "(2)", "2-", "−2.00"])
+def test_negative_stock_notations(owner, stock):
+    import_file(owner, f"{HEADER}Teh,,1,{stock}")
+    assert list_catalogue_rows(owner) == [("Teh", "", None, 100, -2)]
+
+
+def test_dollar_sign_is_accepted_for_a_dollar_currency(owner):
+    [row] = preview_file(owner, HEADER + "Teh,,$2.50,", currency="SGD")["sampleRows"]
+    assert (row["price"], row["currency"]) == (250, "SGD")
+
+
 def test_name_in_merged_cells_applies_to_the_following_variations(owner):
     import_file(owner, "Name,Variation,Price\nTote,Red,25\n,Blue,27")
     assert [row[:2] for row in list_catalogue_rows(owner)] == [("Tote", "Red"), ("Tote", "Blue")]
@@ -42,6 +53,7 @@ def test_name_in_merged_cells_applies_to_the_following_variations(owner):
     [
         ("Title row\n\n" + HEADER + "\nTeh,,abc,", ("invalid_number", 5, "Price")),
         (HEADER + "Teh,,1.250,", ("ambiguous_number", 2, "Price")),
+        (HEADER + "Teh,,$5,", ("ambiguous_currency", 2, "Price")),
         (HEADER + "Teh,,1.2345,", ("too_many_decimals", 2, "Price")),
         (HEADER + "Teh,,-1,", ("number_out_of_range", 2, "Price")),
         (HEADER + "Teh,,1,99999999", ("number_out_of_range", 2, "Stock")),
@@ -93,6 +105,11 @@ def test_preview_lists_ignored_columns(owner):
 def test_unreadable_file_is_refused(owner, content, expected_status, expected_code):
     response = post_preview(owner, content)
     assert (response.status_code, response.json()["code"]) == (expected_status, expected_code)
+
+
+def test_declared_size_is_refused_without_reading_the_body(owner):
+    headers = {"Content-Length": str(2 * MAX_FILE_BYTES)}
+    assert owner.post("/imports/products/preview", headers=headers).status_code == 413
 
 
 def test_file_at_the_row_limit_imports(owner):

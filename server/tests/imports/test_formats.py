@@ -78,6 +78,11 @@ def test_newer_shopify_template(owner):
     assert list_hidden_names(owner) == ["Pin"]
 
 
+def test_total_row_is_skipped_with_a_warning(owner):
+    preview = preview_file(owner, SHOPIFY + "Total,,,,,,,4,189.80,,")
+    assert list_problems(preview["errors"] + preview["warnings"]) == [("row_skipped", 6, "Handle")]
+
+
 def test_handle_identifies_a_renamed_product_without_sku(owner):
     import_file(owner, SHOPIFY)
     import_file(owner, SHOPIFY.replace("Pin", "Brooch"))

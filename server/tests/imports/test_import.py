@@ -6,6 +6,7 @@ import pytest
 from sqlmodel import select
 
 from jualan.database import open_read_session
+from jualan.imports import service
 from jualan.products.models import StockMovement
 from tests.support.factories import (
     build_item,
@@ -71,6 +72,20 @@ def test_stock_column_is_a_count_in_the_ledger(owner):
     create_sale(owner, items=[build_item(product, qty=2)])
     assert import_file(owner, HEADER + "Kuih,,,4.35,12")["stockChangeCount"] == 1
     assert get_stock(owner, product) == 12
+    assert list_movements() == [("opening", 5, 5), ("sale", -2, 3), ("count", 9, 12)]
+
+
+def test_sale_between_planning_and_the_lock_keeps_the_ledger_exact(owner, monkeypatch):
+    product = create_product(owner, name="Kuih", stock=5)
+    prepare_import = service.prepare_import
+
+    def prepare_import_and_sell(*arguments):
+        prepared = prepare_import(*arguments)
+        create_sale(owner, items=[build_item(product, qty=2)])
+        return prepared
+
+    monkeypatch.setattr(service, "prepare_import", prepare_import_and_sell)
+    import_file(owner, HEADER + "Kuih,,,4.35,12")
     assert list_movements() == [("opening", 5, 5), ("sale", -2, 3), ("count", 9, 12)]
 
 

@@ -6,8 +6,6 @@ from jualan.imports.parsed import ParsedProduct, build_variation, normalize_key
 from jualan.imports.rows import Row, iterate_rows
 from jualan.imports.table import Table
 
-TOTAL_ROW_NAMES = {"total", "grand total", "jumlah", "jumlah besar"}
-
 
 def read_id(row: Row, field_name: str) -> UUID | None:
     """Return the cell's UUID, or one derived from another system's identifier."""
@@ -17,14 +15,6 @@ def read_id(row: Row, field_name: str) -> UUID | None:
         return UUID(text)
     except ValueError:
         return uuid5(NAMESPACE_URL, f"{field_name}:{text}")
-
-
-def is_total_row(row: Row) -> bool:
-    return (
-        row.number == next(reversed(row.table.rows))
-        and row.get_text("name").lower() in TOTAL_ROW_NAMES
-        and "product_id" not in row.cells
-    )
 
 
 def read_product(row: Row, name: str, product_id: UUID | None) -> ParsedProduct:
@@ -45,9 +35,6 @@ def read_products(table: Table) -> list[ParsedProduct]:
     products_by_key: dict[UUID | tuple[str, str], ParsedProduct] = {}
     name = ""
     for row in iterate_rows(table):
-        if is_total_row(row):
-            row.add_warning("row_skipped", "name")
-            continue
         label = row.read_name("label")
         # Merged cells leave the name on a product's first row only.
         name = row.read_name("name") or (name if label else "")
