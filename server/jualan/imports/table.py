@@ -23,6 +23,8 @@ MAX_ROW_COUNT = 20_000
 MAX_ROW_NUMBER = 1_048_576
 MAX_HEADER_ROW_NUMBER = 20
 MAX_HEADER_OFFSET = 32 * 1024
+# Above every field's limit, so truncation bounds the work per cell and hides no error.
+MAX_CELL_LENGTH = 500
 DELIMITERS = ",;\t|"
 TOTAL_ROW_LABELS = {"total", "grand total", "jumlah", "jumlah besar"}
 NUMBER_FIELDS = ("price", "base_price", "default_price", "sale_price", "stock", "low_stock")
@@ -54,6 +56,10 @@ class Table:
         return [title for index, title in enumerate(self.header) if title and index not in indexes]
 
 
+def clean_cell(text: str) -> str:
+    return clean_text(text)[:MAX_CELL_LENGTH]
+
+
 def decode_file(content: bytes) -> str:
     try:
         return content.decode("utf-8-sig")
@@ -69,7 +75,7 @@ def find_header(text: str) -> Table:
         records = csv.reader(lines, delimiter=delimiter, skipinitialspace=True)
         for row_number, cells in enumerate(islice(records, MAX_HEADER_ROW_NUMBER), 1):
             if file_format := detect_format(cells):
-                return Table(file_format, delimiter, list(map(clean_text, cells)), row_number)
+                return Table(file_format, delimiter, list(map(clean_cell, cells)), row_number)
     raise HeaderNotFoundError(
         f"file has no header with Name and Price columns in its first {MAX_HEADER_ROW_NUMBER} "
         'rows. Start from the template and save it as "CSV UTF-8".'
@@ -102,7 +108,7 @@ def add_row(table: Table, row_number: int, cells: list[str]) -> None:
     row = {
         field_name: text
         for field_name, column in table.columns.items()
-        if column.index < len(cells) and (text := clean_text(cells[column.index]))
+        if column.index < len(cells) and (text := clean_cell(cells[column.index]))
     }
     is_repeated_header = all(row.get(name) == table.get_title(name) for name in table.columns)
     if row and not is_repeated_header:
