@@ -380,6 +380,53 @@ def upgrade() -> None:
         unique=False,
     )
     op.create_table(
+        "shopee_authorization",
+        sa.Column("business_id", sa.Uuid(), nullable=False),
+        sa.Column("state_hash", sa.String(), nullable=False),
+        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(["business_id"], ["business.id"], ondelete="CASCADE"),
+        sa.PrimaryKeyConstraint("business_id", "state_hash"),
+        sa.UniqueConstraint("state_hash"),
+    )
+    op.create_table(
+        "shopee_connection",
+        sa.Column("business_id", sa.Uuid(), nullable=False),
+        sa.Column("shop_id", sa.BigInteger(), nullable=False),
+        sa.Column("shop_name", sa.String(), nullable=True),
+        sa.Column("encrypted_access_token", sa.String(), nullable=False),
+        sa.Column("encrypted_refresh_token", sa.String(), nullable=False),
+        sa.Column("access_token_expires_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("needs_reconnect", sa.Boolean(), nullable=False),
+        sa.Column("connected_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("polled_until", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("next_poll_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("last_synced_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("last_error_code", sa.Text(), nullable=True),
+        sa.Column("last_error_detail", sa.String(), nullable=True),
+        sa.Column("last_error_at", sa.DateTime(timezone=True), nullable=True),
+        sa.ForeignKeyConstraint(["business_id"], ["business.id"], ondelete="CASCADE"),
+        sa.PrimaryKeyConstraint("business_id"),
+        sa.UniqueConstraint("shop_id"),
+    )
+    op.create_index(
+        op.f("ix_shopee_connection_next_poll_at"),
+        "shopee_connection",
+        ["next_poll_at"],
+        unique=False,
+    )
+    op.create_table(
+        "shopee_listing",
+        sa.Column("business_id", sa.Uuid(), nullable=False),
+        sa.Column("id", sa.String(), nullable=False),
+        sa.Column("name", sa.String(), nullable=False),
+        sa.Column("variation_label", sa.String(), nullable=True),
+        sa.Column("model_sku", sa.String(), nullable=True),
+        sa.Column("item_sku", sa.String(), nullable=True),
+        sa.Column("variation_id", sa.Uuid(), nullable=True),
+        sa.ForeignKeyConstraint(["business_id"], ["business.id"], ondelete="CASCADE"),
+        sa.PrimaryKeyConstraint("business_id", "id"),
+    )
+    op.create_table(
         "website_connection",
         sa.Column("business_id", sa.Uuid(), nullable=False),
         sa.Column("platform", sa.Text(), nullable=False),
@@ -447,6 +494,13 @@ def upgrade() -> None:
         sa.ForeignKeyConstraint(["business_id"], ["business.id"], ondelete="CASCADE"),
         sa.PrimaryKeyConstraint("business_id", "order_id", "id"),
     )
+    op.create_index(
+        "ix_order_item_unmatched",
+        "order_item",
+        ["business_id", "channel_item_ref"],
+        unique=False,
+        postgresql_where=sa.text("product_id IS NULL AND channel_item_ref IS NOT NULL"),
+    )
     op.create_table(
         "shipment",
         sa.Column("business_id", sa.Uuid(), nullable=False),
@@ -472,6 +526,72 @@ def upgrade() -> None:
         ["next_check_at"],
         unique=False,
         postgresql_where=sa.text("next_check_at IS NOT NULL"),
+    )
+    op.create_table(
+        "shopee_order_sync",
+        sa.Column("business_id", sa.Uuid(), nullable=False),
+        sa.Column("order_sn", sa.String(), nullable=False),
+        sa.Column("due_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("lease_id", sa.Uuid(), nullable=True),
+        sa.Column("attempt_count", sa.Integer(), nullable=False),
+        sa.Column("checkout", postgresql.JSONB(astext_type=sa.Text()), nullable=True),
+        sa.Column("ordered_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("failure_reason", sa.Text(), nullable=True),
+        sa.Column("failure_detail", sa.String(), nullable=True),
+        sa.Column("failed_at", sa.DateTime(timezone=True), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["business_id"], ["shopee_connection.business_id"], ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("business_id", "order_sn"),
+    )
+    op.create_index(
+        "ix_shopee_order_sync_due_at",
+        "shopee_order_sync",
+        ["due_at"],
+        unique=False,
+        postgresql_where=sa.text("due_at IS NOT NULL"),
+    )
+    op.create_index(
+        "ix_shopee_order_sync_failed_at",
+        "shopee_order_sync",
+        ["business_id", "failed_at"],
+        unique=False,
+        postgresql_where=sa.text("failed_at IS NOT NULL"),
+    )
+    op.create_index(
+        "ix_shopee_order_sync_ordered_at",
+        "shopee_order_sync",
+        ["business_id", "ordered_at"],
+        unique=False,
+    )
+    op.create_table(
+        "shopee_product_import",
+        sa.Column("business_id", sa.Uuid(), nullable=False),
+        sa.Column("status", sa.Text(), nullable=False),
+        sa.Column("due_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("created_count", sa.Integer(), nullable=False),
+        sa.Column("matched_count", sa.Integer(), nullable=False),
+        sa.Column("skipped_count", sa.Integer(), nullable=False),
+        sa.Column("error_code", sa.Text(), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["business_id"], ["shopee_connection.business_id"], ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("business_id"),
+    )
+    op.create_table(
+        "shopee_return",
+        sa.Column("business_id", sa.Uuid(), nullable=False),
+        sa.Column("order_sn", sa.String(), nullable=False),
+        sa.Column("return_sn", sa.String(), nullable=False),
+        sa.Column("status", sa.String(), nullable=False),
+        sa.Column("is_refund_only", sa.Boolean(), nullable=False),
+        sa.Column("unit_count", sa.Integer(), nullable=False),
+        sa.Column("refund_amount", sa.BigInteger(), nullable=False),
+        sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["business_id"], ["shopee_connection.business_id"], ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("business_id", "order_sn", "return_sn"),
     )
     op.create_table(
         "status_event",
