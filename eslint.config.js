@@ -41,6 +41,12 @@ const MISSING_ON_HERMES = {
   ],
 };
 
+const DATE_FNS_INDEX = {
+  name: 'date-fns',
+  message:
+    'Import one function, such as date-fns/format: Metro bundles a whole index.',
+};
+
 module.exports = [
   {
     ignores: [
@@ -58,6 +64,8 @@ module.exports = [
     settings: {'import/ignore': ['node_modules']},
     rules: {
       'import/named': 'error',
+      // `observer(function Name() {})` repeats the name so that React can display it.
+      'no-shadow': 'off',
       'no-undef': 'error',
       'no-unused-vars': ['error', {ignoreRestSiblings: true}],
     },
@@ -80,6 +88,7 @@ module.exports = [
         },
       ],
       'no-console': 'error',
+      'no-restricted-imports': ['error', {paths: [DATE_FNS_INDEX]}],
       'no-restricted-globals': ['error', ...MISSING_ON_HERMES.globals],
       'no-restricted-properties': ['error', ...MISSING_ON_HERMES.properties],
       'no-restricted-syntax': [
@@ -97,7 +106,10 @@ module.exports = [
     rules: {
       'no-restricted-imports': [
         'error',
-        {patterns: ['react', 'react-native*', '@react-native*']},
+        {
+          paths: [DATE_FNS_INDEX],
+          patterns: ['react', 'react-native*', '@react-native*'],
+        },
       ],
     },
   },

@@ -1,7 +1,7 @@
 const TRANSFORMED_PACKAGES = [
   '@bam.tech',
+  '@date-fns',
   '@dr.pogodin',
-  '@gorhom',
   '@react-native',
   '@react-navigation',
   '@shopify',
@@ -15,6 +15,7 @@ const sharedConfig = {
   resolver: 'react-native-reanimated/jest/resolver',
   roots: ['<rootDir>/src', '<rootDir>/dev'],
   setupFiles: ['<rootDir>/dev/testing/setup.js'],
+  setupFilesAfterEnv: ['<rootDir>/dev/testing/setupAfterEnvironment.js'],
   transformIgnorePatterns: [
     `node_modules/(?!${TRANSFORMED_PACKAGES.join('|')})`,
   ],

@@ -1,0 +1,75 @@
+import {getNationalDigits, getPhoneQueryDigits} from './phones';
+
+/** Removes case and accents. The server's `fold_text` gives the same result. */
+export function foldText(text) {
+  return text
+    .normalize('NFKD')
+    .replace(/[\u0300-\u036f]/g, '')
+    .toLowerCase();
+}
+
+/** Rows are immutable, so a value derived from one is computed once. */
+function memoizeByRow(derive) {
+  const values = new WeakMap();
+  return row => {
+    if (!values.has(row)) {
+      values.set(row, derive(row));
+    }
+    return values.get(row);
+  };
+}
+
+function foldTexts(texts) {
+  return foldText(texts.filter(Boolean).join('\n'));
+}
+
+const getOrderSearchKeys = memoizeByRow(order => ({
+  text: foldTexts([
+    order.customerName,
+    order.shipment?.trackingNumber,
+    order.number && `#${order.number}`,
+    order.shortReference,
+    order.externalRef,
+  ]),
+  phoneDigits: getNationalDigits(order.customerPhone ?? ''),
+}));
+
+/** Starts with the folded name, so it also serves as the product's sort key. */
+export const getProductSearchText = memoizeByRow(product =>
+  foldTexts([
+    product.name,
+    product.sku,
+    product.barcode,
+    ...product.variations.flatMap(({label, sku, barcode}) => [
+      label,
+      sku,
+      barcode,
+    ]),
+  ]),
+);
+
+/** Matches as `GET /orders?q=` does. */
+export function searchOrders(orders, query) {
+  const text = foldText(query.trim());
+  const digits = getPhoneQueryDigits(query);
+  if (!text) {
+    return orders;
+  }
+  return orders.filter(order => {
+    const keys = getOrderSearchKeys(order);
+    return (
+      keys.text.includes(text) || (digits && keys.phoneDigits.includes(digits))
+    );
+  });
+}
+
+/** Keeps the products whose name, SKUs, barcodes and options contain every word of `query`. */
+export function searchProducts(products, query) {
+  const words = foldText(query).split(/\s+/).filter(Boolean);
+  if (words.length === 0) {
+    return products;
+  }
+  return products.filter(product =>
+    words.every(word => getProductSearchText(product).includes(word)),
+  );
+}

@@ -1,0 +1,115 @@
+import {action, makeObservable, observableRef, reaction} from 'mobx';
+import {CURRENCY_BY_COUNTRY} from '../domain/money';
+import * as businessApi from '../services/api/business';
+import {
+  openCacheStorage,
+  openLocalStorage,
+} from '../services/storage/businessStorage';
+import {CartStore} from './CartStore';
+import {MediaStore} from './MediaStore';
+import {OrderStore} from './OrderStore';
+import {ProductStore} from './ProductStore';
+import {SyncStore} from './SyncStore';
+
+const BUSINESS_KEY = 'business';
+
+/** One user's view of one business, from sign-in to sign-out. */
+export class BusinessStore {
+  disposers = [];
+
+  constructor(root, client, {user, member, business}) {
+    this.root = root;
+    this.client = client;
+    this.user = user;
+    this.member = member;
+    this.business = business;
+    makeObservable(this, {
+      user: observableRef,
+      member: observableRef,
+      business: observableRef,
+      setProfile: action,
+      setBusiness: action,
+    });
+
+    const {storage} = root.services;
+    this.cacheStorage = openCacheStorage(storage, user.id, business.id);
+    this.localStorage = openLocalStorage(storage, user.id, business.id);
+    this.sync = new SyncStore(this);
+    this.orders = new OrderStore(this);
+    this.products = new ProductStore(this);
+    this.cart = new CartStore(this);
+    this.media = new MediaStore(this);
+  }
+
+  get isOwner() {
+    return this.member.role === 'owner';
+  }
+
+  get defaultCurrency() {
+    return CURRENCY_BY_COUNTRY[this.business.defaultCountry];
+  }
+
+  async load() {
+    const [business] = await Promise.all([
+      this.cacheStorage.read(BUSINESS_KEY),
+      this.sync.load(),
+      this.cart.load(),
+    ]);
+    this.setBusiness(business ?? this.business);
+    this.orders.evictOldOrders();
+  }
+
+  start() {
+    this.sync.start();
+    this.disposers = [
+      reaction(
+        () => this.business,
+        // If this write fails, the next start takes the business from the change feed.
+        business =>
+          Promise.allSettled([this.cacheStorage.write(BUSINESS_KEY, business)]),
+      ),
+      // The payment QR must be on the phone before the signal drops.
+      reaction(
+        () => this.sync.isOnline && this.business.paymentQrUrl,
+        url => url && this.media.load(url),
+        {fireImmediately: true},
+      ),
+    ];
+  }
+
+  /** Takes effect at once, and resolves when the requests in progress have ended. */
+  stop() {
+    this.disposers.splice(0).forEach(dispose => dispose());
+    return this.sync.stop();
+  }
+
+  async clearCache() {
+    this.stop();
+    await Promise.all([this.cacheStorage.clear(), this.media.clear()]);
+  }
+
+  setProfile({user, member, business}) {
+    this.user = user;
+    this.member = member;
+    this.setBusiness(business);
+  }
+
+  /** Takes the row with the higher revision. After a database restore, `isRestored` overrides it. */
+  setBusiness(business, {isRestored = false} = {}) {
+    if (isRestored || business.revision > this.business.revision) {
+      this.business = business;
+    }
+  }
+
+  async updateBusiness(request) {
+    this.setBusiness(await businessApi.updateBusiness(this.client, request));
+  }
+
+  /** Replaces the payment QR with `file`, or removes it if `file` is null. */
+  async replacePaymentQr(file) {
+    const request = file
+      ? businessApi.uploadPaymentQr(this.client, file)
+      : businessApi.deletePaymentQr(this.client);
+    this.setBusiness(await request);
+  }
+}

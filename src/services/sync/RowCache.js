@@ -1,0 +1,101 @@
+import {action, makeObservable, observable} from 'mobx';
+
+// One key per row makes start-up slow, and one key for all rows exceeds Android's value limit.
+const SHARD_COUNT = 64;
+const SHARD_INDEXES = Array.from({length: SHARD_COUNT}, (_, index) => index);
+
+function getShardIndex(id) {
+  return parseInt(id.slice(-2), 16) % SHARD_COUNT;
+}
+
+/** Server rows by id, observable and persisted. Rows are immutable. */
+export class RowCache {
+  constructor(storage, name) {
+    this.storage = storage;
+    this.name = name;
+    this.rowsById = observable.map(undefined, {deep: false});
+    this.unsavedShardIndexes = new Set();
+    this.isClosed = false;
+    this.lastSave = Promise.resolve();
+    makeObservable(this, {merge: action, remove: action});
+  }
+
+  get(id) {
+    return this.rowsById.get(id);
+  }
+
+  listRows() {
+    return [...this.rowsById.values()];
+  }
+
+  /** Resolves with whether every shard could be read. */
+  async load() {
+    const shards = await this.storage.readMany(
+      SHARD_INDEXES.map(index => this.getShardKey(index)),
+    );
+    this.merge(shards.filter(Boolean).flat());
+    this.unsavedShardIndexes.clear();
+    return shards.every(Boolean);
+  }
+
+  /** Keeps each row whose revision is higher than the cached one, so arrival order is irrelevant. */
+  merge(rows) {
+    for (const row of rows) {
+      if (row.revision > (this.get(row.id)?.revision ?? -1)) {
+        this.rowsById.set(row.id, row);
+        this.unsavedShardIndexes.add(getShardIndex(row.id));
+      }
+    }
+  }
+
+  remove(ids) {
+    for (const id of ids) {
+      this.rowsById.delete(id);
+      this.unsavedShardIndexes.add(getShardIndex(id));
+    }
+  }
+
+  clear() {
+    this.remove([...this.rowsById.keys()]);
+    this.unsavedShardIndexes = new Set(SHARD_INDEXES);
+  }
+
+  /** Stops writing to storage, so that a late response cannot leave rows behind a sign-out. */
+  close() {
+    this.isClosed = true;
+  }
+
+  /** Resolves once every row merged before this call is in storage. */
+  save() {
+    // A save in progress may hold this caller's rows, and may still fail, so saves run in turn.
+    const writeShards = () => this.writeUnsavedShards();
+    this.lastSave = this.lastSave.then(writeShards, writeShards);
+    return this.lastSave;
+  }
+
+  async writeUnsavedShards() {
+    const shardIndexes = this.unsavedShardIndexes;
+    if (shardIndexes.size === 0 || this.isClosed) {
+      return;
+    }
+    const rowsByShard = new Map([...shardIndexes].map(index => [index, []]));
+    this.rowsById.forEach((row, id) =>
+      rowsByShard.get(getShardIndex(id))?.push(row),
+    );
+    const shards = [...rowsByShard].map(([index, rows]) => [
+      this.getShardKey(index),
+      rows,
+    ]);
+    this.unsavedShardIndexes = new Set();
+    try {
+      await this.storage.writeMany(Object.fromEntries(shards));
+    } catch (error) {
+      shardIndexes.forEach(index => this.unsavedShardIndexes.add(index));
+      throw error;
+    }
+  }
+
+  getShardKey(index) {
+    return `${this.name}/${index}`;
+  }
+}
