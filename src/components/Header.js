@@ -1,0 +1,78 @@
+import {useNavigation} from '@react-navigation/native';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+import {MIN_TOUCH_SIZE, radii, useTheme} from '../theme';
+import {IconButton} from './Button';
+import {Icon} from './Icon';
+import {Column, Row} from './Stack';
+import {Text} from './Text';
+import {Touchable} from './Touchable';
+
+/** A centred title. `left` defaults to the back button; a tab's screen passes null or its own. */
+export function Header({title, subtitle, left = <BackButton />, right}) {
+  return (
+    <Row gap={4} style={styles.header}>
+      <Row gap={0} style={styles.side}>
+        {left}
+      </Row>
+      <Column style={styles.titles}>
+        <Text
+          role="heading"
+          variant="headline"
+          align="center"
+          numberOfLines={1}>
+          {title}
+        </Text>
+        {subtitle ? (
+          <Text
+            variant="caption"
+            color="textMuted"
+            align="center"
+            numberOfLines={1}>
+            {subtitle}
+          </Text>
+        ) : null}
+      </Column>
+      <Row gap={0} justify="flex-end" style={styles.side}>
+        {right}
+      </Row>
+    </Row>
+  );
+}
+
+export function BackButton({onPress}) {
+  const {t} = useTranslation();
+  const navigation = useNavigation();
+  return (
+    <IconButton
+      icon="chevron-left"
+      size={30}
+      label={t('common.back')}
+      onPress={onPress ?? navigation.goBack}
+    />
+  );
+}
+
+/** The blue plus at the right of a list's header. */
+export function AddButton({label, onPress}) {
+  const {colors} = useTheme();
+  return (
+    <Touchable
+      aria-label={label}
+      onPress={() => onPress()}
+      style={styles.addTarget}>
+      <View
+        style={[styles.addShape, {backgroundColor: colors.buttonBackground}]}>
+        <Icon name="plus" color="onButton" />
+      </View>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: {minHeight: 52, paddingHorizontal: 8},
+  side: {flexGrow: 1, flexShrink: 0, flexBasis: 0, minWidth: MIN_TOUCH_SIZE},
+  addTarget: {padding: 4, marginRight: 4},
+  addShape: {padding: 7, borderRadius: radii.field},
+  titles: {flexShrink: 1, maxWidth: '46%'},
+});

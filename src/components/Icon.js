@@ -1,0 +1,16 @@
+import {MaterialDesignIcons} from '@react-native-vector-icons/material-design-icons/static';
+import {getColor, useTheme} from '../theme';
+
+/** A decorative glyph. The control around it carries the label. */
+export function Icon({name, size = 22, color = 'textStrong', style}) {
+  const theme = useTheme();
+  return (
+    <MaterialDesignIcons
+      aria-hidden
+      name={name}
+      size={size}
+      color={getColor(theme, color)}
+      style={style}
+    />
+  );
+}

@@ -1,0 +1,124 @@
+import {BottomTabBarHeightContext} from '@react-navigation/bottom-tabs';
+import {useContext, useState} from 'react';
+import {RefreshControl, View} from 'react-native';
+import {
+  KeyboardAwareScrollView,
+  KeyboardStickyView,
+} from 'react-native-keyboard-controller';
+import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import {CARD_GAP, createThemedStyles, GUTTER, useTheme} from '../theme';
+
+/** Returns the space that the home bar needs. Inside a tab, the tab bar already covers it. */
+export function useBottomInset() {
+  const {bottom} = useSafeAreaInsets();
+  return useContext(BottomTabBarHeightContext) === undefined ? bottom : 0;
+}
+
+/**
+ * The frame of every screen. Children scroll, with the gutter and the card gap, and stay above the
+ * keyboard; with `isScrollable={false}` they fill the screen without padding, for a list.
+ * `footer` stays at the bottom and above the keyboard. `onRefresh` is async and adds pull to refresh.
+ */
+export function Screen({
+  header,
+  footer,
+  isFooterPlain,
+  background,
+  isScrollable = true,
+  onRefresh,
+  contentStyle,
+  children,
+  ...scrollProps
+}) {
+  const styles = useStyles();
+  const {top} = useSafeAreaInsets();
+  const bottomInset = useBottomInset();
+  const [footerHeight, setFooterHeight] = useState(0);
+  const refreshControl = useRefreshControl(onRefresh);
+
+  return (
+    <View style={[styles.screen, {paddingTop: top}]}>
+      {background}
+      {header}
+      {isScrollable ? (
+        <KeyboardAwareScrollView
+          bottomOffset={(footer ? footerHeight : 0) + 2 * GUTTER}
+          keyboardShouldPersistTaps="handled"
+          refreshControl={refreshControl}
+          style={styles.body}
+          contentContainerStyle={[
+            styles.content,
+            {paddingBottom: GUTTER + (footer ? 0 : bottomInset)},
+            contentStyle,
+          ]}
+          {...scrollProps}>
+          {children}
+        </KeyboardAwareScrollView>
+      ) : (
+        <View style={[styles.body, contentStyle]}>{children}</View>
+      )}
+      {footer ? (
+        <KeyboardStickyView
+          offset={{opened: Math.max(bottomInset - CARD_GAP, 0)}}>
+          <View
+            onLayout={({nativeEvent}) =>
+              setFooterHeight(nativeEvent.layout.height)
+            }
+            style={[
+              styles.footer,
+              !isFooterPlain && styles.raisedFooter,
+              {paddingBottom: Math.max(bottomInset, CARD_GAP)},
+            ]}>
+            {footer}
+          </View>
+        </KeyboardStickyView>
+      ) : null}
+    </View>
+  );
+}
+
+/** Returns a list's `refreshControl`, which spins until `onRefresh` has settled. */
+export function useRefreshControl(onRefresh) {
+  const {colors} = useTheme();
+  const [isRefreshing, setIsRefreshing] = useState(false);
+
+  async function handleRefresh() {
+    setIsRefreshing(true);
+    await Promise.allSettled([onRefresh()]);
+    setIsRefreshing(false);
+  }
+
+  return (
+    onRefresh && (
+      <RefreshControl
+        refreshing={isRefreshing}
+        onRefresh={handleRefresh}
+        colors={[colors.accent]}
+        tintColor={colors.accent}
+        progressBackgroundColor={colors.surface}
+      />
+    )
+  );
+}
+
+const useStyles = createThemedStyles(({colors}) => ({
+  screen: {flex: 1, backgroundColor: colors.background},
+  body: {flex: 1},
+  content: {
+    flexGrow: 1,
+    gap: CARD_GAP,
+    paddingHorizontal: GUTTER,
+    paddingTop: 4,
+  },
+  footer: {
+    gap: 8,
+    paddingHorizontal: GUTTER,
+    paddingTop: CARD_GAP,
+    backgroundColor: colors.background,
+  },
+  raisedFooter: {
+    backgroundColor: colors.surface,
+    borderTopWidth: 1,
+    borderTopColor: colors.divider,
+  },
+}));

@@ -1,0 +1,15 @@
+export {default as auth} from './auth.json';
+export {default as channels} from './channels.json';
+export {default as common} from './common.json';
+export {default as customers} from './customers.json';
+export {default as dashboard} from './dashboard.json';
+export {default as errors} from './errors.json';
+export {default as orderDetail} from './orderDetail.json';
+export {default as orderForm} from './orderForm.json';
+export {default as orders} from './orders.json';
+export {default as pos} from './pos.json';
+export {default as products} from './products.json';
+export {default as receipts} from './receipts.json';
+export {default as settings} from './settings.json';
+export {default as sync} from './sync.json';
+export {default as validation} from './validation.json';

@@ -1,0 +1,2 @@
+export * from './ThemeContext';
+export * from './tokens';
