@@ -143,20 +143,25 @@ def import_order(client: ShopClient, lease: ShopeeOrderSync, payload: dict[str, 
 
 
 def import_batch(client: ShopClient, leases: Sequence[ShopeeOrderSync]) -> None:
-    """Import the leased orders. A `ShopeeError` ends the batch; any other error ends one order."""
+    """Import the leased orders. Only an error that concerns the whole shop ends the batch."""
     payloads = client.fetch_order_details([lease.order_sn for lease in leases])
     payloads_by_order_sn = {payload.get("order_sn"): payload for payload in payloads}
+    outage_error = None
     for lease in leases:
         if lease.order_sn not in payloads_by_order_sn:
             order_queue.record_failure(lease, "not_returned")
             continue
         try:
             import_order(client, lease, payloads_by_order_sn[lease.order_sn])
-        except ShopeeError:
-            raise
+        except ShopeeError as error:
+            if error.code != "shopee_unavailable":
+                raise
+            outage_error = error
         except ValidationError as error:
             field_path = ".".join(map(str, error.errors()[0]["loc"]))
             order_queue.record_failure(lease, "invalid_order", field_path)
         except Exception:
             logger.exception("Failed to import Shopee order %s", lease.order_sn)
             order_queue.record_failure(lease, "import_failed")
+    if outage_error:
+        raise outage_error

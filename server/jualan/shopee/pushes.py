@@ -3,33 +3,16 @@
 import hmac
 from uuid import UUID
 
-from fastapi import Request
 from pydantic import ValidationError
 
 from jualan.database import begin_transaction
-from jualan.errors import ApiError, InvalidFieldError, UnauthorizedError
+from jualan.errors import InvalidFieldError, UnauthorizedError
 from jualan.periods import get_current_time
 from jualan.shopee.connections import find_shop_business_id, update_connection
 from jualan.shopee.order_queue import enqueue_orders
 from jualan.shopee.payloads import Push
 from jualan.shopee.settings import get_partner
 from jualan.shopee.signatures import sign_push
-
-MAX_PUSH_BYTES = 256 * 1024
-
-
-class PushTooLargeError(ApiError):
-    status_code = 413
-    code = "payload_too_large"
-
-
-async def read_push_body(request: Request) -> bytes:
-    body = bytearray()
-    async for chunk in request.stream():
-        body += chunk
-        if len(body) > MAX_PUSH_BYTES:
-            raise PushTooLargeError(f"The body exceeds {MAX_PUSH_BYTES} bytes.")
-    return bytes(body)
 
 
 def parse_push(body: bytes) -> Push:

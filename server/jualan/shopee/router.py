@@ -1,7 +1,7 @@
 from http import HTTPStatus
 from typing import Annotated
 
-from fastapi import APIRouter, BackgroundTasks, Depends, Header, Query, Response
+from fastapi import APIRouter, BackgroundTasks, Header, Query, Response
 from fastapi.responses import HTMLResponse
 
 from jualan.auth.dependencies import CurrentOwner
@@ -21,6 +21,7 @@ from jualan.shopee.schemas import (
     ShopeeStatus,
 )
 from jualan.shopee.settings import CALLBACK_PATH, PUSH_PATH
+from jualan.website.webhooks import RawBody
 
 router = APIRouter(tags=["shopee"])
 
@@ -95,7 +96,7 @@ def link_shopee_listing(owner: CurrentOwner, listing_id: Code, request: ShopeeLi
 
 @router.post(PUSH_PATH, include_in_schema=False)
 def receive_shopee_push(
-    body: Annotated[bytes, Depends(pushes.read_push_body)],
+    body: RawBody,
     background_tasks: BackgroundTasks,
     authorization: Annotated[str, Header()] = "",
 ) -> Response:

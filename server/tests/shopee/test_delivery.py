@@ -134,6 +134,15 @@ def test_worker_retries_a_pushed_order_before_the_next_poll(shop, run_worker):
     assert shop.get_order(order_sn)["status"] == "new"
 
 
+def test_server_error_for_one_order_does_not_block_the_next(shop):
+    order_sns = [shop.place_order(shouldPush=False) for _ in range(2)]
+    shop.send_control("failures", kind="server_error", path="get_escrow_detail")
+
+    shop.sync_orders()
+
+    assert [shop.get_order(order_sn)["shippingFee"] for order_sn in order_sns] == [0, 490]
+
+
 def test_slow_fetch_does_not_overwrite_a_later_one(shop, intercept_call):
     order_sn = shop.place_order()
     simulated_order = shop.state.orders[order_sn]
@@ -209,7 +218,7 @@ def test_unsigned_test_push_is_acknowledged(simulator, client):
 
 @pytest.mark.parametrize(
     ("content", "expected_status_code"),
-    [(b"not json", 422), (b'{"shop_id": 1e30}', 422), (b" " * 300_000, 413)],
+    [(b"not json", 422), (b'{"shop_id": 1e30}', 422), (b" " * 2_000_000, 413)],
     ids=["syntax", "range", "size"],
 )
 def test_malformed_push_is_refused(simulator, client, content, expected_status_code):
