@@ -1,0 +1,66 @@
+import Joi from 'joi';
+import {useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {Button, FormField, Sheet} from '../../components';
+import {amountField, nameField} from '../../domain/fields';
+import {getCurrencySymbol} from '../../domain/money';
+import {useAction} from '../../hooks/useAction';
+import {useValidatedForm} from '../../hooks/useValidatedForm';
+import {QuantityRow} from './QuantityRow';
+
+const lineSchema = Joi.object({
+  nameSnapshot: nameField,
+  unitPrice: amountField,
+});
+
+/** Asks for a line that has no product, then calls `onAdd` with it, without an id, and `onClose`. */
+export function CustomLineSheet({currency, onAdd, onClose}) {
+  const {t} = useTranslation();
+  const [qty, setQty] = useState(1);
+  const {control, handleSubmit, setFocus} = useValidatedForm(lineSchema, {
+    nameSnapshot: '',
+    unitPrice: '',
+  });
+  const addition = useAction(
+    handleSubmit(values => {
+      onAdd({
+        productId: null,
+        variationId: null,
+        variationLabel: null,
+        ...values,
+        qty,
+      });
+      onClose();
+    }),
+  );
+
+  return (
+    <Sheet
+      title={t('pos.customLine.title')}
+      subtitle={t('pos.customLine.subtitle')}
+      onClose={onClose}
+      footer={<Button label={t('pos.add')} onPress={addition.run} />}>
+      <FormField
+        control={control}
+        name="nameSnapshot"
+        label={t('pos.customLine.name')}
+        autoCapitalize="words"
+        enterKeyHint="next"
+        submitBehavior="submit"
+        onSubmitEditing={() => setFocus('unitPrice')}
+      />
+      <FormField
+        control={control}
+        name="unitPrice"
+        label={t('pos.customLine.price')}
+        prefix={getCurrencySymbol(currency)}
+        inputMode="decimal"
+      />
+      <QuantityRow
+        name={t('pos.customLine.title')}
+        value={qty}
+        onChange={setQty}
+      />
+    </Sheet>
+  );
+}

@@ -1,0 +1,17 @@
+import {useTranslation} from 'react-i18next';
+import {StyleSheet} from 'react-native';
+import {Row, Stepper, Text} from '../../components';
+
+export function QuantityRow(stepperProps) {
+  const {t} = useTranslation();
+  return (
+    <Row justify="space-between" style={styles.row}>
+      <Text weight="semibold">{t('pos.quantity')}</Text>
+      <Stepper {...stepperProps} />
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {paddingLeft: 4, paddingBottom: 4},
+});
