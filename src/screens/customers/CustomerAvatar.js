@@ -1,0 +1,9 @@
+import {IconTile, Initials} from '../../components';
+
+export function CustomerAvatar({name, size}) {
+  return name ? (
+    <Initials name={name} size={size} />
+  ) : (
+    <IconTile icon="account-outline" tone="grey" size={size} isRound />
+  );
+}

@@ -1,0 +1,67 @@
+import {observer} from 'mobx-react-lite';
+import {useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {ScrollView, StyleSheet} from 'react-native';
+import {
+  EmptyState,
+  Footnote,
+  ListSkeleton,
+  SearchField,
+  Sheet,
+} from '../../components';
+import {CARD_GAP} from '../../theme';
+import {ContactList} from './ContactList';
+import {useCustomerSuggestions} from './useCustomerSuggestions';
+
+const MAX_ROW_COUNT = 20;
+
+/** Calls `onSelect` with `{name, phone, address, country}`; `name` and `address` may be null. The caller closes it. */
+export const CustomerPickerSheet = observer(function CustomerPickerSheet({
+  onSelect,
+  onClose,
+}) {
+  const {t} = useTranslation();
+  const [query, setQuery] = useState('');
+  const {customers, isLoading, error} = useCustomerSuggestions(
+    query,
+    MAX_ROW_COUNT,
+  );
+  const emptyKey = query.trim() ? 'customers.noMatch' : 'customers.empty';
+
+  return (
+    <Sheet
+      title={t('customers.picker.title')}
+      isScrollable={false}
+      onClose={onClose}>
+      <SearchField
+        value={query}
+        onChangeText={setQuery}
+        placeholder={t('customers.search')}
+      />
+      <ScrollView
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={styles.results}>
+        {customers.length > 0 ? (
+          <ContactList customers={customers} onSelect={onSelect} />
+        ) : isLoading ? (
+          <ListSkeleton rowCount={3} />
+        ) : (
+          <EmptyState
+            icon="account-search-outline"
+            title={t(`${emptyKey}.title`)}
+            message={t(`${emptyKey}.message`)}
+          />
+        )}
+        {error && (
+          <Footnote icon="cloud-off-outline">
+            {t('customers.picker.savedOnly')}
+          </Footnote>
+        )}
+      </ScrollView>
+    </Sheet>
+  );
+});
+
+const styles = StyleSheet.create({
+  results: {gap: CARD_GAP, paddingBottom: CARD_GAP},
+});

@@ -1,0 +1,13 @@
+import {useEffect, useState} from 'react';
+
+const DEBOUNCE_MS = 250;
+
+/** Returns the trimmed `query` once typing has paused. */
+export function useDebouncedQuery(query) {
+  const [debouncedQuery, setDebouncedQuery] = useState(query.trim());
+  useEffect(() => {
+    const timer = setTimeout(setDebouncedQuery, DEBOUNCE_MS, query.trim());
+    return () => clearTimeout(timer);
+  }, [query]);
+  return debouncedQuery;
+}

@@ -1,0 +1,12 @@
+/** @import {CustomerPage, CustomerPublic, CustomerSuggestions} from './schema' */
+
+/** @returns {Promise<CustomerPage>} */
+export const listCustomers = (client, query) => client.get('/customers', query);
+
+/** @returns {Promise<CustomerPublic>} */
+export const getCustomer = (client, customerId) =>
+  client.get(`/customers/${customerId}`);
+
+/** @returns {Promise<CustomerSuggestions>} */
+export const suggestCustomers = (client, query) =>
+  client.get('/customers/suggestions', query);
