@@ -1,0 +1,180 @@
+import Joi from 'joi';
+import {useRef} from 'react';
+import {useController} from 'react-hook-form';
+import {useTranslation} from 'react-i18next';
+import {
+  Button,
+  Column,
+  ErrorNotice,
+  FieldError,
+  Footnote,
+  Icon,
+  Row,
+  ScanButton,
+  Sheet,
+  SourceTile,
+  StatusBadge,
+  Text,
+  TextField,
+} from '../../components';
+import {
+  isSelfDelivery,
+  normalizeTrackingNumber,
+  SELF_DELIVERY_COURIERS,
+  suggestCourier,
+} from '../../domain/couriers';
+import {codeField} from '../../domain/fields';
+import {formatMoney} from '../../domain/money';
+import {getOrderLabel} from '../../domain/orders';
+import {useRootStore} from '../../hooks/stores';
+import {useAction} from '../../hooks/useAction';
+import {useValidatedForm} from '../../hooks/useValidatedForm';
+import {createThemedStyles, radii} from '../../theme';
+import {CourierPicker} from './CourierPicker';
+import {getCustomerLabel} from './orderTexts';
+
+const shipmentSchema = Joi.object({
+  courier: Joi.string().empty(null).required(),
+  trackingNumber: Joi.when('courier', {
+    is: Joi.valid(...SELF_DELIVERY_COURIERS).required(),
+    then: Joi.any().strip(),
+    otherwise: codeField.custom(normalizeTrackingNumber),
+  }),
+});
+
+/** Asks for the shipment that In Transit needs. If `onSave(shipment)` rejects, the sheet shows why. */
+export function TrackingSheet({order, onSave, onClose}) {
+  const {t} = useTranslation();
+  const styles = useStyles();
+  const {preferences} = useRootStore();
+  const {control, handleSubmit} = useValidatedForm(
+    shipmentSchema,
+    {courier: preferences.values.lastCourier, trackingNumber: ''},
+    {
+      'any.required': t('orders.tracking.courierRequired'),
+      'string.empty': t('orders.tracking.numberRequired'),
+    },
+  );
+  const courier = useController({control, name: 'courier'});
+  const number = useController({control, name: 'trackingNumber'});
+  // A suggestion never overrides the courier that the user has tapped.
+  const isCourierChosenRef = useRef(false);
+  const saving = useAction(
+    handleSubmit(async shipment => {
+      await onSave(shipment);
+      // The order is saved; a preference that cannot be stored is not worth an error.
+      await Promise.allSettled([
+        preferences.update({lastCourier: shipment.courier}),
+      ]);
+    }),
+    {onError: null},
+  );
+
+  function chooseCourier(code) {
+    isCourierChosenRef.current = true;
+    courier.field.onChange(code);
+  }
+
+  function changeNumber(text) {
+    number.field.onChange(text);
+    if (!isCourierChosenRef.current) {
+      const {lastCourier} = preferences.values;
+      const fallbackCourier = isSelfDelivery(lastCourier) ? null : lastCourier;
+      courier.field.onChange(
+        suggestCourier(text, lastCourier) ?? fallbackCourier,
+      );
+    }
+  }
+
+  return (
+    <Sheet
+      title={t('orders.tracking.title')}
+      subtitle={t('orders.tracking.subtitle')}
+      onClose={onClose}
+      footer={
+        <>
+          <ErrorNotice error={saving.error} />
+          <Button
+            icon="truck-outline"
+            label={t('orders.tracking.save')}
+            isLoading={saving.isRunning}
+            onPress={saving.run}
+          />
+        </>
+      }>
+      <OrderSummary order={order} />
+      {isSelfDelivery(courier.field.value) ? (
+        <Row style={styles.referenceNote}>
+          <Column isFlexible>
+            <Footnote>
+              {t('orders.tracking.selfDelivery', {
+                reference: order.shortReference,
+              })}
+            </Footnote>
+          </Column>
+        </Row>
+      ) : (
+        <Row style={styles.numberRow}>
+          <TextField
+            ref={number.field.ref}
+            label={t('orders.tracking.number')}
+            value={number.field.value}
+            onChangeText={changeNumber}
+            error={number.fieldState.error?.message}
+            autoCapitalize="characters"
+            autoComplete="off"
+            autoCorrect={false}
+            enterKeyHint="done"
+            onSubmitEditing={() => saving.run()}
+            style={styles.numberField}
+          />
+          <ScanButton hasLabel onScan={changeNumber} style={styles.scan} />
+        </Row>
+      )}
+      <Column gap={8}>
+        <Text variant="small" weight="semibold">
+          {t('orders.tracking.courier')}
+        </Text>
+        <FieldError message={courier.fieldState.error?.message} />
+        <CourierPicker value={courier.field.value} onChange={chooseCourier} />
+      </Column>
+    </Sheet>
+  );
+}
+
+function OrderSummary({order}) {
+  const {t} = useTranslation();
+  const styles = useStyles();
+  return (
+    <Row gap={12} style={styles.summary}>
+      <SourceTile source={order.source} />
+      <Column gap={2} style={styles.summaryTexts}>
+        <Text weight="semibold" numberOfLines={1}>
+          {getCustomerLabel(order, t)}
+        </Text>
+        <Text variant="small" color="textMuted" numberOfLines={1}>
+          {getOrderLabel(order)} · {formatMoney(order.total, order.currency)}
+        </Text>
+      </Column>
+      <Row gap={2}>
+        <StatusBadge status={order.status} />
+        <Icon name="chevron-right" size={16} color="textMuted" />
+        <StatusBadge status="in_transit" />
+      </Row>
+    </Row>
+  );
+}
+
+const useStyles = createThemedStyles(({colors}) => ({
+  summary: {
+    flexWrap: 'wrap',
+    padding: 12,
+    borderRadius: radii.button,
+    backgroundColor: colors.inputBackground,
+  },
+  summaryTexts: {flexGrow: 1, flexShrink: 1, flexBasis: 110},
+  numberRow: {alignItems: 'flex-start'},
+  numberField: {flex: 1},
+  scan: {minHeight: 56},
+  referenceNote: {minHeight: 56},
+}));

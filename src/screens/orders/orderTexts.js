@@ -1,0 +1,10 @@
+export function getCustomerLabel(order, t) {
+  return (
+    order.customerName ??
+    t(
+      order.source === 'instore'
+        ? 'common.walkInCustomer'
+        : 'common.unnamedCustomer',
+    )
+  );
+}
