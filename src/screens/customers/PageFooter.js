@@ -1,0 +1,41 @@
+import {observer} from 'mobx-react-lite';
+import {useTranslation} from 'react-i18next';
+import {ActivityIndicator, StyleSheet} from 'react-native';
+import {Button, Column, Text, useBottomInset} from '../../components';
+import {GUTTER, useTheme} from '../../theme';
+
+/** The end of a list of a `PagedResource`: progress, or Retry if the next page failed. */
+export const PageFooter = observer(function PageFooter({resource}) {
+  const {t} = useTranslation();
+  const {colors} = useTheme();
+  const bottomInset = useBottomInset();
+  const {data, error, isLoading} = resource;
+  const hasMore = Boolean(data?.nextCursor);
+  const hasFailed = Boolean(error) && !isLoading;
+  return (
+    <Column align="center" style={[styles.footer, {marginBottom: bottomInset}]}>
+      {hasMore && hasFailed && (
+        <>
+          <Text variant="small" color="textMuted">
+            {t('customers.loadMoreFailed')}
+          </Text>
+          <Button
+            variant="link"
+            label={t('common.retry')}
+            onPress={() => resource.loadMore()}
+          />
+        </>
+      )}
+      {hasMore && !hasFailed && (
+        <ActivityIndicator
+          aria-label={t('common.loading')}
+          color={colors.accent}
+        />
+      )}
+    </Column>
+  );
+});
+
+const styles = StyleSheet.create({
+  footer: {paddingVertical: GUTTER},
+});

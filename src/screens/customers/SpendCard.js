@@ -1,0 +1,67 @@
+import {useTranslation} from 'react-i18next';
+import {Card, Column, Footnote, Row, Text} from '../../components';
+import {formatMoney, formatNumber} from '../../domain/money';
+import {createThemedStyles} from '../../theme';
+
+/** One row of figures per currency. */
+export function SpendCard({customer}) {
+  const {t} = useTranslation();
+  const styles = useStyles();
+  const {totals, orderCount} = customer;
+  const countedOrderCount = totals.reduce(
+    (sum, total) => sum + total.orderCount,
+    0,
+  );
+  return (
+    <>
+      {totals.length > 0 && (
+        <Card padding={14} gap={14}>
+          {totals.map(total => (
+            <Row key={total.currency} gap={12} style={styles.figures}>
+              <Figure
+                label={t('customers.detail.orders')}
+                value={formatNumber(total.orderCount)}
+                style={styles.count}
+              />
+              <Figure
+                label={t('customers.detail.spend')}
+                value={formatMoney(total.spend, total.currency)}
+                style={styles.amount}
+              />
+              <Figure
+                label={t('customers.detail.average')}
+                value={formatMoney(total.averageOrderValue, total.currency)}
+                style={styles.amount}
+              />
+            </Row>
+          ))}
+        </Card>
+      )}
+      {countedOrderCount < orderCount && (
+        <Footnote>{t('customers.detail.excluded')}</Footnote>
+      )}
+    </>
+  );
+}
+
+function Figure({label, value, style}) {
+  return (
+    <Column accessible aria-label={`${label}, ${value}`} gap={2} style={style}>
+      <Text variant="caption" color="textMuted">
+        {label}
+      </Text>
+      <Text variant="title2">{value}</Text>
+    </Column>
+  );
+}
+
+const useStyles = createThemedStyles(({colors}) => ({
+  figures: {flexWrap: 'wrap'},
+  count: {minWidth: 48},
+  amount: {
+    flexGrow: 1,
+    paddingLeft: 12,
+    borderLeftWidth: 1,
+    borderLeftColor: colors.divider,
+  },
+}));
