@@ -21,6 +21,14 @@ export class Account {
     return account;
   }
 
+  static async signIn(apiUrl, {email, password}) {
+    const account = new Account(apiUrl, email, password);
+    account.token = (
+      await account.post('/auth/signin', {email, password})
+    ).token;
+    return account;
+  }
+
   static async createOwner(apiUrl, business = {}) {
     const owner = await Account.signUp(apiUrl, 'Aina Rahman');
     await owner.post('/businesses', {
