@@ -30,6 +30,7 @@ async function printInstructions(stack) {
   const rows = [
     ['Preview', stack.previewUrl],
     ['API', stack.apiUrl],
+    ['Shopee simulator', `${stack.simulatorUrl}/shopee/`],
     ['Mail', path.relative(ROOT_DIRECTORY, stack.mailDirectory)],
     ...logins.map(({role, email, password}) => [
       `Sign in as ${role}`,

@@ -67,5 +67,9 @@ module.exports = mergeConfig(phoneConfig, {
     platforms: [...phoneConfig.resolver.platforms, 'web'],
     resolveRequest,
   },
+  // The default is an absolute path, which would give each checkout its own transform cache.
+  transformer: {
+    asyncRequireModulePath: 'metro-runtime/src/modules/asyncRequire',
+  },
   server: {enhanceMiddleware},
 });

@@ -1,5 +1,5 @@
 // The processes behind `npm run dev` and the end-to-end tests.
-import {spawn} from 'node:child_process';
+import {execFileSync, spawn} from 'node:child_process';
 import {once} from 'node:events';
 import {mkdirSync} from 'node:fs';
 import path from 'node:path';
@@ -12,9 +12,15 @@ const HOST = '127.0.0.1';
 const PYTHON = 'server/.venv/bin/python';
 const DEV_SECRET_KEY = 'development-only-secret-key-0123456789';
 
+function readSimulatorEnvironment(simulatorUrl) {
+  const args = ['-m', 'dev.simulators.main', simulatorUrl];
+  return JSON.parse(execFileSync(PYTHON_PATH, args, {cwd: ROOT_DIRECTORY}));
+}
+
 function buildEnvironment({databaseUrl, redisUrl, ports, dataDirectory}) {
   const apiUrl = `http://${HOST}:${ports.api}`;
   return {
+    ...readSimulatorEnvironment(`http://${HOST}:${ports.simulator}`),
     PYTHONPATH: path.join(ROOT_DIRECTORY, 'server'),
     DATABASE_URL: databaseUrl,
     REDIS_URL: redisUrl,
@@ -47,6 +53,10 @@ function listCommands({ports}) {
       command: `${PYTHON} -m dev.mail_server --port ${ports.mail} --directory "$MAIL_DIRECTORY"`,
     },
     {
+      name: 'simulator',
+      command: `${PYTHON} -m uvicorn dev.simulators.main:app --host ${HOST} --port ${ports.simulator} --log-level warning`,
+    },
+    {
       name: 'metro',
       command: `node_modules/.bin/metro serve --config dev/preview/metro.config.js --host ${HOST} --port ${ports.metro}`,
     },
@@ -68,6 +78,7 @@ export function createStack({
   const environment = buildEnvironment(options);
   const apiUrl = environment.PUBLIC_URL;
   const previewUrl = `http://${HOST}:${options.ports.metro}`;
+  const simulatorUrl = `http://${HOST}:${options.ports.simulator}`;
   let processes;
   let exit;
   mkdirSync(options.dataDirectory, {recursive: true});
@@ -89,6 +100,7 @@ export function createStack({
   return {
     apiUrl,
     previewUrl,
+    simulatorUrl,
     mailDirectory: environment.MAIL_DIRECTORY,
     migrate: () =>
       runPython(
@@ -122,10 +134,8 @@ export function createStack({
         .finally(() => {
           hasExited = true;
         });
-      while (
-        !(await isAnswering(`${apiUrl}/health`)) ||
-        !(await isAnswering(previewUrl))
-      ) {
+      const urls = [`${apiUrl}/health`, previewUrl, `${simulatorUrl}/shopee/`];
+      while ((await Promise.all(urls.map(isAnswering))).includes(false)) {
         if (hasExited) {
           throw new SetupError(
             'A process exited while starting; see its output.',

@@ -65,10 +65,12 @@ export async function startTemporaryStack() {
 export default async function setUpStack() {
   if (process.env.E2E_PREVIEW_URL) {
     process.env.E2E_MAIL_DIRECTORY = path.join(ROOT_DIRECTORY, '.local/mail');
+    process.env.E2E_SIMULATOR_URL ??= 'http://127.0.0.1:8010';
     return undefined;
   }
   const {stack, stopStack} = await startTemporaryStack();
   process.env.E2E_PREVIEW_URL = stack.previewUrl;
+  process.env.E2E_SIMULATOR_URL = stack.simulatorUrl;
   process.env.E2E_MAIL_DIRECTORY = stack.mailDirectory;
   return stopStack;
 }

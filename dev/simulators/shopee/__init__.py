@@ -21,11 +21,8 @@ def create_app() -> FastAPI:
     return app
 
 
-def get_environment(simulator_url: str, api_url: str) -> dict[str, str]:
-    """Return the server's settings.
-
-    No setting depends on `api_url`: pushes go to the server named by each `redirect_uri`.
-    """
+def get_environment(simulator_url: str) -> dict[str, str]:
+    """Return the server's settings. Pushes go to the server named by each `redirect_uri`."""
     return {
         "SHOPEE_PARTNER_ID": str(PARTNER_ID),
         "SHOPEE_PARTNER_KEY": PARTNER_KEY,

@@ -49,7 +49,7 @@ def network():
 
 @pytest.fixture
 def simulator(client, clock, network, monkeypatch):
-    for name, value in get_environment(SIMULATOR_URL, API_URL).items():
+    for name, value in get_environment(SIMULATOR_URL).items():
         monkeypatch.setenv(name, value)
     monkeypatch.setattr(get_settings(), "public_url", API_URL)
     simulator_app, host_app = create_app(), FastAPI()
