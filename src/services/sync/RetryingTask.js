@@ -12,22 +12,27 @@ export class RetryingTask {
     this.isStopped = false;
     this.failureCount = 0;
     this.timer = null;
+    this.scheduledDelayMs = Infinity;
   }
 
-  /** Runs now. Resolves, never rejects, once a run that began after this call has ended. */
+  /** Runs now and restarts the backoff. Resolves, never rejects, once that run has ended. */
   run() {
+    this.failureCount = 0;
+    return this.requestRun();
+  }
+
+  requestRun() {
     this.isRerunRequested = true;
     this.currentRun ??= Promise.resolve().then(() => this.runWhileRequested());
     return this.currentRun;
   }
 
-  /** Runs after `delayMs`, unless a run is already scheduled. */
+  /** Runs after `delayMs`, unless a run with no longer a delay is already scheduled. */
   schedule(delayMs) {
-    if (!this.isStopped) {
-      this.timer ??= setTimeout(() => {
-        this.timer = null;
-        this.run();
-      }, delayMs);
+    if (!this.isStopped && delayMs < this.scheduledDelayMs) {
+      this.cancelTimer();
+      this.scheduledDelayMs = delayMs;
+      this.timer = setTimeout(() => this.requestRun(), delayMs);
     }
   }
 
@@ -40,7 +45,7 @@ export class RetryingTask {
 
   cancelTimer() {
     clearTimeout(this.timer);
-    this.timer = null;
+    this.scheduledDelayMs = Infinity;
   }
 
   async runWhileRequested() {
