@@ -14,7 +14,7 @@ const TAB_ICONS = {
 };
 const MAX_BADGE_COUNT = 99;
 
-export function TabBar({state, navigation, insets}) {
+export function TabBar({state, descriptors, navigation, insets}) {
   const {t} = useTranslation();
   const styles = useStyles();
   const {haptics} = useServices();
@@ -29,6 +29,10 @@ export function TabBar({state, navigation, insets}) {
     navigation.navigate(route.name);
   }
 
+  const {tabBarStyle} = descriptors[state.routes[state.index].key].options;
+  if (tabBarStyle?.display === 'none') {
+    return null;
+  }
   return (
     <View
       role="tablist"
