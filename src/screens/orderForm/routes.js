@@ -1,1 +1,5 @@
-export const orderFormRoutes = [];
+import {OrderFormScreen} from './OrderFormScreen';
+
+export const orderFormRoutes = [
+  {name: 'OrderForm', component: OrderFormScreen},
+];
