@@ -1,4 +1,5 @@
 import {action, makeObservable, observableRef} from 'mobx';
+import * as accountApi from '../services/api/account';
 import {ApiClient} from '../services/api/ApiClient';
 import * as authApi from '../services/api/auth';
 import * as businessApi from '../services/api/business';
@@ -25,6 +26,10 @@ export class SessionStore {
     });
   }
 
+  get unsentEntryCount() {
+    return this.businessStore?.sync.outbox.entries.length ?? 0;
+  }
+
   setState(state) {
     Object.assign(this, state);
   }
@@ -39,7 +44,9 @@ export class SessionStore {
       this.setToken(token);
       await this.applyProfile(profile);
       // Offline, the saved profile serves until the next start.
-      Promise.allSettled([this.refreshProfile()]);
+      Promise.allSettled([
+        this.refreshProfile().then(() => this.syncLanguage()),
+      ]);
     }
   }
 
@@ -59,6 +66,27 @@ export class SessionStore {
     await this.refreshProfile();
   }
 
+  async updateAccount(request) {
+    const {client} = this;
+    const user = await accountApi.updateAccount(client, request);
+    await this.mergeProfile(client, {user});
+  }
+
+  /** Applies `language` on the phone without waiting for the server. */
+  async changeLanguage(language) {
+    await this.root.preferences.update({language});
+    // If the request fails, the next start repeats it.
+    Promise.allSettled([this.syncLanguage()]);
+  }
+
+  /** Stores the app's language in the account, which sets the language of its mail. */
+  async syncLanguage() {
+    const {language} = this.root.preferences;
+    if (this.profile && this.profile.user.language !== language) {
+      await this.updateAccount({language});
+    }
+  }
+
   async signOut() {
     const {client} = this;
     await this.endSession();
@@ -68,9 +96,13 @@ export class SessionStore {
 
   async refreshProfile() {
     const {client} = this;
-    const profile = await authApi.getProfile(client);
+    await this.mergeProfile(client, await authApi.getProfile(client));
+  }
+
+  /** Saves `fields` in the profile, unless the session of `client` has ended. */
+  async mergeProfile(client, fields) {
     if (client === this.client) {
-      await this.saveProfile(profile);
+      await this.saveProfile({...this.profile, ...fields});
     }
   }
 

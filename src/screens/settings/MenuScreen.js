@@ -1,11 +1,24 @@
+import {observer} from 'mobx-react-lite';
 import {useTranslation} from 'react-i18next';
 import {Header, Screen, SyncBanner} from '../../components';
+import {useBusinessStore} from '../../hooks/stores';
+import {BusinessSettings} from './BusinessSettings';
+import {PersonalSettings} from './PersonalSettings';
+import {ProfileCard} from './ProfileCard';
+import {ShortcutGrid} from './ShortcutGrid';
+import {SignOutButton} from './SignOutButton';
 
-export function MenuScreen() {
+export const MenuScreen = observer(function MenuScreen() {
   const {t} = useTranslation();
+  const {isOwner} = useBusinessStore();
   return (
     <Screen header={<Header title={t('common.tabs.Menu')} left={null} />}>
       <SyncBanner />
+      <ProfileCard />
+      {isOwner && <ShortcutGrid />}
+      <PersonalSettings />
+      {isOwner && <BusinessSettings />}
+      <SignOutButton />
     </Screen>
   );
-}
+});

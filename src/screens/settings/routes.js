@@ -1,1 +1,9 @@
-export const settingsRoutes = [];
+import {BusinessProfileScreen} from './BusinessProfileScreen';
+
+export const settingsRoutes = [
+  {
+    name: 'BusinessProfile',
+    component: BusinessProfileScreen,
+    isOwnerOnly: true,
+  },
+];

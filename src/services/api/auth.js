@@ -1,4 +1,4 @@
-/** @import {Profile, SessionPublic, SignInRequest, SignUpRequest} from './schema' */
+/** @import {ForgotPasswordRequest, Profile, ResetPasswordRequest, SessionPublic, SignInRequest, SignUpRequest} from './schema' */
 
 /**
  * @param {SignUpRequest} request
@@ -16,3 +16,17 @@ export const signOut = client => client.post('/auth/signout');
 
 /** @returns {Promise<Profile>} */
 export const getProfile = client => client.get('/auth/profile');
+
+export const signOutEverywhere = client =>
+  client.post('/auth/signout-everywhere');
+
+/** @param {ForgotPasswordRequest} request */
+export const requestPasswordReset = (client, request) =>
+  client.post('/auth/forgot-password', request);
+
+/**
+ * @param {ResetPasswordRequest} request
+ * @returns {Promise<SessionPublic>}
+ */
+export const resetPassword = (client, request) =>
+  client.post('/auth/reset-password', request);
