@@ -1,5 +1,6 @@
 """Entry point of the worker and the scheduler: `celery --app jualan.worker worker|beat`."""
 
+import jualan.auth.models  # noqa: F401  Member rows reference this table.
 from jualan.config import get_settings
 from jualan.jobs import celery_app
 

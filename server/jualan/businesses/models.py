@@ -9,6 +9,7 @@ from jualan.money import Country
 from jualan.tables import BusinessRow
 
 Role = Literal["owner", "staff"]
+NotificationSound = Literal["ka_ching", "kompang", "gamelan", "shop_bell", "soft_chime"]
 
 
 class Business(SQLModel, table=True):
@@ -31,6 +32,6 @@ class Member(BusinessRow, table=True):
     id: UUID = Field(default_factory=uuid4, primary_key=True)
     user_id: UUID = Field(foreign_key="app_user.id", ondelete="CASCADE", unique=True)
     role: Role = Field(sa_type=Text)
-    notification_sound: str = "ka_ching"
+    notification_sound: NotificationSound = Field(default="ka_ching", sa_type=Text)
     notify_new_orders: bool = True
     created_at: datetime

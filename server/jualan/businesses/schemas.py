@@ -1,7 +1,7 @@
 from datetime import datetime
 from uuid import UUID
 
-from jualan.businesses.models import Role
+from jualan.businesses.models import NotificationSound, Role
 from jualan.money import Country
 from jualan.schemas import Name, OptionalCode, OptionalLongText, Schema
 
@@ -39,5 +39,5 @@ class MemberPublic(Schema):
     business_id: UUID
     user_id: UUID
     role: Role
-    notification_sound: str
+    notification_sound: NotificationSound
     notify_new_orders: bool

@@ -1,7 +1,8 @@
+from dataclasses import replace
 from datetime import datetime
 from uuid import UUID
 
-from jualan.businesses.transaction import BusinessTransaction
+from jualan.businesses.transaction import Actor, BusinessTransaction
 from jualan.errors import ApiError
 from jualan.orders.models import Order, OrderStatus, StatusEvent
 from jualan.orders.records import (
@@ -17,6 +18,7 @@ from jualan.periods import clamp_client_time
 from jualan.products.stock import restore_stock
 from jualan.shipments.service import replace_shipment
 
+COURIER_ACTOR = Actor("courier")
 # An order only moves forward through this sequence, so the index orders its history.
 STATUS_SEQUENCE = FORWARD_STATUSES + VOID_STATUSES
 
@@ -70,6 +72,15 @@ def change_status(
             restore_stock(transaction, order.id, order.status_changed_at)
 
 
+def complete_delivered_order(transaction: BusinessTransaction, record: OrderRecord) -> None:
+    """Complete an in_transit order whose parcel has been delivered, as the courier's change."""
+    shipment = record.shipment
+    if shipment and shipment.status == "delivered" and record.order.status == "in_transit":
+        with track_order_update(transaction, record):
+            courier_transaction = replace(transaction, actor=COURIER_ACTOR)
+            change_status(courier_transaction, record, "completed", transaction.now)
+
+
 def validate_status_change(record: OrderRecord, change: StatusChange) -> None:
     if not is_move_allowed(change.from_status, change.to_status):
         raise StatusMoveNotAllowedError(
@@ -104,4 +115,6 @@ def request_status_change(
             change_status(transaction, record, change.to_status, change.updated_at)
     is_applied = record.order.status == change.to_status
     record_change(transaction, order_id, change.id, is_applied=is_applied)
+    # The parcel may have been delivered before anyone marked its order in_transit.
+    complete_delivered_order(transaction, record)
     return is_applied

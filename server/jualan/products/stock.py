@@ -1,4 +1,4 @@
-"""The stock ledger. `record_movement` is the only writer of `Variation.stock`."""
+"""The stock ledger. Only `record_movement` and the CSV import write `Variation.stock`."""
 
 from collections.abc import Iterable, Mapping, Sequence
 from datetime import datetime

@@ -12,22 +12,22 @@ from sqlalchemy import and_, case, exists, or_
 from sqlmodel import col, select, update
 
 from jualan.businesses.models import Business
-from jualan.businesses.transaction import Actor, BusinessTransaction, begin_business_transaction
+from jualan.businesses.transaction import BusinessTransaction, begin_business_transaction
 from jualan.database import begin_transaction, open_read_session
 from jualan.encryption import decrypt_secret, encrypt_secret
 from jualan.money import Country
 from jualan.orders.records import load_order
+from jualan.orders.status import COURIER_ACTOR, complete_delivered_order
 from jualan.orders.transitions import VOID_STATUSES
 from jualan.periods import get_current_time
 from jualan.shipments.couriers.adapter import AccessToken, CourierError, TrackingRequest
 from jualan.shipments.couriers.registry import ADAPTERS, PROVIDER_BY_COURIER
 from jualan.shipments.couriers.scans import Scan, build_timeline, is_tracking_final
 from jualan.shipments.models import CourierAccount, CourierErrorCode, Shipment
-from jualan.shipments.timeline import complete_delivered_order, save_timeline
+from jualan.shipments.timeline import save_timeline
 
 logger = logging.getLogger(__name__)
 
-COURIER_ACTOR = Actor("courier")
 # Longer than the slowest fetch, which is four requests that each approach the timeout.
 LEASE_DURATION = timedelta(minutes=3)
 MAX_UNREACHABLE_BACKOFF = timedelta(minutes=5)

@@ -3,8 +3,7 @@
 from dataclasses import dataclass
 
 from jualan.businesses.transaction import BusinessTransaction
-from jualan.orders.records import OrderRecord, stamp_order, track_order_update
-from jualan.orders.status import change_status
+from jualan.orders.records import OrderRecord, stamp_order
 from jualan.shipments.models import ShipmentStatus
 from jualan.shipments.schemas import TrackingEvent
 
@@ -31,11 +30,3 @@ def save_timeline(
     shipment.last_checked_at = transaction.now
     stamp_order(transaction, record.order)
     transaction.add_event("shipment.updated", record.order.id)
-
-
-def complete_delivered_order(transaction: BusinessTransaction, record: OrderRecord) -> None:
-    """Complete an in_transit order whose parcel has been delivered."""
-    shipment = record.shipment
-    if shipment and shipment.status == "delivered" and record.order.status == "in_transit":
-        with track_order_update(transaction, record):
-            change_status(transaction, record, "completed", transaction.now)

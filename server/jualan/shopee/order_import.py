@@ -3,19 +3,19 @@
 import logging
 from collections.abc import Iterator, Sequence
 from contextlib import contextmanager
-from dataclasses import replace
 from datetime import timedelta
 from typing import Any
 
 from pydantic import ValidationError
 from sqlmodel import select
 
-from jualan.businesses.transaction import Actor, BusinessTransaction, begin_business_transaction
+from jualan.businesses.transaction import BusinessTransaction, begin_business_transaction
 from jualan.money import COUNTRY_BY_CURRENCY
 from jualan.orders.channel_import import CHANNEL_ACTOR, import_channel_order
 from jualan.orders.records import OrderRecord, load_order
+from jualan.orders.status import complete_delivered_order
 from jualan.shipments.schemas import TrackingEvent
-from jualan.shipments.timeline import Timeline, complete_delivered_order, save_timeline
+from jualan.shipments.timeline import Timeline, save_timeline
 from jualan.shopee import order_queue
 from jualan.shopee.client import ShopClient
 from jualan.shopee.listings import build_listing, match_listings
@@ -33,7 +33,6 @@ from jualan.shopee.transport import ShopeeError
 
 logger = logging.getLogger(__name__)
 
-COURIER_ACTOR = Actor("courier")
 TRACKING_NUMBER_INTERVAL = timedelta(minutes=5)
 TIMELINE_INTERVAL = timedelta(minutes=30)
 MOVING_ORDER_STATUSES = {"PROCESSED", "RETRY_SHIP", "SHIPPED"}
@@ -108,7 +107,7 @@ def save_order(transaction: BusinessTransaction, report: OrderReport) -> None:
         save_changed_timeline(transaction, record, report.timeline)
         # The timeline of a split order describes only its first package.
         if len(detail.package_list) <= 1:
-            complete_delivered_order(replace(transaction, actor=COURIER_ACTOR), record)
+            complete_delivered_order(transaction, record)
 
 
 def save_report(lease: ShopeeOrderSync, report: OrderReport, *, is_complete: bool) -> None:

@@ -1,14 +1,12 @@
 from datetime import datetime
-from typing import Annotated, Literal
+from typing import Annotated
 from uuid import UUID
 
 from jualan.auth.codes import TypedCode
 from jualan.auth.schemas import Email
-from jualan.businesses.models import Role
+from jualan.businesses.models import NotificationSound, Role
 from jualan.schemas import CleanOptionalText, Schema
 from jualan.team.models import InviteStatus
-
-NotificationSound = Literal["ka_ching", "kompang", "gamelan", "shop_bell", "soft_chime"]
 
 
 class InviteCreate(Schema):

@@ -10,8 +10,15 @@ from jualan.shipments.polling import (
     poll_due_shipments,
     poll_shipment,
 )
-from tests.shipments.support import add_events, get_account, ship_order, ship_tracked_order
-from tests.support.factories import generate_id, get_order, read_json
+from tests.shipments.support import (
+    TRACKING_NUMBER,
+    add_events,
+    get_account,
+    save_credentials,
+    ship_order,
+    ship_tracked_order,
+)
+from tests.support.factories import create_order, generate_id, get_order, move_order, read_json
 
 
 def poll_after(simulator, clock, **duration):
@@ -141,3 +148,14 @@ def test_result_for_replaced_tracking_number_is_discarded(owner, simulator):
 
     order = get_order(owner, order)
     assert (order["status"], order["shipment"]["events"]) == ("in_transit", [])
+
+
+def test_parcel_delivered_before_dispatch_is_recorded_completes_on_dispatch(owner, simulator):
+    save_credentials(owner, "jnt")
+    order = create_order(owner, shipment={"courier": "jnt", "trackingNumber": TRACKING_NUMBER})
+    add_events(simulator, "delivered")
+    poll_due_shipments(simulator)
+
+    last_event = move_order(owner, order, "pending", "in_transit")["statusEvents"][-1]
+
+    assert (last_event["to"], last_event["actorKind"]) == ("completed", "courier")

@@ -188,7 +188,7 @@ def upgrade() -> None:
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("user_id", sa.Uuid(), nullable=False),
         sa.Column("role", sa.Text(), nullable=False),
-        sa.Column("notification_sound", sa.String(), nullable=False),
+        sa.Column("notification_sound", sa.Text(), nullable=False),
         sa.Column("notify_new_orders", sa.Boolean(), nullable=False),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
         sa.ForeignKeyConstraint(["business_id"], ["business.id"], ondelete="CASCADE"),
