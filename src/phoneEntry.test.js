@@ -10,9 +10,13 @@ jest.mock('@react-native-async-storage/async-storage', () =>
   require('@react-native-async-storage/async-storage/jest'),
 );
 jest.mock('@react-native-clipboard/clipboard', () => ({}));
-jest.mock('@react-native-community/netinfo', () =>
-  require('@react-native-community/netinfo/jest/netinfo-mock'),
-);
+jest.mock('@react-native-community/netinfo', () => ({
+  configure: jest.fn(),
+  addEventListener(listener) {
+    listener({isConnected: true, isInternetReachable: null});
+    return jest.fn();
+  },
+}));
 jest.mock('@react-native-documents/picker', () => ({types: {}}));
 jest.mock('react-native-bootsplash', () => ({hide: jest.fn()}));
 jest.mock('react-native-camera-kit', () => ({}));

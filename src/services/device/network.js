@@ -9,7 +9,7 @@ export function createNetwork(apiUrl) {
   });
 
   return {
-    /** Calls listener synchronously, then whenever isConnected changes. */
+    /** Calls listener with the phone's first report, then whenever isConnected changes. */
     subscribe(listener) {
       let lastValue;
       const emitChange = isConnected => {
@@ -18,14 +18,12 @@ export function createNetwork(apiUrl) {
           listener(isConnected);
         }
       };
-      // An unknown state counts as connected, so no request waits for a probe.
-      const unsubscribe = NetInfo.addEventListener(state =>
+      // Unknown reachability counts as connected, so no request waits for a probe.
+      return NetInfo.addEventListener(state =>
         emitChange(
           state.isConnected !== false && state.isInternetReachable !== false,
         ),
       );
-      emitChange(lastValue ?? true);
-      return unsubscribe;
     },
   };
 }

@@ -32,8 +32,8 @@ test('reachability is a GET of /health that returns 200', async () => {
   expect(await configuration.reachabilityTest({status: 503})).toBe(false);
 });
 
-test('the listener receives true synchronously while the state is unknown', () => {
-  expect(subscribeToNetwork().values).toEqual([true]);
+test('the listener is not called before the phone reports a state', () => {
+  expect(subscribeToNetwork().values).toEqual([]);
 });
 
 test('the listener receives a known state synchronously', () => {
@@ -49,7 +49,7 @@ test('a network that cannot reach the server counts as disconnected', () => {
 
   emitState({isConnected: true, isInternetReachable: false});
 
-  expect(values).toEqual([true, false]);
+  expect(values).toEqual([false]);
 });
 
 test('an unchanged value is not repeated', () => {
