@@ -1,11 +1,180 @@
+import {FlashList} from '@shopify/flash-list';
+import {observer} from 'mobx-react-lite';
+import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Header, Screen, SyncBanner} from '../../components';
+import {StyleSheet} from 'react-native';
+import {
+  AddButton,
+  CardSegment,
+  Chip,
+  ChipRow,
+  Column,
+  Divider,
+  Header,
+  IconButton,
+  Screen,
+  SearchField,
+  SyncBanner,
+  useRefreshControl,
+} from '../../components';
+import {formatNumber} from '../../domain/money';
+import {hasSoldOutVariation, sortProducts} from '../../domain/productList';
+import {findByCode} from '../../domain/products';
+import {searchProducts} from '../../domain/search';
+import {useBusinessStore} from '../../hooks/stores';
+import {GUTTER} from '../../theme';
+import {EmptyProductList} from './EmptyProductList';
+import {ProductRow} from './ProductRow';
+import {SortSheet} from './SortSheet';
 
-export function ProductsScreen() {
+const DIVIDER_INSET = 76;
+// Anchoring would keep the previous first row in view after a sort or an insertion above it.
+const NO_SCROLL_ANCHOR = {disabled: true};
+
+export const ProductsScreen = observer(function ProductsScreen({
+  navigation,
+  route,
+}) {
   const {t} = useTranslation();
+  const {products, sync, isOwner} = useBusinessStore();
+  const [query, setQuery] = useState('');
+  const [unknownCode, setUnknownCode] = useState(null);
+  const [sortOrder, setSortOrder] = useState('name');
+  const [isSortOpen, setIsSortOpen] = useState(false);
+  const refreshControl = useRefreshControl(() => sync.refresh());
+
+  const filter = route.params?.filter ?? 'all';
+  const setFilter = name => navigation.setParams({filter: name});
+  const getStock = variation => products.getStock(variation);
+  const productsByFilter = {
+    all: products.list,
+    low: products.lowStock,
+    soldOut: products.lowStock.filter(product =>
+      hasSoldOutVariation(product, getStock),
+    ),
+  };
+  const visibleProducts = sortProducts(
+    searchProducts(productsByFilter[filter], query),
+    sortOrder,
+    getStock,
+  );
+  const hasProducts = products.list.length > 0;
+
+  function openProduct(product) {
+    navigation.navigate('ProductDetail', {productId: product.id});
+  }
+
+  function handleScan(code) {
+    const match = findByCode(products.list, code);
+    if (match) {
+      openProduct(match.product);
+    } else {
+      setUnknownCode(code);
+      setQuery(code);
+      setFilter('all');
+    }
+  }
+
+  function showAllProducts() {
+    setQuery('');
+    setFilter('all');
+  }
+
   return (
-    <Screen header={<Header title={t('common.tabs.Products')} left={null} />}>
-      <SyncBanner />
+    <Screen
+      isScrollable={false}
+      header={
+        <Header
+          title={t('common.tabs.Products')}
+          left={
+            hasProducts && (
+              <IconButton
+                icon="sort"
+                label={t('products.sort.title')}
+                onPress={() => setIsSortOpen(true)}
+              />
+            )
+          }
+          right={
+            isOwner && (
+              <>
+                <IconButton
+                  icon="tray-arrow-down"
+                  label={t('products.import.title')}
+                  onPress={() => navigation.navigate('ImportProducts')}
+                />
+                <AddButton
+                  label={t('products.list.add')}
+                  onPress={() => navigation.navigate('ProductForm')}
+                />
+              </>
+            )
+          }
+        />
+      }>
+      <Column gap={8} style={styles.controls}>
+        <SyncBanner />
+        {hasProducts && (
+          <SearchField
+            value={query}
+            onChangeText={setQuery}
+            placeholder={t('products.list.search')}
+            onScan={handleScan}
+          />
+        )}
+      </Column>
+      {hasProducts && (
+        <ChipRow>
+          {Object.entries(productsByFilter).map(([name, {length}]) => (
+            <Chip
+              key={name}
+              role="radio"
+              label={`${t(`products.list.filters.${name}`)} ${formatNumber(length)}`}
+              isSelected={name === filter}
+              onPress={() => setFilter(name)}
+            />
+          ))}
+        </ChipRow>
+      )}
+      <FlashList
+        // A new key returns the list to its first row.
+        key={`${filter}/${sortOrder}`}
+        data={visibleProducts}
+        keyExtractor={product => product.id}
+        maintainVisibleContentPosition={NO_SCROLL_ANCHOR}
+        keyboardShouldPersistTaps="handled"
+        keyboardDismissMode="on-drag"
+        refreshControl={refreshControl}
+        contentContainerStyle={styles.list}
+        renderItem={({item, index}) => (
+          <CardSegment
+            isFirst={index === 0}
+            isLast={index === visibleProducts.length - 1}>
+            {index > 0 && <Divider inset={DIVIDER_INSET} />}
+            <ProductRow product={item} onPress={() => openProduct(item)} />
+          </CardSegment>
+        )}
+        ListEmptyComponent={
+          <EmptyProductList
+            filter={filter}
+            query={query.trim()}
+            isScannedQuery={query === unknownCode}
+            onShowAll={showAllProducts}
+          />
+        }
+      />
+      {isSortOpen && (
+        <SortSheet
+          value={sortOrder}
+          onChange={setSortOrder}
+          onClose={() => setIsSortOpen(false)}
+        />
+      )}
     </Screen>
   );
-}
+});
+
+const styles = StyleSheet.create({
+  controls: {paddingHorizontal: GUTTER, paddingTop: 4, paddingBottom: 6},
+  list: {paddingHorizontal: GUTTER, paddingTop: 6, paddingBottom: GUTTER},
+});

@@ -1,1 +1,5 @@
-export const productRoutes = [];
+import {ProductFormScreen} from './ProductFormScreen';
+
+export const productRoutes = [
+  {name: 'ProductForm', component: ProductFormScreen, isOwnerOnly: true},
+];
