@@ -1,3 +1,4 @@
+import {getCourierName} from '../../domain/couriers';
 import {formatNumber} from '../../domain/money';
 import {getItemName} from '../../domain/orders';
 import {countUnits} from '../../domain/totals';
@@ -18,7 +19,9 @@ function renderItem(item) {
 }
 
 function listShipmentLines({shipment}) {
-  return shipment ? [shipment.trackingNumber] : [];
+  return shipment
+    ? [getCourierName(shipment.courier, i18n.t), shipment.trackingNumber]
+    : [];
 }
 
 function renderSlip(order, business) {

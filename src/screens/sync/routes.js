@@ -1,1 +1,3 @@
-export const syncRoutes = [];
+import {SyncQueueScreen} from './SyncQueueScreen';
+
+export const syncRoutes = [{name: 'SyncQueue', component: SyncQueueScreen}];

@@ -1,0 +1,19 @@
+import {FORWARD_STATUSES, VOID_STATUSES} from './orderStatus';
+
+/** Returns the statuses on the order's path. A returned or cancelled order's path ends there. */
+export function listProgressStatuses({status, statusEvents}) {
+  if (!VOID_STATUSES.includes(status)) {
+    return FORWARD_STATUSES;
+  }
+  const previousStatus = statusEvents.at(-1)?.from;
+  const reachedCount =
+    Math.max(FORWARD_STATUSES.indexOf(previousStatus), 0) + 1;
+  return [...FORWARD_STATUSES.slice(0, reachedCount), status];
+}
+
+/** Returns the shipment's tracking events, newest first. */
+export function listTrackingEvents(shipment) {
+  return [...shipment.events].sort(
+    (a, b) => Date.parse(b.at) - Date.parse(a.at),
+  );
+}

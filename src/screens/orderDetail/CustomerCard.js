@@ -1,0 +1,85 @@
+import {observer} from 'mobx-react-lite';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet} from 'react-native';
+import {
+  Card,
+  Column,
+  Divider,
+  Icon,
+  IconButton,
+  Row,
+  Text,
+} from '../../components';
+import {
+  formatPhone,
+  getCallUrl,
+  getWhatsAppUrl,
+} from '../../domain/phoneNumbers';
+import {useBusinessStore} from '../../hooks/stores';
+import {CustomerAvatar} from '../customers/CustomerAvatar';
+import {getCustomerLabel} from '../orders/orderTexts';
+import {buildCustomerMessage} from './customerMessage';
+import {useExternalActions} from './useExternalActions';
+
+export const CustomerCard = observer(function CustomerCard({order}) {
+  const {t} = useTranslation();
+  const {business} = useBusinessStore();
+  const {openUrl} = useExternalActions();
+  const {customerName, customerPhone, address, country} = order;
+  const callUrl = customerPhone && getCallUrl(customerPhone, country);
+
+  function openWhatsApp() {
+    const message = buildCustomerMessage(order, business);
+    openUrl(getWhatsAppUrl(customerPhone, country, message));
+  }
+
+  return (
+    <Card gap={12}>
+      <Row gap={12} style={styles.contact}>
+        <CustomerAvatar name={customerName} size={44} />
+        <Column gap={2} style={styles.texts}>
+          <Text weight="semibold">{getCustomerLabel(order, t)}</Text>
+          {customerPhone ? (
+            <Text selectable variant="small" color="textMuted">
+              {formatPhone(customerPhone, country)}
+            </Text>
+          ) : null}
+        </Column>
+        {callUrl ? (
+          <Row>
+            <IconButton
+              variant="tonal"
+              icon="phone"
+              label={t('orderDetail.customer.call')}
+              onPress={() => openUrl(callUrl)}
+            />
+            <IconButton
+              variant="success"
+              icon="whatsapp"
+              label={t('orderDetail.customer.whatsApp')}
+              onPress={openWhatsApp}
+            />
+          </Row>
+        ) : null}
+      </Row>
+      {address ? (
+        <>
+          <Divider />
+          <Row style={styles.addressRow}>
+            <Icon name="map-marker-outline" size={20} color="textMuted" />
+            <Text selectable variant="small" style={styles.address}>
+              {address}
+            </Text>
+          </Row>
+        </>
+      ) : null}
+    </Card>
+  );
+});
+
+const styles = StyleSheet.create({
+  contact: {flexWrap: 'wrap', justifyContent: 'flex-end'},
+  texts: {flexGrow: 1, flexShrink: 1, flexBasis: 116},
+  addressRow: {alignItems: 'flex-start'},
+  address: {flex: 1},
+});

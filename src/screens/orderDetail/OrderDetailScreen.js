@@ -1,0 +1,152 @@
+import {observer} from 'mobx-react-lite';
+import {useCallback, useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {
+  Card,
+  CardTitle,
+  Header,
+  IconButton,
+  ResourceView,
+  Screen,
+  Skeleton,
+  SkeletonBlock,
+  Text,
+} from '../../components';
+import {getOrderLabel} from '../../domain/orders';
+import {useBusinessStore, useToday} from '../../hooks/stores';
+import {useRemoteResource} from '../../hooks/useRemoteResource';
+import {formatDateTime} from '../../i18n/dates';
+import {CARD_GAP, radii} from '../../theme';
+import {getCustomerLabel} from '../orders/orderTexts';
+import {useStatusActions} from '../orders/useStatusActions';
+import {CustomerCard} from './CustomerCard';
+import {HistoryCard} from './HistoryCard';
+import {ItemsCard} from './ItemsCard';
+import {MoreSheet, ShareSheet} from './OrderMenus';
+import {OrderNotices} from './OrderNotices';
+import {ProgressCard} from './ProgressCard';
+import {ProofsCard} from './ProofsCard';
+import {ReferencesCard} from './ReferencesCard';
+import {ShipmentCard} from './ShipmentCard';
+
+// Past this offset the status is off the screen, so the header shows it.
+const SCROLLED_OFFSET = 120;
+
+export const OrderDetailScreen = observer(function OrderDetailScreen({route}) {
+  const {orderId} = route.params;
+  const order = useBusinessStore().orders.get(orderId);
+  return order ? (
+    <OrderDetail key={orderId} order={order} />
+  ) : (
+    <UncachedOrder orderId={orderId} />
+  );
+});
+
+/** Fetches the order into the cache, after which `OrderDetailScreen` renders it. */
+function UncachedOrder({orderId}) {
+  const {t} = useTranslation();
+  const {orders} = useBusinessStore();
+  const resource = useRemoteResource(
+    useCallback(() => orders.fetchOrder(orderId), [orderId, orders]),
+  );
+  const skeleton = (
+    <Skeleton style={{gap: CARD_GAP}}>
+      {[216, 136, 300].map(height => (
+        <SkeletonBlock key={height} height={height} radius={radii.card} />
+      ))}
+    </Skeleton>
+  );
+  return (
+    <Screen header={<Header title={t('orderDetail.loadingTitle')} />}>
+      <ResourceView resource={resource} skeleton={skeleton}>
+        {() => skeleton}
+      </ResourceView>
+    </Screen>
+  );
+}
+
+function OrderDetail({order}) {
+  const {t} = useTranslation();
+  const {sync} = useBusinessStore();
+  const statusActions = useStatusActions();
+  const [isScrolled, setIsScrolled] = useState(false);
+
+  return (
+    <Screen
+      header={
+        <OrderHeader
+          order={order}
+          isScrolled={isScrolled}
+          statusActions={statusActions}
+        />
+      }
+      onRefresh={() => sync.refresh()}
+      scrollEventThrottle={16}
+      onScroll={({nativeEvent}) =>
+        setIsScrolled(nativeEvent.contentOffset.y > SCROLLED_OFFSET)
+      }>
+      <OrderNotices order={order} />
+      <ProgressCard order={order} onAdvance={statusActions.advanceOrder} />
+      <CustomerCard order={order} />
+      {order.notes ? (
+        <Card gap={6}>
+          <CardTitle title={t('orderDetail.notes')} />
+          <Text selectable>{order.notes}</Text>
+        </Card>
+      ) : null}
+      <ItemsCard order={order} />
+      {order.shipment && <ShipmentCard order={order} />}
+      <ProofsCard order={order} />
+      <HistoryCard order={order} />
+      <ReferencesCard order={order} />
+      {statusActions.trackingSheet}
+    </Screen>
+  );
+}
+
+function OrderHeader({order, isScrolled, statusActions}) {
+  const {t} = useTranslation();
+  const today = useToday();
+  const [openSheetName, setOpenSheetName] = useState(null);
+  const closeSheet = () => setOpenSheetName(null);
+  const subtitleParts = isScrolled
+    ? [getCustomerLabel(order, t), t(`common.statuses.${order.status}`)]
+    : [
+        t(`common.sources.${order.source}`),
+        formatDateTime(order.createdAt, today),
+      ];
+
+  return (
+    <>
+      <Header
+        title={t('orderDetail.title', {label: getOrderLabel(order)})}
+        subtitle={subtitleParts.join(' · ')}
+        right={
+          <>
+            <IconButton
+              icon="share-variant-outline"
+              size={22}
+              label={t('common.share')}
+              onPress={() => setOpenSheetName('share')}
+            />
+            <IconButton
+              icon="dots-horizontal"
+              label={t('orderDetail.more.title')}
+              onPress={() => setOpenSheetName('more')}
+            />
+          </>
+        }
+      />
+      {openSheetName === 'share' && (
+        <ShareSheet order={order} onClose={closeSheet} />
+      )}
+      {openSheetName === 'more' && (
+        <MoreSheet
+          order={order}
+          statusActions={statusActions}
+          onClose={closeSheet}
+        />
+      )}
+    </>
+  );
+}

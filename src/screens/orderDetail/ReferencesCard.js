@@ -1,0 +1,42 @@
+import {useTranslation} from 'react-i18next';
+import {Card, Divider, Icon, ListRow} from '../../components';
+import {getChannelReference} from '../../domain/channelOrders';
+import {useExternalActions} from './useExternalActions';
+
+export function ReferencesCard({order}) {
+  const {t} = useTranslation();
+  const channelReference = getChannelReference(order);
+  return (
+    <Card padding={0}>
+      {channelReference ? (
+        <>
+          <ReferenceRow
+            label={t('orderDetail.references.channel', {
+              source: t(`common.sources.${order.source}`),
+            })}
+            reference={channelReference}
+          />
+          <Divider inset={14} />
+        </>
+      ) : null}
+      <ReferenceRow
+        label={t('orderDetail.references.receipt')}
+        reference={order.shortReference}
+      />
+    </Card>
+  );
+}
+
+function ReferenceRow({label, reference}) {
+  const {t} = useTranslation();
+  const {copyText} = useExternalActions();
+  return (
+    <ListRow
+      aria-label={t('orderDetail.references.copy', {label, reference})}
+      title={reference}
+      subtitle={label}
+      right={<Icon name="content-copy" size={20} color="textMuted" />}
+      onPress={() => copyText(reference)}
+    />
+  );
+}
