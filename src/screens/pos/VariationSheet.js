@@ -15,6 +15,7 @@ import {amountField} from '../../domain/fields';
 import {
   formatAmountInput,
   formatMoney,
+  formatNumber,
   getCurrencySymbol,
   parseAmount,
 } from '../../domain/money';
@@ -28,9 +29,9 @@ import {useBusinessStore} from '../../hooks/stores';
 import {useAction} from '../../hooks/useAction';
 import {useValidatedForm} from '../../hooks/useValidatedForm';
 import {QuantityRow} from './QuantityRow';
+import {STOCK_COLORS} from './stockColors';
 
 const priceSchema = Joi.object({unitPrice: amountField});
-const STOCK_COLORS = {low: 'amber', soldOut: 'red', negative: 'red'};
 
 /**
  * Asks for a variation and a quantity, then calls `onAdd` with an order line without an id, and `onClose`.
@@ -148,7 +149,7 @@ const VariationOption = observer(function VariationOption({
             variant="small"
             weight={color && 'semibold'}
             color={color ?? 'textMuted'}>
-            {t(`common.stock.${level}`, {stock})}
+            {t(`common.stock.${level}`, {stock: formatNumber(stock)})}
           </Text>
         )
       }

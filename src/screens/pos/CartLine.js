@@ -1,0 +1,74 @@
+import {observer} from 'mobx-react-lite';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet} from 'react-native';
+import {
+  Column,
+  Icon,
+  ProductPicture,
+  Row,
+  Stepper,
+  Text,
+} from '../../components';
+import {formatMoney, formatNumber} from '../../domain/money';
+import {getItemName} from '../../domain/orders';
+import {useBusinessStore} from '../../hooks/stores';
+
+/** `shortageStock` is the variation's stock if the cart holds more than that, otherwise undefined. */
+export const CartLine = observer(function CartLine({item, shortageStock}) {
+  const {t} = useTranslation();
+  const {cart} = useBusinessStore();
+  const unitPrice = t('pos.cart.each', {
+    price: formatMoney(item.unitPrice, cart.currency),
+  });
+  return (
+    <Column gap={8} style={styles.line}>
+      <Row gap={12}>
+        <ProductPicture
+          productId={item.productId}
+          name={item.nameSnapshot}
+          size={64}
+        />
+        <Row isFlexible gap={6} style={styles.details}>
+          <Column gap={2} style={styles.texts}>
+            <Text weight="semibold" numberOfLines={2}>
+              {item.nameSnapshot}
+            </Text>
+            <Text variant="small" color="textMuted">
+              {[item.variationLabel, unitPrice].filter(Boolean).join(' · ')}
+            </Text>
+            <Text weight="semibold" isTabular>
+              {formatMoney(item.unitPrice * item.qty, cart.currency)}
+            </Text>
+          </Column>
+          <Stepper
+            name={getItemName(item)}
+            value={item.qty}
+            onChange={qty => cart.setQuantity(item.id, qty)}
+            onRemove={() => cart.removeLine(item.id)}
+          />
+        </Row>
+      </Row>
+      {shortageStock !== undefined && (
+        <Row gap={6}>
+          <Icon name="alert-outline" size={16} color="amber" />
+          <Text
+            variant="small"
+            weight="semibold"
+            color="amber"
+            style={styles.warning}>
+            {t(shortageStock > 0 ? 'pos.cart.low' : 'pos.cart.soldOut', {
+              stock: formatNumber(shortageStock),
+            })}
+          </Text>
+        </Row>
+      )}
+    </Column>
+  );
+});
+
+const styles = StyleSheet.create({
+  line: {paddingHorizontal: 12, paddingVertical: 15},
+  details: {flexWrap: 'wrap'},
+  texts: {flexGrow: 1, flexShrink: 1, flexBasis: 120},
+  warning: {flex: 1},
+});

@@ -1,0 +1,146 @@
+import {useNavigation} from '@react-navigation/native';
+import {FlashList} from '@shopify/flash-list';
+import {observer} from 'mobx-react-lite';
+import {useCallback, useEffect, useMemo, useRef} from 'react';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, useWindowDimensions, View} from 'react-native';
+import {
+  Button,
+  EmptyState,
+  ErrorState,
+  Skeleton,
+  SkeletonBlock,
+  useRefreshControl,
+} from '../../components';
+import {searchProducts} from '../../domain/search';
+import {useBusinessStore} from '../../hooks/stores';
+import {GUTTER, radii} from '../../theme';
+import {ProductTile, TILE_MARGIN} from './ProductTile';
+
+const MIN_TILE_WIDTH = 100;
+const MIN_COLUMN_COUNT = 2;
+const SKELETON_ROW_COUNT = 3;
+// Otherwise the list keeps its previous first row in view when the search results change.
+const NO_SCROLL_ANCHORING = {disabled: true};
+
+const getProductId = product => product.id;
+
+function useColumnCount() {
+  const {width, fontScale} = useWindowDimensions();
+  const columnWidth = MIN_TILE_WIDTH * Math.max(fontScale, 1);
+  return Math.max(Math.floor((width - GUTTER) / columnWidth), MIN_COLUMN_COUNT);
+}
+
+export const ProductGrid = observer(function ProductGrid({
+  query,
+  onSelect,
+  onAddCustomLine,
+}) {
+  const {products, sync} = useBusinessStore();
+  const columnCount = useColumnCount();
+  const listRef = useRef(null);
+  const refreshControl = useRefreshControl(() => sync.refresh());
+  const {sellable} = products;
+  const matches = useMemo(
+    () => searchProducts(sellable, query),
+    [query, sellable],
+  );
+  const renderTile = useCallback(
+    ({item}) => <ProductTile product={item} onSelect={onSelect} />,
+    [onSelect],
+  );
+
+  useEffect(() => {
+    listRef.current.scrollToOffset({offset: 0, animated: false});
+  }, [query]);
+
+  return (
+    <FlashList
+      ref={listRef}
+      data={matches}
+      renderItem={renderTile}
+      keyExtractor={getProductId}
+      numColumns={columnCount}
+      maintainVisibleContentPosition={NO_SCROLL_ANCHORING}
+      keyboardShouldPersistTaps="handled"
+      keyboardDismissMode="on-drag"
+      refreshControl={refreshControl}
+      contentContainerStyle={styles.content}
+      ListEmptyComponent={
+        <EmptyGrid
+          query={query.trim()}
+          columnCount={columnCount}
+          onAddCustomLine={onAddCustomLine}
+        />
+      }
+    />
+  );
+});
+
+const EmptyGrid = observer(function EmptyGrid({
+  query,
+  columnCount,
+  onAddCustomLine,
+}) {
+  const {t} = useTranslation();
+  const navigation = useNavigation();
+  const {sync, isOwner} = useBusinessStore();
+  if (!sync.isLoaded) {
+    return sync.feed.error ? (
+      <ErrorState error={sync.feed.error} onRetry={() => sync.refresh()} />
+    ) : (
+      <GridSkeleton columnCount={columnCount} />
+    );
+  }
+  const customLineButton = (
+    <Button
+      variant="tonal"
+      label={t('pos.sell.sellCustom')}
+      onPress={onAddCustomLine}
+    />
+  );
+  return query ? (
+    <EmptyState
+      icon="magnify"
+      tone="grey"
+      title={t('pos.sell.noMatchTitle')}
+      message={t('pos.sell.noMatchMessage')}>
+      {customLineButton}
+    </EmptyState>
+  ) : (
+    <EmptyState
+      icon="storefront-outline"
+      title={t('pos.sell.emptyTitle')}
+      message={t(isOwner ? 'pos.sell.emptyOwner' : 'pos.sell.emptyStaff')}>
+      {isOwner && (
+        <Button
+          icon="plus"
+          label={t('pos.sell.addProduct')}
+          onPress={() => navigation.navigate('ProductForm')}
+        />
+      )}
+      {customLineButton}
+    </EmptyState>
+  );
+});
+
+function GridSkeleton({columnCount}) {
+  const cellStyle = {width: `${100 / columnCount}%`, padding: TILE_MARGIN};
+  return (
+    <Skeleton style={styles.skeleton}>
+      {Array.from({length: columnCount * SKELETON_ROW_COUNT}, (_, index) => (
+        <View key={index} style={cellStyle}>
+          <SkeletonBlock height={162} radius={radii.card} />
+        </View>
+      ))}
+    </Skeleton>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: {
+    paddingHorizontal: GUTTER - TILE_MARGIN,
+    paddingBottom: radii.sheet + TILE_MARGIN,
+  },
+  skeleton: {flexDirection: 'row', flexWrap: 'wrap'},
+});

@@ -1,0 +1,143 @@
+import {computed} from 'mobx';
+import {observer} from 'mobx-react-lite';
+import {useMemo} from 'react';
+import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
+import {Column, ProductPicture, Text, Touchable} from '../../components';
+import {formatMoney, formatNumber} from '../../domain/money';
+import {getPriceRange, getStockLevel} from '../../domain/products';
+import {useBusinessStore} from '../../hooks/stores';
+import {createThemedStyles, radii} from '../../theme';
+import {AnimatedCount} from './AnimatedCount';
+import {STOCK_COLORS} from './stockColors';
+
+export const TILE_MARGIN = 5;
+const PICTURE_HEIGHT = 108;
+
+/** Observes through per-product computed values, so that other lines of the cart cause no render. */
+function useCartState(productId) {
+  const {cart} = useBusinessStore();
+  const [qty, hasShortage] = useMemo(
+    () => [
+      computed(() => cart.quantitiesByProductId.get(productId) ?? 0),
+      computed(() =>
+        cart.shortages.some(({item}) => item.productId === productId),
+      ),
+    ],
+    [cart, productId],
+  );
+  return {qty: qty.get(), hasShortage: hasShortage.get()};
+}
+
+export const ProductTile = observer(function ProductTile({product, onSelect}) {
+  const {t} = useTranslation();
+  const styles = useStyles();
+  const {products} = useBusinessStore();
+  const {qty, hasShortage} = useCartState(product.id);
+  const stock = products.getTotalStock(product);
+  const stockLevel = getStockLevel(stock, product.lowStockThreshold);
+  const stockText =
+    stockLevel in STOCK_COLORS &&
+    t(`common.stock.${stockLevel}`, {stock: formatNumber(stock)});
+  const {min, max} = getPriceRange(product);
+  const price = formatMoney(min, product.currency);
+  const pricePrefix = min < max ? `${t('pos.sell.from')} ` : '';
+  const label = [
+    product.name,
+    pricePrefix + price,
+    stockText,
+    qty > 0 && t('pos.sell.inCart', {qty}),
+  ];
+
+  return (
+    <Touchable
+      aria-label={label.filter(Boolean).join(', ')}
+      onPress={() => onSelect(product)}
+      style={[
+        styles.tile,
+        qty > 0 && styles.selected,
+        hasShortage && styles.shortage,
+      ]}>
+      <ProductPicture
+        productId={product.id}
+        name={product.name}
+        size={88}
+        style={styles.picture}
+      />
+      <Column gap={1} style={styles.texts}>
+        <Text variant="small" weight="semibold" numberOfLines={2}>
+          {product.name}
+        </Text>
+        <Text variant="small" color="textMuted" isTabular>
+          <Text variant="micro" color="textMuted">
+            {pricePrefix}
+          </Text>
+          {price}
+        </Text>
+      </Column>
+      <View style={styles.badges}>
+        {qty > 0 && (
+          <AnimatedCount key={product.id} count={qty} style={styles.count} />
+        )}
+        {stockText && (
+          <View style={styles.stock}>
+            <Text
+              variant="micro"
+              weight="semibold"
+              color={STOCK_COLORS[stockLevel]}>
+              {stockText}
+            </Text>
+          </View>
+        )}
+      </View>
+    </Touchable>
+  );
+});
+
+const useStyles = createThemedStyles(({colors, tones, shadows}) => ({
+  tile: {
+    flexGrow: 1,
+    margin: TILE_MARGIN,
+    padding: 3,
+    borderRadius: radii.card,
+    borderWidth: 1,
+    borderColor: colors.divider,
+    backgroundColor: colors.surface,
+    boxShadow: shadows.card,
+  },
+  selected: {
+    borderColor: colors.accent,
+    boxShadow: `inset 0 0 0 1px ${colors.accent}`,
+  },
+  shortage: {
+    borderColor: tones.amber.text,
+    boxShadow: `inset 0 0 0 1px ${tones.amber.text}`,
+  },
+  picture: {width: '100%', height: PICTURE_HEIGHT, borderRadius: radii.field},
+  texts: {paddingLeft: 4, paddingTop: 7, paddingBottom: 6},
+  badges: {
+    position: 'absolute',
+    top: 7,
+    left: 7,
+    right: 7,
+    flexDirection: 'row-reverse',
+    flexWrap: 'wrap',
+    alignItems: 'flex-start',
+    gap: 2,
+  },
+  count: {
+    minWidth: 24,
+    paddingHorizontal: 6,
+    paddingVertical: 3,
+    borderRadius: 16,
+    backgroundColor: colors.buttonBackground,
+  },
+  stock: {
+    flexShrink: 1,
+    marginRight: 'auto',
+    paddingHorizontal: 6,
+    paddingVertical: 3,
+    borderRadius: radii.badge,
+    backgroundColor: colors.surface,
+  },
+}));
