@@ -90,16 +90,23 @@ class PaymentCreate(Schema):
     paid_at: AwareDatetime | None = None
 
 
-class OrderFilter(Schema):
+class OrderCriteria(Schema):
     q: OptionalName = None
     source: list[OrderSource] = []
     is_unpaid: bool = Field(False, description="Only unpaid orders that count as revenue.")
 
 
-class OrderListQuery(OrderFilter):
+class OrderFilter(OrderCriteria):
+    with_breakdown: bool = Field(False, description="Adds `breakdown` to the counts.")
+
+
+class OrderListQuery(OrderCriteria):
     status: list[OrderStatus] = []
     customer_phone_e164: OptionalCode = None
     cursor: str | None = None
+    starting_after: UUID | None = Field(
+        None, description="Only orders older than this order, which need not match the filter."
+    )
     limit: Annotated[int, Field(ge=1, le=MAX_PAGE_SIZE)] = 50
 
 
@@ -172,6 +179,20 @@ class StatusChangeResult(Schema):
     order: OrderPublic
 
 
+class OrderGroupCount(Schema):
+    status: OrderStatus
+    source: OrderSource
+    is_unpaid: bool
+    order_count: int
+
+
+class OrderCountBreakdown(Schema):
+    """Lets a client apply its filters and its later changes to the counts while offline."""
+
+    revision: int = Field(description="The business revision at which `groups` were counted.")
+    groups: list[OrderGroupCount]
+
+
 class OrderCounts(Schema):
     """Orders per status. The keys are the status values."""
 
@@ -183,3 +204,4 @@ class OrderCounts(Schema):
     returned: int = 0
     cancelled: int = 0
     is_capped: bool = Field(False, description="True if a search has more matches than counted.")
+    breakdown: OrderCountBreakdown | None = None

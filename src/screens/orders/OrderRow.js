@@ -1,0 +1,237 @@
+import {compareStructural, computed} from 'mobx';
+import {observer} from 'mobx-react-lite';
+import {useMemo} from 'react';
+import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
+import {Pressable} from 'react-native-gesture-handler';
+import {
+  CardSegment,
+  Column,
+  Divider,
+  Icon,
+  Row,
+  SourceTile,
+  StatusBadge,
+  Text,
+} from '../../components';
+import {formatMoney} from '../../domain/money';
+import {getOrderLabel} from '../../domain/orders';
+import {getNextStatus, isMoveAllowed} from '../../domain/orderStatus';
+import {useBusinessStore, useServices} from '../../hooks/stores';
+import {formatTime} from '../../i18n/dates';
+import {createThemedStyles} from '../../theme';
+import {FailedChange, OrderBadges, useOrderBadges} from './OrderRowNotes';
+import {getCustomerLabel} from './orderTexts';
+import {SwipeableRow} from './SwipeableRow';
+
+const TEXT_INSET = 64;
+
+/** Returns the moves that `order` allows, for its swipes and its screen-reader actions. */
+function buildMoveActions(order, handlersRef, t) {
+  const nextStatus = getNextStatus(order.status);
+  const status = nextStatus && t(`common.statuses.${nextStatus}`);
+  const buildVoidAction = (name, icon, handlerName) => ({
+    name,
+    icon,
+    label: t(`orders.moves.${name}.confirm`),
+    shortLabel: t(`orders.swipe.${name}`),
+    run: () => handlersRef.current[handlerName](order),
+  });
+  return {
+    advanceAction: nextStatus && {
+      name: 'advance',
+      icon: 'arrow-right-circle-outline',
+      label: t('orders.moves.advance', {status}),
+      shortLabel: t('orders.swipe.advance', {status}),
+      run: () => handlersRef.current.advanceOrder(order),
+    },
+    voidActions: [
+      buildVoidAction('returned', 'keyboard-return', 'returnOrder'),
+      buildVoidAction('cancelled', 'close-circle-outline', 'cancelOrder'),
+    ].filter(({name}) => isMoveAllowed(order.status, name)),
+  };
+}
+
+/** `handlersRef` holds `openOrder` and the functions of `useStatusActions`. */
+export const OrderRow = observer(function OrderRow({
+  orderId,
+  isFirst,
+  isLast,
+  list,
+  handlersRef,
+}) {
+  const {orders} = useBusinessStore();
+  // Every outbox change rebuilds all pending orders; only a row whose values differ renders again.
+  const {order, isSwiped} = useMemo(
+    () =>
+      computed(
+        () => ({
+          order: orders.get(orderId),
+          isSwiped: list.swipedOrderId === orderId,
+        }),
+        {equals: compareStructural},
+      ),
+    [list, orderId, orders],
+  ).get();
+  return (
+    <CardSegment isFirst={isFirst} isLast={isLast}>
+      {!isFirst && <Divider inset={TEXT_INSET} />}
+      {order && (
+        <OrderRowBody
+          order={order}
+          isSwiped={isSwiped}
+          list={list}
+          handlersRef={handlersRef}
+        />
+      )}
+    </CardSegment>
+  );
+});
+
+const OrderRowBody = observer(function OrderRowBody({
+  order,
+  isSwiped,
+  list,
+  handlersRef,
+}) {
+  const {t} = useTranslation();
+  const styles = useStyles();
+  const {haptics} = useServices();
+  const badges = useOrderBadges(order);
+  const {selection} = list;
+  const isSelected = selection.selectedIds.has(order.id);
+  const {advanceAction, voidActions} = selection.isActive
+    ? {advanceAction: null, voidActions: []}
+    : buildMoveActions(order, handlersRef, t);
+
+  function toggleSelection() {
+    haptics.trigger('selection');
+    list.setSwipedOrderId(null);
+    selection.toggle(order.id);
+  }
+
+  function handlePress() {
+    if (selection.isActive) {
+      toggleSelection();
+    } else if (list.swipedOrderId) {
+      list.setSwipedOrderId(null);
+    } else {
+      handlersRef.current.openOrder(order);
+    }
+  }
+
+  const actions = [
+    advanceAction,
+    ...voidActions,
+    !selection.isActive && {
+      name: 'select',
+      label: t('orders.selection.select'),
+      run: toggleSelection,
+    },
+  ].filter(Boolean);
+  const customer = getCustomerLabel(order, t);
+  const total = formatMoney(order.total, order.currency);
+  const details = [
+    getOrderLabel(order),
+    t(`common.sources.${order.source}`),
+    formatTime(order.createdAt),
+  ];
+  const status = t(`common.statuses.${order.status}`);
+
+  return (
+    <SwipeableRow
+      rowId={order.id}
+      advanceAction={advanceAction}
+      voidActions={voidActions}
+      isOpen={isSwiped}
+      onOpenChange={isOpen => list.setSwipedOrderId(isOpen ? order.id : null)}>
+      <Pressable
+        role={selection.isActive ? 'checkbox' : 'button'}
+        aria-checked={selection.isActive ? isSelected : undefined}
+        aria-label={[
+          customer,
+          ...details,
+          total,
+          status,
+          ...badges.map(({label}) => label),
+        ].join(', ')}
+        accessibilityActions={actions.map(({name, label}) => ({name, label}))}
+        onAccessibilityAction={({nativeEvent}) =>
+          actions.find(({name}) => name === nativeEvent.actionName)?.run()
+        }
+        onPress={handlePress}
+        onLongPress={toggleSelection}
+        style={({pressed}) => [
+          styles.row,
+          (pressed || isSelected) && styles.highlighted,
+        ]}>
+        {selection.isActive ? (
+          <CheckMark isChecked={isSelected} />
+        ) : (
+          <SourceTile source={order.source} />
+        )}
+        <Column isFlexible gap={2}>
+          <Row>
+            <Text weight="semibold" numberOfLines={1} style={styles.flexible}>
+              {customer}
+            </Text>
+            <Text weight="semibold" isTabular>
+              {total}
+            </Text>
+          </Row>
+          <Row>
+            <Text
+              variant="small"
+              color="textMuted"
+              numberOfLines={2}
+              style={styles.flexible}>
+              {details.map(text => text.replaceAll(' ', '\u00a0')).join(' · ')}
+            </Text>
+            <StatusBadge status={order.status} />
+          </Row>
+          <OrderBadges badges={badges} />
+        </Column>
+      </Pressable>
+      {order.syncState === 'failed' && (
+        <FailedChange orderId={order.id} style={styles.failure} />
+      )}
+    </SwipeableRow>
+  );
+});
+
+function CheckMark({isChecked}) {
+  const styles = useStyles();
+  return (
+    <View style={[styles.checkbox, isChecked && styles.checked]}>
+      {isChecked && <Icon name="check-bold" size={16} color="onButton" />}
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles(({colors}) => ({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'flex-start',
+    gap: 12,
+    minHeight: 68,
+    padding: 12,
+  },
+  highlighted: {backgroundColor: colors.selectedBackground},
+  flexible: {flex: 1},
+  failure: {marginLeft: TEXT_INSET, marginRight: 12, marginBottom: 12},
+  checkbox: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    width: 22,
+    height: 22,
+    marginHorizontal: 9,
+    marginTop: 11,
+    borderRadius: 7,
+    borderWidth: 1.5,
+    borderColor: colors.controlBorder,
+  },
+  checked: {
+    borderColor: colors.buttonBackground,
+    backgroundColor: colors.buttonBackground,
+  },
+}));
