@@ -10,10 +10,3 @@ export function listProgressStatuses({status, statusEvents}) {
     Math.max(FORWARD_STATUSES.indexOf(previousStatus), 0) + 1;
   return [...FORWARD_STATUSES.slice(0, reachedCount), status];
 }
-
-/** Returns the shipment's tracking events, newest first. */
-export function listTrackingEvents(shipment) {
-  return [...shipment.events].sort(
-    (a, b) => Date.parse(b.at) - Date.parse(a.at),
-  );
-}

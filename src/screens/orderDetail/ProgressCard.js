@@ -10,7 +10,6 @@ import {
   Text,
 } from '../../components';
 import {getCourierName} from '../../domain/couriers';
-import {listTrackingEvents} from '../../domain/orderProgress';
 import {getNextStatus} from '../../domain/orderStatus';
 import {useRootStore, useToday} from '../../hooks/stores';
 import {formatDateTime} from '../../i18n/dates';
@@ -27,7 +26,7 @@ function describeProgress(order, t, today) {
   const {shipment, status} = order;
   const isShipped = status === 'in_transit' && shipment;
   const courierName = isShipped && getCourierName(shipment.courier, t);
-  const [latestScan] = isShipped ? listTrackingEvents(shipment) : [];
+  const [latestScan] = isShipped ? shipment.events : [];
   if (latestScan) {
     return {
       headline: t(`orderDetail.shipmentStatuses.${shipment.status}`),

@@ -1,12 +1,12 @@
 import {View} from 'react-native';
 import {Column, Row, Text} from '../../components';
-import {listTrackingEvents} from '../../domain/orderProgress';
 import {useToday} from '../../hooks/stores';
 import {formatDateTime} from '../../i18n/dates';
 import {createThemedStyles} from '../../theme';
 
+/** The server lists `shipment.events` newest first. */
 export function TrackingTimeline({shipment}) {
-  const events = listTrackingEvents(shipment);
+  const {events} = shipment;
   return (
     <View role="list">
       {events.map((event, index) => (
