@@ -5,6 +5,7 @@ import {
   openCacheStorage,
   openLocalStorage,
 } from '../services/storage/businessStorage';
+import {AlertStore} from './AlertStore';
 import {CartStore} from './CartStore';
 import {MediaStore} from './MediaStore';
 import {OrderStore} from './OrderStore';
@@ -39,6 +40,7 @@ export class BusinessStore {
     this.products = new ProductStore(this);
     this.cart = new CartStore(this);
     this.media = new MediaStore(this);
+    this.alerts = new AlertStore(this);
   }
 
   get isOwner() {
@@ -55,11 +57,13 @@ export class BusinessStore {
       this.sync.load(),
       this.cart.load(),
     ]);
+    await this.alerts.load();
     this.setBusiness(business ?? this.business);
     this.orders.evictOldOrders();
   }
 
   start() {
+    this.alerts.start();
     this.sync.start();
     this.disposers = [
       reaction(
@@ -80,6 +84,7 @@ export class BusinessStore {
   /** Takes effect at once, and resolves when the requests in progress have ended. */
   stop() {
     this.disposers.splice(0).forEach(dispose => dispose());
+    this.alerts.stop();
     return this.sync.stop();
   }
 

@@ -3,7 +3,9 @@ import * as accountApi from '../services/api/account';
 import {ApiClient} from '../services/api/ApiClient';
 import * as authApi from '../services/api/auth';
 import * as businessApi from '../services/api/business';
+import * as teamApi from '../services/api/team';
 import {BusinessStore} from './BusinessStore';
+import {OrphanedOutboxStore} from './OrphanedOutboxStore';
 
 const PROFILE_KEY = 'profile';
 
@@ -12,8 +14,11 @@ export class SessionStore {
   profile = null;
   /** The data of the user's business, or null when signed out or without a business. */
   businessStore = null;
+  /** An `OrphanedOutboxStore`, or null when signed out. */
+  orphanedOutboxes = null;
   /** The email of a session that the server ended, for the sign-in screen. */
   endedSessionEmail = null;
+  isSessionEndExpected = false;
 
   constructor(root) {
     this.root = root;
@@ -21,6 +26,7 @@ export class SessionStore {
     makeObservable(this, {
       profile: observableRef,
       businessStore: observableRef,
+      orphanedOutboxes: observableRef,
       endedSessionEmail: observableRef,
       setState: action,
     });
@@ -61,9 +67,33 @@ export class SessionStore {
     await this.startSession(await authApi.signIn(this.client, request));
   }
 
+  requestPasswordReset(email) {
+    const {language} = this.root.preferences;
+    return authApi.requestPasswordReset(this.client, {email, language});
+  }
+
+  async resetPassword(request) {
+    await this.startSession(await authApi.resetPassword(this.client, request));
+  }
+
   async createBusiness(request) {
     await businessApi.createBusiness(this.client, request);
     await this.refreshProfile();
+  }
+
+  async joinBusiness(code) {
+    await teamApi.acceptInvite(this.client, code);
+    await this.refreshProfile();
+  }
+
+  async updateMemberSettings(request) {
+    const {client} = this;
+    const member = await teamApi.updateMemberSettings(client, request);
+    await this.mergeProfile(client, {member});
+  }
+
+  changePassword(request) {
+    return accountApi.changePassword(this.client, request);
   }
 
   async updateAccount(request) {
@@ -94,6 +124,37 @@ export class SessionStore {
     Promise.allSettled([authApi.signOut(client)]);
   }
 
+  signOutEverywhere() {
+    return this.revokeSession(authApi.signOutEverywhere);
+  }
+
+  /** Deletes the account on the server, then all of the user's data on the phone. */
+  async deleteAccount(password) {
+    const {businessStore, profile} = this;
+    await this.revokeSession(client =>
+      accountApi.deleteAccount(client, {password}),
+    );
+    // A response in progress could still write to the outbox.
+    await businessStore?.stop();
+    const outboxes = new OrphanedOutboxStore(this.root.services, {
+      user: profile.user,
+    });
+    await outboxes.load();
+    await outboxes.clear();
+  }
+
+  /** Calls `sendRequest(client)`, which ends the session on the server, and signs out. */
+  async revokeSession(sendRequest) {
+    // The socket may close with 4401 before the response arrives.
+    this.isSessionEndExpected = true;
+    try {
+      await sendRequest(this.client);
+      await this.endSession();
+    } finally {
+      this.isSessionEndExpected = false;
+    }
+  }
+
   async refreshProfile() {
     const {client} = this;
     await this.mergeProfile(client, await authApi.getProfile(client));
@@ -119,7 +180,12 @@ export class SessionStore {
   async endSession(endedSessionEmail = null) {
     const {businessStore} = this;
     this.client = new ApiClient(this.root.services);
-    this.setState({profile: null, businessStore: null, endedSessionEmail});
+    this.setState({
+      profile: null,
+      businessStore: null,
+      orphanedOutboxes: null,
+      endedSessionEmail,
+    });
     // Each step runs even if another fails, and either of the first two ends the session.
     await Promise.allSettled([
       this.root.services.keychain.clearToken(),
@@ -133,7 +199,9 @@ export class SessionStore {
       token,
       onSessionEnd: () => {
         if (client === this.client) {
-          this.endSession(this.profile?.user.email);
+          this.endSession(
+            this.isSessionEndExpected ? null : this.profile?.user.email,
+          );
         }
       },
     });
@@ -160,9 +228,18 @@ export class SessionStore {
     await previousStore?.clearCache();
     const businessStore =
       profile.business && new BusinessStore(this.root, client, profile);
-    await businessStore?.load();
+    const orphanedOutboxes = new OrphanedOutboxStore(
+      this.root.services,
+      profile,
+    );
+    await Promise.all([businessStore?.load(), orphanedOutboxes.load()]);
     if (client === this.client && previousStore === this.businessStore) {
-      this.setState({profile, businessStore, endedSessionEmail: null});
+      this.setState({
+        profile,
+        businessStore,
+        orphanedOutboxes,
+        endedSessionEmail: null,
+      });
       businessStore?.start();
     }
   }

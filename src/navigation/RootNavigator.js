@@ -6,6 +6,7 @@ import {
 import {createNativeStackNavigator} from '@react-navigation/native-stack';
 import {observer} from 'mobx-react-lite';
 import {BusinessStoreContext, useRootStore} from '../hooks/stores';
+import {AlertHost} from '../screens/settings/AlertHost';
 import {useTheme} from '../theme';
 import {businessRoutes, onboardingRoutes, signedOutRoutes} from './routes';
 
@@ -50,6 +51,7 @@ export const RootNavigator = observer(function RootNavigator() {
             />
           ))}
         </Stack.Navigator>
+        {businessStore && <AlertHost />}
       </NavigationContainer>
     </BusinessStoreContext>
   );

@@ -14,7 +14,7 @@ const renderTabBar = props => <TabBar {...props} />;
 
 export function TabNavigator() {
   const {connectivity} = useRootStore();
-  const {isOwner} = useBusinessStore();
+  const {alerts, isOwner} = useBusinessStore();
   const [initialRouteName] = useState(() =>
     isOwner && connectivity.hasNetwork ? 'Dashboard' : 'Orders',
   );
@@ -25,7 +25,12 @@ export function TabNavigator() {
       tabBar={renderTabBar}
       screenOptions={{headerShown: false}}>
       {isOwner && <Tabs.Screen name="Dashboard" component={DashboardScreen} />}
-      <Tabs.Screen name="Orders" component={OrdersScreen} />
+      <Tabs.Screen
+        name="Orders"
+        component={OrdersScreen}
+        // Beside the orders, the purpose of the permission dialog is evident.
+        listeners={{focus: () => alerts.requestInitialPermission()}}
+      />
       <Tabs.Screen name="Sell" component={SellScreen} />
       <Tabs.Screen name="Products" component={ProductsScreen} />
       <Tabs.Screen name="Menu" component={MenuScreen} />

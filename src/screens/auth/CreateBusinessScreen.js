@@ -2,11 +2,9 @@ import Joi from 'joi';
 import {useState} from 'react';
 import {Controller} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet} from 'react-native';
 import {v4 as generateId} from 'uuid';
 import {
   Button,
-  Column,
   CountryOptions,
   ErrorNotice,
   Footnote,
@@ -15,19 +13,20 @@ import {
   IconButton,
   Screen,
   SectionTitle,
-  Text,
 } from '../../components';
 import {nameField} from '../../domain/fields';
 import {useRootStore} from '../../hooks/stores';
 import {useAction} from '../../hooks/useAction';
 import {useValidatedForm} from '../../hooks/useValidatedForm';
+import {UnsentSalesNotice} from '../settings/UnsentSalesNotice';
+import {Introduction} from './Introduction';
 
 const businessSchema = Joi.object({
   name: nameField,
   defaultCountry: Joi.string(),
 });
 
-export function CreateBusinessScreen() {
+export function CreateBusinessScreen({navigation}) {
   const {t} = useTranslation();
   const {session} = useRootStore();
   // One id for every attempt, so that a retry after a lost response makes one business.
@@ -53,22 +52,36 @@ export function CreateBusinessScreen() {
               onPress={() => session.signOut()}
             />
           }
+          right={
+            <IconButton
+              icon="account-circle-outline"
+              label={t('settings.account.title')}
+              onPress={() => navigation.navigate('Account')}
+            />
+          }
         />
       }
       isFooterPlain
       footer={
-        <Button
-          label={t('auth.createBusiness.submit')}
-          isLoading={creation.isRunning}
-          onPress={creation.run}
-        />
+        <>
+          <Button
+            label={t('auth.createBusiness.submit')}
+            isLoading={creation.isRunning}
+            onPress={creation.run}
+          />
+          <Button
+            variant="tonal"
+            icon="ticket-confirmation-outline"
+            label={t('auth.createBusiness.join')}
+            onPress={() => navigation.navigate('JoinBusiness')}
+          />
+        </>
       }>
-      <Column gap={6} style={styles.introduction}>
-        <Text role="heading" variant="title1">
-          {t('auth.createBusiness.title')}
-        </Text>
-        <Text color="textMuted">{t('auth.createBusiness.message')}</Text>
-      </Column>
+      <UnsentSalesNotice />
+      <Introduction
+        title={t('auth.createBusiness.title')}
+        message={t('auth.createBusiness.message')}
+      />
       <ErrorNotice error={creation.error} />
       <FormField
         control={control}
@@ -88,7 +101,3 @@ export function CreateBusinessScreen() {
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  introduction: {paddingHorizontal: 4, paddingVertical: 8},
-});

@@ -20,10 +20,13 @@ export function SignInScreen({navigation}) {
   const {t} = useTranslation();
   const {session} = useRootStore();
   const {endedSessionEmail} = session;
-  const {control, handleSubmit, setFocus} = useValidatedForm(signInSchema, {
-    email: endedSessionEmail ?? '',
-    password: '',
-  });
+  const {control, getValues, handleSubmit, setFocus} = useValidatedForm(
+    signInSchema,
+    {
+      email: endedSessionEmail ?? '',
+      password: '',
+    },
+  );
   const signIn = useAction(
     handleSubmit(values => session.signIn(values)),
     {onError: null},
@@ -73,6 +76,13 @@ export function SignInScreen({navigation}) {
         label={t(canRetry ? 'common.retry' : 'auth.signIn.submit')}
         isLoading={signIn.isRunning}
         onPress={signIn.run}
+      />
+      <Button
+        variant="link"
+        label={t('auth.signIn.forgotPassword')}
+        onPress={() =>
+          navigation.navigate('ForgotPassword', {email: getValues('email')})
+        }
       />
     </WelcomeLayout>
   );

@@ -7,6 +7,7 @@ import {PersonalSettings} from './PersonalSettings';
 import {ProfileCard} from './ProfileCard';
 import {ShortcutGrid} from './ShortcutGrid';
 import {SignOutButton} from './SignOutButton';
+import {UnsentSalesNotice} from './UnsentSalesNotice';
 
 export const MenuScreen = observer(function MenuScreen() {
   const {t} = useTranslation();
@@ -14,6 +15,7 @@ export const MenuScreen = observer(function MenuScreen() {
   return (
     <Screen header={<Header title={t('common.tabs.Menu')} left={null} />}>
       <SyncBanner />
+      <UnsentSalesNotice />
       <ProfileCard />
       {isOwner && <ShortcutGrid />}
       <PersonalSettings />

@@ -9,3 +9,9 @@ export function openCacheStorage(storage, userId, businessId) {
 export function openLocalStorage(storage, userId, businessId) {
   return new JsonStorage(storage, `local/${userId}/${businessId}/`);
 }
+
+/** Resolves with the ids of the businesses for which the user has local storage. */
+export async function listLocalBusinessIds(storage, userId) {
+  const keys = await new JsonStorage(storage, `local/${userId}/`).listKeys();
+  return [...new Set(keys.map(key => key.split('/')[0]))];
+}
