@@ -26,6 +26,7 @@ function buildEnvironment({databaseUrl, redisUrl, ports, dataDirectory}) {
     REDIS_URL: redisUrl,
     SECRET_KEY: DEV_SECRET_KEY,
     MEDIA_DIRECTORY: path.join(dataDirectory, 'media'),
+    LOG_LEVEL: 'WARNING',
     PUBLIC_URL: apiUrl,
     MAIL_SERVER: HOST,
     MAIL_PORT: String(ports.mail),

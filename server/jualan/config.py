@@ -2,8 +2,9 @@
 
 from functools import cache
 from pathlib import Path
+from typing import Literal
 
-from pydantic import SecretStr, field_validator
+from pydantic import PositiveInt, SecretStr, field_validator
 from pydantic_settings import BaseSettings, SettingsConfigDict
 
 MIN_SECRET_KEY_LENGTH = 32
@@ -21,6 +22,8 @@ class Settings(EnvironmentSettings):
     redis_url: str = "redis://127.0.0.1:6379/0"
     # The address at which outside services reach this server, without a trailing slash.
     public_url: str | None = None
+    max_requests_per_minute: PositiveInt = 12_000
+    log_level: Literal["DEBUG", "INFO", "WARNING", "ERROR"] = "INFO"
 
     @field_validator("database_url")
     @classmethod

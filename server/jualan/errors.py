@@ -70,6 +70,14 @@ def build_error_response(
     return JSONResponse(error.model_dump(exclude_none=True), status_code, headers)
 
 
+def build_http_error_response(error: HTTPException) -> JSONResponse:
+    status = HTTPStatus(error.status_code)
+    # The name of 413 differs between Python versions.
+    code = "body_too_large" if status == 413 else status.name.lower()
+    body = ErrorResponse(code=code, message=error.detail)
+    return build_error_response(error.status_code, body, error.headers)
+
+
 def register_error_handlers(app: FastAPI) -> None:
     @app.exception_handler(ApiError)
     async def handle_api_error(_: Request, error: ApiError) -> JSONResponse:
@@ -88,8 +96,7 @@ def register_error_handlers(app: FastAPI) -> None:
 
     @app.exception_handler(HTTPException)
     async def handle_http_error(_: Request, error: HTTPException) -> JSONResponse:
-        body = ErrorResponse(code=HTTPStatus(error.status_code).name.lower(), message=error.detail)
-        return build_error_response(error.status_code, body, error.headers)
+        return build_http_error_response(error)
 
     @app.exception_handler(OperationalError)
     @app.exception_handler(PoolTimeoutError)

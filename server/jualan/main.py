@@ -17,7 +17,11 @@ from jualan.errors import ErrorResponse, register_error_handlers
 from jualan.exports.router import router as exports_router
 from jualan.health.router import router as health_router
 from jualan.imports.router import router as imports_router
+from jualan.logs import configure_logging
 from jualan.media.router import router as media_router
+from jualan.middleware.body_limit import BodyLimitMiddleware
+from jualan.middleware.request_log import RequestLogMiddleware
+from jualan.middleware.request_rate import RequestRateMiddleware
 from jualan.orders.router import router as orders_router
 from jualan.product_reports.router import router as product_reports_router
 from jualan.products.router import router as products_router
@@ -31,7 +35,8 @@ from jualan.website.router import router as website_router
 
 
 @asynccontextmanager
-async def run_event_listener(_: FastAPI) -> AsyncIterator[None]:
+async def run_lifespan(_: FastAPI) -> AsyncIterator[None]:
+    configure_logging()
     listener_task = asyncio.create_task(event_hub.listen(get_settings().database_url))
     yield
     listener_task.cancel()
@@ -40,7 +45,7 @@ async def run_event_listener(_: FastAPI) -> AsyncIterator[None]:
 app = FastAPI(
     title="Jualan API",
     version="0.1.0",
-    lifespan=run_event_listener,
+    lifespan=run_lifespan,
     responses={"4XX": {"model": ErrorResponse, "description": "The request was refused."}},
     generate_unique_id_function=lambda route: route.name,
     # The interactive pages load their scripts from a third-party host.
@@ -48,6 +53,10 @@ app = FastAPI(
     redoc_url=None,
 )
 register_error_handlers(app)
+# The last one added runs first.
+app.add_middleware(BodyLimitMiddleware)
+app.add_middleware(RequestRateMiddleware)
+app.add_middleware(RequestLogMiddleware)
 
 for router in (
     orders_router,

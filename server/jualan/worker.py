@@ -1,8 +1,14 @@
 """Entry point of the worker and the scheduler: `celery --app jualan.worker worker|beat`."""
 
+from celery.signals import setup_logging
+
 import jualan.auth.models  # noqa: F401  Member rows reference this table.
 from jualan.config import get_settings
 from jualan.jobs import celery_app
+from jualan.logs import configure_logging
+
+# With a receiver connected, Celery leaves logging alone.
+setup_logging.connect(lambda **_: configure_logging(), weak=False)
 
 celery_app.conf.update(
     broker_url=get_settings().redis_url,

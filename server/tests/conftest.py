@@ -24,6 +24,7 @@ ALEMBIC_CONFIG_PATH = Path(__file__).parents[1] / "alembic.ini"
 def database_url(tmp_path_factory):
     with create_temporary_database() as url:
         os.environ["DATABASE_URL"] = url
+        os.environ["LOG_LEVEL"] = "WARNING"
         os.environ["SECRET_KEY"] = secrets.token_hex(32)
         os.environ["MEDIA_DIRECTORY"] = str(tmp_path_factory.mktemp("media"))
         command.upgrade(Config(ALEMBIC_CONFIG_PATH), "head")

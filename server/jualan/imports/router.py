@@ -1,9 +1,7 @@
-from collections.abc import Callable, Coroutine
-from typing import Annotated, Any
+from typing import Annotated
 
-from fastapi import APIRouter, File, Request, Response
+from fastapi import APIRouter, File
 from fastapi.responses import StreamingResponse
-from fastapi.routing import APIRoute
 
 from jualan.auth.dependencies import CurrentOwner
 from jualan.businesses.transaction import begin_business_transaction
@@ -18,7 +16,6 @@ from jualan.imports.schemas import ImportCreate, ImportPreview, ImportResult, Im
 from jualan.imports.table import MAX_FILE_BYTES
 from jualan.sync.changes import load_business
 
-MAX_MULTIPART_OVERHEAD_BYTES = 16 * 1024
 TEMPLATE_ROWS: list[list[Cell]] = [
     ["Tote Bag", "Red", "TOTE-RED", None, "25.00", None, 10, 3, "Yes"],
     ["Tote Bag", "Blue", "TOTE-BLUE", None, "27.00", None, 8, 3, "Yes"],
@@ -26,30 +23,12 @@ TEMPLATE_ROWS: list[list[Cell]] = [
 ]
 
 
-def check_file_size(byte_count: int) -> None:
-    if byte_count > MAX_FILE_BYTES:
-        raise FileTooLargeError(f"file exceeds {MAX_FILE_BYTES} bytes.")
-
-
-class SizeLimitedRoute(APIRoute):
-    """Checks Content-Length first. FastAPI receives the whole body before any dependency runs."""
-
-    def get_route_handler(self) -> Callable[[Request], Coroutine[Any, Any, Response]]:
-        handle_request = super().get_route_handler()
-
-        async def handle_limited_request(request: Request) -> Response:
-            body_byte_count = int(request.headers.get("content-length", 0))
-            check_file_size(body_byte_count - MAX_MULTIPART_OVERHEAD_BYTES)
-            return await handle_request(request)
-
-        return handle_limited_request
-
-
-router = APIRouter(prefix="/imports/products", tags=["imports"], route_class=SizeLimitedRoute)
+router = APIRouter(prefix="/imports/products", tags=["imports"])
 
 
 def parse_upload(request: ImportUpload) -> ParsedFile:
-    check_file_size(request.file.size or 0)
+    if (request.file.size or 0) > MAX_FILE_BYTES:
+        raise FileTooLargeError(f"file exceeds {MAX_FILE_BYTES} bytes.")
     return parse_file(request.file.file.read(), request.store)
 
 

@@ -7,6 +7,7 @@ from fastapi.responses import HTMLResponse
 from jualan.auth.dependencies import CurrentOwner
 from jualan.businesses.transaction import begin_business_transaction
 from jualan.database import begin_transaction, open_read_session
+from jualan.middleware.body_limit import RawBody
 from jualan.periods import get_current_time
 from jualan.schemas import Code, OptionalCode
 from jualan.shopee import connections, listings, pushes, queries, tasks
@@ -21,7 +22,6 @@ from jualan.shopee.schemas import (
     ShopeeStatus,
 )
 from jualan.shopee.settings import CALLBACK_PATH, PUSH_PATH
-from jualan.website.webhooks import RawBody
 
 router = APIRouter(tags=["shopee"])
 

@@ -3,41 +3,21 @@
 from typing import Annotated
 from uuid import UUID
 
-from fastapi import APIRouter, Depends, Header, Request, Response
+from fastapi import APIRouter, Depends, Header, Response
 
-from jualan.errors import ApiError
+from jualan.middleware.body_limit import RawBody
 from jualan.orders.schemas import OrderPublic
 from jualan.periods import get_current_time
 from jualan.website import connections, custom, deliveries, woocommerce
 from jualan.website.models import WebsiteConnection, WebsiteDelivery
 
-MAX_BODY_BYTES = 1024 * 1024
-
 router = APIRouter(prefix="/webhooks")
-
-
-class BodyTooLargeError(ApiError):
-    status_code = 413
-    code = "body_too_large"
-
-
-async def read_body(request: Request) -> bytes:
-    body = bytearray()
-    async for chunk in request.stream():
-        body += chunk
-        if len(body) > MAX_BODY_BYTES:
-            raise BodyTooLargeError(f"The body must not exceed {MAX_BODY_BYTES} bytes.")
-    return bytes(body)
 
 
 def require_business_key(
     key: Annotated[str, Header(alias="X-Business-Key")] = "",
 ) -> WebsiteConnection:
     return connections.authenticate_key(key)
-
-
-# Signatures cover the unparsed body, and a body that fails validation is stored as it came.
-RawBody = Annotated[bytes, Depends(read_body)]
 
 
 @router.post(

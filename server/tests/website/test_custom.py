@@ -4,7 +4,7 @@ from dataclasses import replace
 
 import pytest
 
-from jualan.website.webhooks import MAX_BODY_BYTES
+from jualan.middleware.body_limit import MAX_BODY_BYTES
 from tests.support.factories import create_product, get_stock, list_orders, read_json
 from tests.website.support import (
     build_custom_order,
