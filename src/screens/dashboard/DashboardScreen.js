@@ -1,11 +1,89 @@
+import {useFocusEffect} from '@react-navigation/native';
+import {observer} from 'mobx-react-lite';
+import {useCallback, useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Header, Screen, SyncBanner} from '../../components';
+import {
+  ErrorState,
+  Screen,
+  SegmentedControl,
+  SyncBanner,
+} from '../../components';
+import {PERIODS} from '../../domain/periods';
+import {useBusinessStore} from '../../hooks/stores';
+import {DashboardStore} from '../../models/DashboardStore';
+import {DashboardHeader} from './DashboardHeader';
+import {DashboardSkeleton} from './DashboardSkeleton';
+import {EmptyDashboard} from './EmptyDashboard';
+import {FreshnessNotice} from './FreshnessNotice';
+import {MetricCards} from './MetricCards';
+import {RevenueCard} from './RevenueCard';
+import {RevenueChartCard} from './RevenueChartCard';
+import {SalesByChannelCard} from './SalesByChannelCard';
+import {ToDoCard} from './ToDoCard';
+import {TopProductsCard} from './TopProductsCard';
 
-export function DashboardScreen() {
+// The scroll offset at which the revenue amount has passed under the header.
+const SUBTITLE_SCROLL_OFFSET = 150;
+
+export const DashboardScreen = observer(function DashboardScreen() {
   const {t} = useTranslation();
+  const businessStore = useBusinessStore();
+  const [dashboard] = useState(() => new DashboardStore(businessStore));
+  const [isScrolled, setIsScrolled] = useState(false);
+  useFocusEffect(useCallback(() => dashboard.startUpdates(), [dashboard]));
+
   return (
-    <Screen header={<Header title={t('common.tabs.Dashboard')} left={null} />}>
+    <Screen
+      header={<DashboardHeader dashboard={dashboard} isScrolled={isScrolled} />}
+      onRefresh={() =>
+        Promise.all([businessStore.sync.refresh(), dashboard.load()])
+      }
+      onScroll={({nativeEvent}) =>
+        setIsScrolled(nativeEvent.contentOffset.y > SUBTITLE_SCROLL_OFFSET)
+      }>
       <SyncBanner />
+      <SegmentedControl
+        label={t('dashboard.period')}
+        options={PERIODS.map(value => ({
+          value,
+          label: t(`dashboard.periods.${value}`),
+        }))}
+        value={dashboard.period}
+        onChange={period => dashboard.selectPeriod(period)}
+      />
+      <FreshnessNotice dashboard={dashboard} />
+      <DashboardFigures dashboard={dashboard} />
     </Screen>
   );
-}
+});
+
+const DashboardFigures = observer(function DashboardFigures({dashboard}) {
+  const {report, reports, error} = dashboard;
+  const errorState = error && (
+    <ErrorState error={error} onRetry={() => dashboard.load()} />
+  );
+  if (reports.length === 0) {
+    return errorState ?? <DashboardSkeleton hasRevenueCard />;
+  }
+  if (!reports[0].analytics.hasOrders) {
+    return <EmptyDashboard dashboard={dashboard} />;
+  }
+
+  const analytics = report?.analytics;
+  return (
+    <>
+      <RevenueCard dashboard={dashboard} />
+      {analytics ? (
+        <>
+          <MetricCards analytics={analytics} />
+          <RevenueChartCard key={report.key} analytics={analytics} />
+          <ToDoCard totals={analytics.totals[0]} />
+          <TopProductsCard analytics={analytics} />
+          <SalesByChannelCard analytics={analytics} />
+        </>
+      ) : (
+        (errorState ?? <DashboardSkeleton />)
+      )}
+    </>
+  );
+});

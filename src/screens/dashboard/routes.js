@@ -1,1 +1,7 @@
-export const dashboardRoutes = [];
+import {DailySummaryScreen} from '../dailySummary/DailySummaryScreen';
+import {ExportScreen} from '../export/ExportScreen';
+
+export const dashboardRoutes = [
+  {name: 'DailySummary', component: DailySummaryScreen, isOwnerOnly: true},
+  {name: 'Export', component: ExportScreen, isOwnerOnly: true},
+];

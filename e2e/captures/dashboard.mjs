@@ -1,0 +1,116 @@
+const waitForFigures = (phone, t) =>
+  phone.getText(t('dashboard.averageOrderValue')).waitFor();
+
+async function selectPeriod(phone, t, period) {
+  await waitForFigures(phone, t);
+  await phone.page
+    .getByRole('radio', {name: t(`dashboard.periods.${period}`), exact: true})
+    .click();
+  await waitForFigures(phone, t);
+}
+
+const scrollToText = (phone, text) =>
+  phone.getText(text).evaluate(element => element.scrollIntoView());
+
+/** Restarts the app without saved reports, with `handleRoute` answering `GET /analytics`. */
+async function restartWithoutReports(phone, t, handleRoute) {
+  await phone.getText(t('dashboard.empty.title')).waitFor();
+  await phone.page.route('**/analytics?*', handleRoute);
+  await phone.page.evaluate(async () => {
+    const {storage} = window.services;
+    const keys = await storage.getAllKeys();
+    await storage.removeMany(keys.filter(key => key.endsWith('Reports')));
+  });
+  await phone.restart();
+}
+
+export const scenes = [
+  {
+    name: 'dashboard-day',
+    account: 'owner',
+    show: (phone, {t}) => waitForFigures(phone, t),
+  },
+  {
+    name: 'dashboard-scrolled',
+    account: 'owner',
+    async show(phone, {t}) {
+      await selectPeriod(phone, t, 'week');
+      await scrollToText(phone, t('dashboard.toDo.title'));
+    },
+  },
+  {
+    name: 'dashboard-last-week',
+    account: 'owner',
+    async show(phone, {t}) {
+      await selectPeriod(phone, t, 'week');
+      await phone.tap(t('dashboard.previous.week'));
+      await waitForFigures(phone, t);
+    },
+  },
+  {
+    name: 'dashboard-month-chart',
+    account: 'owner',
+    async show(phone, {t}) {
+      await selectPeriod(phone, t, 'month');
+      await phone.tap(t('dashboard.previous.month'));
+      await scrollToText(phone, t('dashboard.averageOrderValue'));
+    },
+  },
+  {
+    name: 'dashboard-year-sgd',
+    account: 'owner',
+    async show(phone, {t}) {
+      await selectPeriod(phone, t, 'year');
+      await phone.tap(t('dashboard.previous.year'));
+      await phone.page.getByRole('button', {name: /^SGD/}).click();
+      await waitForFigures(phone, t);
+    },
+  },
+  {
+    name: 'dashboard-empty',
+    account: 'emptyOwner',
+    show: (phone, {t}) => phone.getText(t('dashboard.empty.title')).waitFor(),
+  },
+  {
+    name: 'dashboard-large-amounts',
+    account: 'emptyOwner',
+    async show(phone, {t, account}) {
+      await account.createSale({items: [{unitPrice: 41152263, qty: 3}]});
+      await waitForFigures(phone, t);
+    },
+  },
+  {
+    name: 'dashboard-no-sales-in-period',
+    account: 'emptyOwner',
+    async show(phone, {t, account}) {
+      await account.createSale();
+      await waitForFigures(phone, t);
+      await phone.tap(t('dashboard.previous.day'));
+      await waitForFigures(phone, t);
+    },
+  },
+  {
+    name: 'dashboard-loading',
+    account: 'emptyOwner',
+    async show(phone, {t}) {
+      await restartWithoutReports(phone, t, () => {});
+      await phone.page.getByRole('progressbar').waitFor();
+    },
+  },
+  {
+    name: 'dashboard-error',
+    account: 'emptyOwner',
+    async show(phone, {t}) {
+      await restartWithoutReports(phone, t, route => route.abort());
+      await phone.getButton(t('common.retry')).waitFor();
+    },
+  },
+  {
+    name: 'dashboard-offline',
+    account: 'owner',
+    async show(phone, {t}) {
+      await waitForFigures(phone, t);
+      await phone.setOffline(true);
+    },
+  },
+];

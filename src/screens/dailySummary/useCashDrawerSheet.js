@@ -1,0 +1,91 @@
+import Joi from 'joi';
+import {useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {Button, ErrorNotice, FormField, Sheet} from '../../components';
+import {amountField, makeOptional} from '../../domain/fields';
+import {formatAmountInput, getCurrencySymbol} from '../../domain/money';
+import {useBusinessStore} from '../../hooks/stores';
+import {useAction} from '../../hooks/useAction';
+import {useValidatedForm} from '../../hooks/useValidatedForm';
+import {formatDate} from '../../i18n/dates';
+import {updateCashDrawer} from '../../services/api/dailySummary';
+
+const drawerSchema = Joi.object({
+  openingFloat: makeOptional(amountField, 0),
+  countedCash: makeOptional(amountField),
+});
+
+function buildFormValues({openingFloat, countedCash}) {
+  return {
+    openingFloat: openingFloat === 0 ? '' : formatAmountInput(openingFloat),
+    countedCash: countedCash === null ? '' : formatAmountInput(countedCash),
+  };
+}
+
+/** Returns `{openSheet, sheet}`. The form outlives the sheet, so dismissing it keeps the typed text. */
+export function useCashDrawerSheet({date, currency, drawer, onSummaryChange}) {
+  const {t} = useTranslation();
+  const {client} = useBusinessStore();
+  const [isOpen, setIsOpen] = useState(false);
+  const {control, handleSubmit, reset, setFocus, formState} = useValidatedForm(
+    drawerSchema,
+    buildFormValues(drawer),
+  );
+  const {dirtyFields} = formState;
+  const saving = useAction(handleSubmit(saveDrawer), {onError: null});
+
+  function openSheet() {
+    reset(buildFormValues(drawer), {keepDirtyValues: true});
+    setIsOpen(true);
+  }
+
+  async function saveDrawer(values) {
+    // An untouched field is omitted, so that a value saved on another phone is not overwritten.
+    const request = Object.fromEntries(
+      Object.entries(values).filter(([name]) => dirtyFields[name]),
+    );
+    onSummaryChange(await updateCashDrawer(client, {date, currency}, request));
+    reset(buildFormValues(values));
+    setIsOpen(false);
+  }
+
+  const amountProps = {
+    control,
+    prefix: getCurrencySymbol(currency),
+    inputMode: 'decimal',
+    selectTextOnFocus: true,
+  };
+  const sheet = isOpen && (
+    <Sheet
+      title={t('dashboard.dailySummary.drawer.title')}
+      subtitle={formatDate(date, 'EEEE, d MMMM yyyy')}
+      onClose={() => setIsOpen(false)}
+      footer={
+        <Button
+          label={t('common.save')}
+          isLoading={saving.isRunning}
+          onPress={saving.run}
+        />
+      }>
+      <ErrorNotice error={saving.error} />
+      <FormField
+        {...amountProps}
+        name="openingFloat"
+        label={t('dashboard.dailySummary.drawer.openingFloat')}
+        hint={t('dashboard.dailySummary.drawer.floatHint')}
+        placeholder="0.00"
+        enterKeyHint="next"
+        onSubmitEditing={() => setFocus('countedCash')}
+      />
+      <FormField
+        {...amountProps}
+        name="countedCash"
+        label={t('dashboard.dailySummary.drawer.countedCash')}
+        hint={t('dashboard.dailySummary.drawer.countedHint')}
+        enterKeyHint="done"
+        onSubmitEditing={() => saving.run()}
+      />
+    </Sheet>
+  );
+  return {openSheet, sheet};
+}

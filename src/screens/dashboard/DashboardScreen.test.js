@@ -1,0 +1,39 @@
+import {fireEvent, screen} from '@testing-library/react-native';
+import {buildRefusal, FakeServer} from '../../../dev/FakeServer';
+import {buildAnalytics} from '../../../dev/testing/analyticsFactories';
+import {renderSignedInApp} from '../../../dev/testing/renderApp';
+
+function createServer() {
+  const server = new FakeServer();
+  server.routes['GET /analytics'] = ({params}) =>
+    buildAnalytics({...params, revenues: [1000, 5200, 1800]});
+  return server;
+}
+
+test('a screen reader steps through the values of the chart', async () => {
+  const {phone} = await renderSignedInApp(createServer());
+  const chart = await screen.findByRole('slider', {name: 'Revenue by hour'});
+  expect(chart).toHaveAccessibilityValue({text: '1–2 am · 1 order, RM52.00'});
+
+  fireEvent(chart, 'accessibilityAction', {
+    nativeEvent: {actionName: 'increment'},
+  });
+
+  expect(chart).toHaveAccessibilityValue({text: '2–3 am · 1 order, RM18.00'});
+  expect(phone.services.calls.haptics).toEqual(['selection']);
+});
+
+test('Retry loads the figures after a server error', async () => {
+  const server = createServer();
+  server.failRequests('GET /analytics', {
+    response: buildRefusal(500, 'server_error'),
+    count: Infinity,
+  });
+  const {user} = await renderSignedInApp(server);
+  const retryButton = await screen.findByRole('button', {name: 'Retry'});
+  server.faults = [];
+
+  await user.press(retryButton);
+
+  expect(await screen.findByText('Average order value')).toBeOnTheScreen();
+});

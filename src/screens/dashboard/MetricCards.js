@@ -1,0 +1,67 @@
+import {useTranslation} from 'react-i18next';
+import {StyleSheet} from 'react-native';
+import {Card, Row, Text} from '../../components';
+import {calculateChangeRatio, formatPercent} from '../../domain/analytics';
+import {formatMoney, formatNumber} from '../../domain/money';
+import {CARD_GAP} from '../../theme';
+import {Change} from './Change';
+
+export function MetricCards({analytics}) {
+  const {t} = useTranslation();
+  const {currency, previous} = analytics;
+  const {orderCount, averageOrderValue} = analytics.totals[0];
+  const countDifference = orderCount - previous.orderCount;
+  // A period without orders has no average to compare.
+  const averageRatio =
+    orderCount > 0
+      ? calculateChangeRatio(averageOrderValue, previous.averageOrderValue)
+      : null;
+  return (
+    <Row gap={CARD_GAP} style={styles.cards}>
+      <MetricCard
+        label={t('dashboard.ordersIn', {currency})}
+        value={formatNumber(orderCount)}
+        style={styles.countCard}>
+        <Change
+          difference={countDifference}
+          text={formatNumber(Math.abs(countDifference))}
+        />
+      </MetricCard>
+      <MetricCard
+        label={t('dashboard.averageOrderValue')}
+        value={formatMoney(averageOrderValue, currency)}
+        style={styles.averageCard}>
+        <Change difference={averageRatio} text={formatPercent(averageRatio)} />
+      </MetricCard>
+    </Row>
+  );
+}
+
+function MetricCard({label, value, style, children}) {
+  return (
+    <Card
+      accessible
+      role="group"
+      padding={12}
+      gap={2}
+      style={[styles.card, style]}>
+      <Text variant="small" color="textMuted">
+        {label}
+      </Text>
+      <Row gap={2} justify="space-between" style={styles.figures}>
+        <Text variant="title2" numberOfLines={1} adjustsFontSizeToFit>
+          {value}
+        </Text>
+        {children}
+      </Row>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  cards: {alignItems: 'stretch'},
+  card: {flexShrink: 1, justifyContent: 'space-between', paddingHorizontal: 15},
+  countCard: {flexGrow: 1},
+  averageCard: {flexGrow: 1.2},
+  figures: {flexWrap: 'wrap'},
+});
