@@ -1,0 +1,16 @@
+async function openExport(phone, {t}) {
+  await phone.openTab(t('common.tabs.Menu'));
+  await phone.tap(t('settings.menu.Export'));
+}
+
+export const scenes = [
+  {name: 'export', account: 'emptyOwner', show: openExport},
+  {
+    name: 'export-offline',
+    account: 'emptyOwner',
+    async show(phone, {t}) {
+      await openExport(phone, {t});
+      await phone.setOffline(true);
+    },
+  },
+];
