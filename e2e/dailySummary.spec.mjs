@@ -4,6 +4,7 @@ import {
   pickDate,
 } from './support/dashboardSteps.mjs';
 import {expect, test} from './support/fixtures.mjs';
+import {addToCart, sellForExactCash} from './support/posSteps.mjs';
 
 async function openDailySummary(phone) {
   await phone.openTab('Menu');
@@ -100,4 +101,27 @@ test('the shared text has the takings and the expected cash', async ({
   const [{message}] = await phone.listDeviceCalls('shareText');
   expect(message).toContain('Takings · 1 sale in MYR: RM52.00');
   expect(message).toContain('Expected: RM52.00');
+});
+
+test('an unsynced sale is reported until it has synced', async ({
+  owner,
+  openPhone,
+}) => {
+  await owner.createProduct();
+  const phone = await openPhone(owner);
+  await phone.openTab('Sell');
+  await addToCart(phone, 'Tote Bag');
+  await phone.setOffline(true);
+  await sellForExactCash(phone, 'RM25.00');
+
+  await phone.openTab('Dashboard');
+  await expect(
+    phone.getText('1 sale on this phone isn’t counted yet.'),
+  ).toBeVisible();
+  await openDailySummary(phone);
+  await expect(phone.getText('1 sale hasn’t synced')).toBeVisible();
+
+  await phone.setOffline(false);
+  await expect(getFigureGroup(phone, 'Expected')).toContainText('RM25.00');
+  await expect(phone.getText('1 sale hasn’t synced')).toBeHidden();
 });

@@ -3,9 +3,13 @@ import {
   getFigureGroup,
   getLocalDate,
   getRevenue,
-  selectOption,
 } from './support/dashboardSteps.mjs';
 import {expect, test} from './support/fixtures.mjs';
+import {
+  addToCart,
+  selectOption,
+  sellForExactCash,
+} from './support/posSteps.mjs';
 
 test('acceptance check 1: a new business has zero revenue and no sales yet', async ({
   openPhone,
@@ -170,4 +174,20 @@ test('after a restart without a network, the last figures are dated', async ({
     phone.getText(/^Last updated: Today, \d+:\d\d [ap]m$/),
   ).toBeVisible();
   await expect(phone.getText('Live')).toBeHidden();
+});
+
+test('a sale on one phone moves the Dashboard on another', async ({
+  owner,
+  openPhone,
+}) => {
+  await owner.createProduct();
+  const ownerPhone = await openPhone(owner);
+  await expect(ownerPhone.getText('No sales yet')).toBeVisible();
+  const staffPhone = await openPhone(await owner.createStaff());
+  await staffPhone.openTab('Sell');
+
+  await addToCart(staffPhone, 'Tote Bag');
+  await sellForExactCash(staffPhone, 'RM25.00');
+
+  await expect(getRevenue(ownerPhone)).toHaveText('RM25.00');
 });

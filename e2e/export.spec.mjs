@@ -1,11 +1,7 @@
 import {readFile} from 'node:fs/promises';
-import {
-  getLocalDate,
-  getRevenue,
-  pickDate,
-  selectOption,
-} from './support/dashboardSteps.mjs';
+import {getLocalDate, getRevenue, pickDate} from './support/dashboardSteps.mjs';
 import {expect, test} from './support/fixtures.mjs';
+import {selectOption} from './support/posSteps.mjs';
 
 async function openExport(phone) {
   await phone.openTab('Menu');

@@ -19,10 +19,6 @@ export function getFigureGroup(phone, label) {
     .filter({has: phone.page.getByText(label, {exact: true})});
 }
 
-export function selectOption(phone, name) {
-  return phone.page.getByRole('radio', {name, exact: true}).click();
-}
-
 /** Picks `localDate`, which is in the shown month or the one before it, in an open calendar sheet. */
 export async function pickDate(phone, localDate) {
   const name = new Date(localDate).toLocaleDateString('en-GB', {
