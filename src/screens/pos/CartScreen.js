@@ -2,6 +2,7 @@ import {observer} from 'mobx-react-lite';
 import {Fragment} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
+import {useKeyboardState} from 'react-native-keyboard-controller';
 import {
   Button,
   Card,
@@ -28,6 +29,8 @@ export const CartScreen = observer(function CartScreen({navigation}) {
   const {t} = useTranslation();
   const {cart} = useBusinessStore();
   const confirm = useConfirm();
+  // On a small phone, the keyboard and the totals together would cover the discount field.
+  const isKeyboardVisible = useKeyboardState(state => state.isVisible);
   const clearing = useAction(async () => {
     const isConfirmed = await confirm({
       icon: 'cart-remove',
@@ -85,11 +88,13 @@ export const CartScreen = observer(function CartScreen({navigation}) {
           <ErrorNotice
             error={pricingErrorCode ? {code: pricingErrorCode} : cart.saveError}
           />
-          <OrderTotals
-            totals={totals}
-            currency={cart.currency}
-            totalVariant="title1"
-          />
+          {!isKeyboardVisible && (
+            <OrderTotals
+              totals={totals}
+              currency={cart.currency}
+              totalVariant="title1"
+            />
+          )}
           <Row style={styles.actions}>
             <Button
               variant="outline"

@@ -1,0 +1,99 @@
+import {screen, waitFor} from '@testing-library/react-native';
+import {spy} from 'mobx';
+import {FakeServer} from '../../../dev/FakeServer';
+import {renderSignedInApp} from '../../../dev/testing/renderApp';
+
+const getTile = name =>
+  screen.getByRole('button', {name: new RegExp(`^${name},`)});
+
+/** Resolves with the name of each observer component that renders during `interact`. */
+async function listObserverRenders(interact) {
+  const names = [];
+  const stopSpying = spy(({type, name}) => {
+    if (type === 'reaction' && name.startsWith('observer')) {
+      names.push(name.replace('observer', ''));
+    }
+  });
+  await interact();
+  stopSpying();
+  return names;
+}
+
+async function openSellWith(productFields) {
+  const server = new FakeServer();
+  server.addProduct(productFields);
+  return renderSignedInApp(server, 'Sell');
+}
+
+test('adding one of 5,000 products renders only its tile and the cart bar', async () => {
+  const server = new FakeServer();
+  for (let index = 0; index < 5000; index += 1) {
+    server.addProduct({
+      name: `Item ${String(index).padStart(4, '0')}`,
+      stock: 9,
+    });
+  }
+  const {user} = await renderSignedInApp(server, 'Sell');
+  await user.press(getTile('Item 0000'));
+
+  const names = await listObserverRenders(() =>
+    user.press(getTile('Item 0001')),
+  );
+
+  expect(names.sort()).toEqual(['CartBar', 'ProductTile']);
+  expect(getTile('Item 0001')).toHaveAccessibleName(/1 in cart$/);
+});
+
+test('selling more than the stock shows a warning before the sale', async () => {
+  const {user} = await openSellWith({stock: 1});
+
+  await user.press(getTile('Tote Bag'));
+  await user.press(getTile('Tote Bag'));
+
+  expect(screen.getByText('Tote Bag: only 1 left')).toBeOnTheScreen();
+  expect(
+    screen.getByText('You can still sell 2. Stock will show −1.'),
+  ).toBeOnTheScreen();
+});
+
+test('a product in another currency needs a typed price', async () => {
+  const {user} = await openSellWith({currency: 'SGD'});
+  await user.press(getTile('Tote Bag'));
+  expect(screen.getByLabelText('Price each in MYR')).toHaveDisplayValue('');
+
+  await user.paste(screen.getByLabelText('Price each in MYR'), '82,50');
+  await user.press(screen.getByRole('button', {name: 'Add · RM82.50'}));
+
+  expect(
+    await screen.findByRole('button', {name: 'View cart, 1 item, RM82.50'}),
+  ).toBeOnTheScreen();
+});
+
+test('a discount above the subtotal disables Pay', async () => {
+  const {user} = await openSellWith();
+  await user.press(getTile('Tote Bag'));
+  await user.press(getTile('View cart'));
+
+  await user.paste(screen.getByLabelText('Amount off'), '26');
+
+  expect(
+    screen.getByText('The discount can’t be more than the subtotal.'),
+  ).toBeOnTheScreen();
+  expect(screen.getByRole('button', {name: 'Pay RM25.00'})).toBeDisabled();
+});
+
+test('a sale that cannot be stored shows an error and stays on Payment', async () => {
+  const {phone, user} = await openSellWith();
+  const getPayButton = () => screen.getByRole('button', {name: 'Pay RM25.00'});
+  await user.press(getTile('Tote Bag'));
+  await user.press(getTile('View cart'));
+  await user.press(getPayButton());
+  await waitFor(() => expect(getPayButton()).toBeEnabled());
+  phone.services.storage.isFull = true;
+
+  await user.press(getPayButton());
+
+  expect(await screen.findByText(/couldn’t save it/)).toBeOnTheScreen();
+  expect(screen.getByRole('heading', {name: 'Payment'})).toBeOnTheScreen();
+  expect(phone.server.orders.size).toBe(0);
+});
