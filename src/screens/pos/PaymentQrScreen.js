@@ -56,24 +56,13 @@ export const PaymentQrScreen = observer(function PaymentQrScreen() {
       header={<Header title={t('pos.paymentQr.title')} />}
       isFooterPlain
       footer={
-        <>
-          <Button
-            icon="image-outline"
-            label={t(hasQr ? 'pos.paymentQr.replace' : 'pos.paymentQr.choose')}
-            isDisabled={!isOnline}
-            isLoading={upload.isRunning}
-            onPress={upload.run}
-          />
-          {hasQr && (
-            <Button
-              variant="destructiveLink"
-              label={t('pos.paymentQr.remove')}
-              isDisabled={!isOnline}
-              isLoading={removal.isRunning}
-              onPress={removal.run}
-            />
-          )}
-        </>
+        <Button
+          icon="image-outline"
+          label={t(hasQr ? 'pos.paymentQr.replace' : 'pos.paymentQr.choose')}
+          isDisabled={!isOnline}
+          isLoading={upload.isRunning}
+          onPress={upload.run}
+        />
       }>
       {!isOnline && (
         <Notice
@@ -112,6 +101,15 @@ export const PaymentQrScreen = observer(function PaymentQrScreen() {
         <Footnote icon="cellphone-check">{t('pos.paymentQr.testIt')}</Footnote>
       )}
       <Footnote icon="lock-outline">{t('pos.paymentQr.ownerOnly')}</Footnote>
+      {hasQr && (
+        <Button
+          variant="destructiveLink"
+          label={t('pos.paymentQr.remove')}
+          isDisabled={!isOnline}
+          isLoading={removal.isRunning}
+          onPress={removal.run}
+        />
+      )}
     </Screen>
   );
 });
