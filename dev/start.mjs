@@ -31,6 +31,7 @@ async function printInstructions(stack) {
     ['Preview', stack.previewUrl],
     ['API', stack.apiUrl],
     ['Shopee simulator', `${stack.simulatorUrl}/shopee/`],
+    ['Courier simulator', `${stack.simulatorUrl}/couriers/`],
     ['Mail', path.relative(ROOT_DIRECTORY, stack.mailDirectory)],
     ...logins.map(({role, email, password}) => [
       `Sign in as ${role}`,
@@ -38,7 +39,7 @@ async function printInstructions(stack) {
     ]),
   ];
   const table = rows
-    .map(([label, value]) => `  ${label.padEnd(18)}${value}`)
+    .map(([label, value]) => `  ${label.padEnd(20)}${value}`)
     .join('\n');
   console.log(`\nJualan is running. Press Ctrl-C to stop.\n\n${table}\n`);
 }

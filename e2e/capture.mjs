@@ -7,7 +7,7 @@ import {ROOT_DIRECTORY} from '../dev/stack/paths.mjs';
 import playwrightConfig from '../playwright.config.mjs';
 import {Account} from './support/Account.mjs';
 import {saveContactSheets} from './support/contactSheets.mjs';
-import {startTemporaryStack} from './support/globalSetup.mjs';
+import setUpStack from './support/globalSetup.mjs';
 import {Phone} from './support/Phone.mjs';
 import {Preview} from './support/Preview.mjs';
 import {loadTranslator} from './support/translations.mjs';
@@ -147,14 +147,9 @@ const {values: options} = parseArgs({
   },
 });
 
-if (process.env.E2E_PREVIEW_URL) {
+const stopStack = await setUpStack({hasDemoData: true});
+try {
   await captureScenes(process.env.E2E_PREVIEW_URL, options);
-} else {
-  const {stack, stopStack} = await startTemporaryStack();
-  try {
-    await stack.loadDemoData();
-    await captureScenes(stack.previewUrl, options);
-  } finally {
-    await stopStack();
-  }
+} finally {
+  await stopStack?.();
 }

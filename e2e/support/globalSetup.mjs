@@ -21,7 +21,7 @@ function buildTemporaryDatabaseUrl() {
 }
 
 /** Starts a stack with its own database, Redis and ports, and returns the function that stops it. */
-export async function startTemporaryStack() {
+async function startTemporaryStack(hasDemoData) {
   checkServerPackages();
   const databaseUrl = buildTemporaryDatabaseUrl();
   const dataDirectory = await mkdtemp(path.join(tmpdir(), 'jualan-e2e-'));
@@ -53,6 +53,9 @@ export async function startTemporaryStack() {
   createDatabaseIfMissing(databaseUrl);
   try {
     await stack.migrate();
+    if (hasDemoData) {
+      await stack.loadDemoData();
+    }
     await stack.start();
   } catch (cause) {
     await stopStack();
@@ -62,13 +65,13 @@ export async function startTemporaryStack() {
 }
 
 /** With `E2E_PREVIEW_URL`, the tests use a running `npm run dev` instead of their own stack. */
-export default async function setUpStack() {
+export default async function setUpStack({hasDemoData = false}) {
   if (process.env.E2E_PREVIEW_URL) {
     process.env.E2E_MAIL_DIRECTORY = path.join(ROOT_DIRECTORY, '.local/mail');
     process.env.E2E_SIMULATOR_URL ??= 'http://127.0.0.1:8010';
     return undefined;
   }
-  const {stack, stopStack} = await startTemporaryStack();
+  const {stack, stopStack} = await startTemporaryStack(hasDemoData);
   process.env.E2E_PREVIEW_URL = stack.previewUrl;
   process.env.E2E_SIMULATOR_URL = stack.simulatorUrl;
   process.env.E2E_MAIL_DIRECTORY = stack.mailDirectory;
