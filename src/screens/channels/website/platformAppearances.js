@@ -1,0 +1,4 @@
+export const PLATFORM_APPEARANCES = {
+  woocommerce: {icon: 'wordpress', tone: 'violet'},
+  shopify: {icon: 'shopping', tone: 'green'},
+};
