@@ -1,13 +1,27 @@
 import asyncio
 from datetime import timedelta
 from http import HTTPStatus
+from pathlib import Path
 
 from fastapi import APIRouter, Depends, FastAPI, HTTPException
+from fastapi.responses import FileResponse
+
+from dev.simulators import stylesheet
 
 from . import dhl, jnt, ninja_van, spx
-from .state import Failure, ParcelEvent, SimulatorState, State
+from .state import CREDENTIALS, Failure, ParcelEvent, SimulatorState, State
 
 control_router = APIRouter(prefix="/control")
+
+
+async def show_control_page() -> FileResponse:
+    return FileResponse(Path(__file__).parent / "control.html")
+
+
+@control_router.get("/overview")
+async def get_overview(state: State) -> dict[str, object]:
+    tracking_numbers = sorted({*state.first_requested_at, *state.controlled_events})
+    return {"credentials": CREDENTIALS, "trackingNumbers": tracking_numbers}
 
 
 @control_router.post("/parcels/{tracking_number}/events", status_code=HTTPStatus.NO_CONTENT)
@@ -35,6 +49,8 @@ def create_app(stage_seconds: int = 60) -> FastAPI:
     """Return the simulator. A parcel advances one stage every `stage_seconds`."""
     app = FastAPI(title="Courier simulator", openapi_url=None)
     app.state.simulator = SimulatorState(timedelta(seconds=stage_seconds))
+    app.add_api_route("/", show_control_page)
+    app.include_router(stylesheet.router)
     app.include_router(control_router)
     for router in (jnt.router, ninja_van.router, spx.router, dhl.router):
         app.include_router(router, dependencies=[Depends(apply_failure)])

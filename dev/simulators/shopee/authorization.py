@@ -4,18 +4,20 @@ from typing import Annotated, Literal
 
 import httpx
 from fastapi import APIRouter, Form, HTTPException, Query
-from fastapi.responses import FileResponse, HTMLResponse, RedirectResponse
+from fastapi.responses import HTMLResponse, RedirectResponse
 from pydantic import BaseModel, Field
 
+from dev.simulators import stylesheet
 from dev.simulators.shopee.catalogue import SHOP_NAME
 from dev.simulators.shopee.platform import PARTNER_ID, CurrentPlatform
-from dev.simulators.shopee.rendering import PAGE_DIRECTORY, render_page
+from dev.simulators.shopee.rendering import render_page
 
 # These mirror the two addresses that a partner registers in Shopee's console.
 CALLBACK_PATH = "/channels/shopee/callback"
 PUSH_PATH = "/webhooks/shopee"
 
 router = APIRouter()
+router.include_router(stylesheet.router)
 
 
 class AuthorizationRequest(BaseModel):
@@ -27,11 +29,6 @@ class AuthorizationRequest(BaseModel):
 
 
 AuthorizationQuery = Annotated[AuthorizationRequest, Query()]
-
-
-@router.get("/style.css")
-async def get_stylesheet() -> FileResponse:
-    return FileResponse(PAGE_DIRECTORY / "style.css")
 
 
 @router.get("/auth")

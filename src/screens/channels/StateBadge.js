@@ -13,5 +13,7 @@ const APPEARANCES = {
 /** `state` is a key under `channels.states`. One without an appearance is grey. */
 export function StateBadge({state}) {
   const {t} = useTranslation();
-  return <Badge label={t(`channels.states.${state}`)} {...APPEARANCES[state]} />;
+  return (
+    <Badge label={t(`channels.states.${state}`)} {...APPEARANCES[state]} />
+  );
 }

@@ -37,7 +37,9 @@ export const CouriersScreen = observer(function CouriersScreen({navigation}) {
     <Screen
       header={<Header title={t('channels.couriers.title')} />}
       onRefresh={() => resource.load()}>
-      <ResourceView resource={resource} skeleton={<ListSkeleton rowCount={4} />}>
+      <ResourceView
+        resource={resource}
+        skeleton={<ListSkeleton rowCount={4} />}>
         {({items}) => (
           <>
             <Notice

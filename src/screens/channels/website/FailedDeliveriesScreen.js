@@ -55,7 +55,9 @@ function FailedDelivery({resource, failure}) {
     const isError = channel.failures.some(row => row.id === id);
     resource.setData(channel);
     showToast(
-      t(isError ? 'channels.failures.failedAgain' : 'channels.failures.retried'),
+      t(
+        isError ? 'channels.failures.failedAgain' : 'channels.failures.retried',
+      ),
       {isError},
     );
   }

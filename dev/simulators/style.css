@@ -40,11 +40,18 @@ p {
   color: #595959;
   font-size: 14px;
 }
+ul {
+  margin: 0 0 8px;
+}
+code {
+  user-select: all;
+}
 label {
   display: block;
   margin-top: 12px;
   font-weight: 600;
 }
+input,
 select,
 button {
   min-height: 44px;
@@ -55,6 +62,7 @@ button {
   color: inherit;
   font: inherit;
 }
+input,
 select {
   width: 100%;
 }
