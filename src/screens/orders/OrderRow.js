@@ -60,18 +60,19 @@ export const OrderRow = observer(function OrderRow({
   list,
   handlersRef,
 }) {
-  const {orders} = useBusinessStore();
+  const {orders, sync} = useBusinessStore();
   // Every outbox change rebuilds all pending orders; only a row whose values differ renders again.
-  const {order, isSwiped} = useMemo(
+  const {order, changeTime, isSwiped} = useMemo(
     () =>
       computed(
         () => ({
           order: orders.get(orderId),
+          changeTime: sync.outbox.entriesByOrderId.get(orderId)?.[0].createdAt,
           isSwiped: list.swipedOrderId === orderId,
         }),
         {equals: compareStructural},
       ),
-    [list, orderId, orders],
+    [list, orderId, orders, sync],
   ).get();
   return (
     <CardSegment isFirst={isFirst} isLast={isLast}>
@@ -79,6 +80,7 @@ export const OrderRow = observer(function OrderRow({
       {order && (
         <OrderRowBody
           order={order}
+          changeTime={changeTime}
           isSwiped={isSwiped}
           list={list}
           handlersRef={handlersRef}
@@ -90,6 +92,7 @@ export const OrderRow = observer(function OrderRow({
 
 const OrderRowBody = observer(function OrderRowBody({
   order,
+  changeTime,
   isSwiped,
   list,
   handlersRef,
@@ -97,7 +100,7 @@ const OrderRowBody = observer(function OrderRowBody({
   const {t} = useTranslation();
   const styles = useStyles();
   const {haptics} = useServices();
-  const badges = useOrderBadges(order);
+  const badges = useOrderBadges(order, changeTime);
   const {selection} = list;
   const isSelected = selection.selectedIds.has(order.id);
   const {advanceAction, voidActions} = selection.isActive
@@ -129,6 +132,7 @@ const OrderRowBody = observer(function OrderRowBody({
       run: toggleSelection,
     },
   ].filter(Boolean);
+  const role = selection.isActive ? 'checkbox' : 'button';
   const customer = getCustomerLabel(order, t);
   const total = formatMoney(order.total, order.currency);
   const details = [
@@ -146,7 +150,9 @@ const OrderRowBody = observer(function OrderRowBody({
       isOpen={isSwiped}
       onOpenChange={isOpen => list.setSwipedOrderId(isOpen ? order.id : null)}>
       <Pressable
-        role={selection.isActive ? 'checkbox' : 'button'}
+        // The gesture stays attached to the view that it mounted with, so a new role remounts it.
+        key={role}
+        role={role}
         aria-checked={selection.isActive ? isSelected : undefined}
         aria-label={[
           customer,

@@ -14,13 +14,11 @@ import {createThemedStyles, MIN_TOUCH_SIZE, radii} from '../../theme';
 // Online, a change normally syncs within this time, and a badge for it would only shift the list.
 const PENDING_BADGE_DELAY_MS = UNDO_DURATION_MS + 3000;
 
-function useIsPendingShown(order) {
+function useIsPendingShown(order, changeTime) {
   const {sync} = useBusinessStore();
   const {clock} = useRootStore();
   const [slowChangeTime, setSlowChangeTime] = useState(null);
   const isPending = order.syncState === 'local';
-  const changeTime =
-    isPending && sync.outbox.entriesByOrderId.get(order.id)?.[0].createdAt;
 
   useEffect(() => {
     const ageMs = Date.parse(clock.getCurrentTime()) - Date.parse(changeTime);
@@ -53,11 +51,14 @@ function buildShipByBadge({shipByAt, status}, currentTime, t) {
       };
 }
 
-/** Returns the props of each badge below an order's row. Call it in an `observer`. */
-export function useOrderBadges(order) {
+/**
+ * Returns the props of each badge below an order's row. Call it in an `observer`.
+ * `changeTime` is when the order's oldest outbox entry was made.
+ */
+export function useOrderBadges(order, changeTime) {
   const {t} = useTranslation();
   const {clock} = useRootStore();
-  const isPendingShown = useIsPendingShown(order);
+  const isPendingShown = useIsPendingShown(order, changeTime);
   const isDeliveryFailed =
     order.status === 'in_transit' && order.shipment?.status === 'failed';
   return [
