@@ -1,3 +1,5 @@
+const SCROLL_MARGIN = 26;
+
 const waitForFigures = (phone, t) =>
   phone.getText(t('dashboard.averageOrderValue')).waitFor();
 
@@ -10,7 +12,16 @@ async function selectPeriod(phone, t, period) {
 }
 
 const scrollToText = (phone, text) =>
-  phone.getText(text).evaluate(element => element.scrollIntoView());
+  phone.getText(text).evaluate((element, margin) => {
+    let scrollView = element;
+    while (getComputedStyle(scrollView).overflowY !== 'auto') {
+      scrollView = scrollView.parentElement;
+    }
+    scrollView.scrollTop +=
+      element.getBoundingClientRect().top -
+      scrollView.getBoundingClientRect().top -
+      margin;
+  }, SCROLL_MARGIN);
 
 /** Restarts the app without saved reports, with `handleRoute` answering `GET /analytics`. */
 async function restartWithoutReports(phone, t, handleRoute) {

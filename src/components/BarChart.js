@@ -14,7 +14,7 @@ import {Text} from './Text';
 
 const HEIGHT = 220;
 // The y domain extends past the highest value by this factor, which leaves room for the tooltip.
-const HEADROOM_FACTOR = 1.3;
+const HEADROOM_FACTOR = 1.36;
 const MIN_BAR_HEIGHT = 3;
 const BAR_RADIUS = 5;
 const ARROW_SIZE = 10;

@@ -127,7 +127,7 @@ function TakingsRow({left, label, countText, amountText}) {
   return (
     <Row accessible role="group" gap={10} style={styles.row}>
       {left}
-      <Row isFlexible justify="space-between" style={styles.texts}>
+      <Row isFlexible gap={2} justify="space-between" style={styles.texts}>
         <Text numberOfLines={2} style={styles.label}>
           {label}
         </Text>
@@ -147,7 +147,7 @@ function TakingsRow({left, label, countText, amountText}) {
 const styles = StyleSheet.create({
   card: {paddingVertical: 12},
   row: {minHeight: TILE_SIZE},
-  texts: {flexWrap: 'wrap', rowGap: 0},
+  texts: {flexWrap: 'wrap'},
   label: {flexShrink: 1},
   amount: {minWidth: 84},
 });

@@ -53,7 +53,7 @@ export const RevenueCard = observer(function RevenueCard({dashboard}) {
       currencyLines={listCurrencyLines(dashboard, defaultCurrency)}
       onSelectCurrency={selectCurrency}>
       <Row gap={0} style={styles.heading}>
-        <Row isFlexible>
+        <View style={styles.period}>
           <Text
             role="heading"
             weight="semibold"
@@ -62,7 +62,7 @@ export const RevenueCard = observer(function RevenueCard({dashboard}) {
             {formatPeriodHeading(dashboard)}
           </Text>
           {dashboard.isLive && <LiveBadge />}
-        </Row>
+        </View>
         <StepButton
           icon="chevron-left"
           label={t(`dashboard.previous.${period}`)}
@@ -130,6 +130,15 @@ function StepButton({icon, label, isDisabled, onPress}) {
 
 const useStyles = createThemedStyles(({colors}) => ({
   heading: {marginTop: -8, marginRight: -11},
+  period: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: 8,
+    rowGap: 2,
+    paddingVertical: 4,
+  },
   shrinkable: {flexShrink: 1},
   comparison: {minHeight: 22, marginTop: 4},
   stepTarget: {padding: 5},

@@ -38,10 +38,12 @@ export function SalesByChannelCard({analytics: {sources, totals, currency}}) {
       {rows.map(({source, ratio, amountText, backgroundColor}) => (
         <Row key={source} accessible gap={10}>
           <View style={[styles.swatch, {backgroundColor}]} />
-          <Text style={styles.name}>{t(`common.sources.${source}`)}</Text>
-          <Text variant="small" color="textMuted" isTabular>
-            {formatPercent(ratio)}
-          </Text>
+          <Row isFlexible gap={2} justify="space-between" style={styles.texts}>
+            <Text>{t(`common.sources.${source}`)}</Text>
+            <Text variant="small" color="textMuted" isTabular>
+              {formatPercent(ratio)}
+            </Text>
+          </Row>
           <Text weight="semibold" align="right" isTabular style={{minWidth}}>
             {amountText}
           </Text>
@@ -55,5 +57,5 @@ const styles = StyleSheet.create({
   bar: {marginVertical: 3},
   segment: {minWidth: 4, height: 10, borderRadius: 5},
   swatch: {width: 10, height: 10, borderRadius: 3},
-  name: {flex: 1},
+  texts: {flexWrap: 'wrap'},
 });

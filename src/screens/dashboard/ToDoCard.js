@@ -1,7 +1,7 @@
 import {useNavigation} from '@react-navigation/native';
 import {observer} from 'mobx-react-lite';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet, useWindowDimensions, View} from 'react-native';
 import {
   Card,
   CardTitle,
@@ -17,6 +17,8 @@ import {formatMoney, formatNumber} from '../../domain/money';
 import {useBusinessStore} from '../../hooks/stores';
 import {radii, STATUS_TONES, useTheme} from '../../theme';
 
+// In a narrower window, measured at font scale 1, the four tiles take two rows.
+const MIN_SINGLE_ROW_WIDTH = 375;
 const STATUS_ICONS = {
   new: 'inbox-arrow-down-outline',
   pending: 'package-variant-closed',
@@ -72,12 +74,18 @@ export const ToDoCard = observer(function ToDoCard({totals}) {
 /** `count` is null until the cache has its first load. */
 function ToDoTile({label, count, icon, tone, onPress}) {
   const {tones} = useTheme();
+  const {width, fontScale} = useWindowDimensions();
+  const isNarrow = width / fontScale < MIN_SINGLE_ROW_WIDTH;
   const countText = count === null ? '–' : formatNumber(count);
   return (
     <Touchable
       aria-label={`${label}, ${countText}`}
       onPress={onPress}
-      style={[styles.tile, {backgroundColor: tones[tone].fill}]}>
+      style={[
+        styles.tile,
+        isNarrow && styles.halfRowTile,
+        {backgroundColor: tones[tone].fill},
+      ]}>
       <Row gap={2} justify="space-between">
         <Text variant="title2" color={tone}>
           {countText}
@@ -94,9 +102,10 @@ function ToDoTile({label, count, icon, tone, onPress}) {
 const styles = StyleSheet.create({
   title: {paddingHorizontal: 15, paddingTop: 13},
   tiles: {flexWrap: 'wrap', alignItems: 'stretch', padding: 11},
+  halfRowTile: {minWidth: '46%'},
   tile: {
     flexGrow: 1,
-    minWidth: 74,
+    minWidth: 72,
     paddingHorizontal: 9,
     paddingVertical: 8,
     borderRadius: radii.field,

@@ -12,6 +12,9 @@ import {
 import {formatMoney, formatNumber} from '../../domain/money';
 import {createThemedStyles} from '../../theme';
 
+const AMOUNT_CHARACTER_WIDTH = 7.5;
+const MIN_FIGURES_WIDTH = 66;
+
 export function TopProductsCard({analytics: {topProducts, currency}}) {
   const {t} = useTranslation();
   const styles = useStyles();
@@ -19,6 +22,14 @@ export function TopProductsCard({analytics: {topProducts, currency}}) {
   if (topProducts.length === 0) {
     return null;
   }
+  // One width for every row's figures gives the bars one scale.
+  const minWidth = Math.max(
+    MIN_FIGURES_WIDTH,
+    ...topProducts.map(
+      ({revenue}) =>
+        formatMoney(revenue, currency).length * AMOUNT_CHARACTER_WIDTH,
+    ),
+  );
   return (
     <Card padding={15} style={styles.card}>
       <CardTitle
@@ -37,7 +48,7 @@ export function TopProductsCard({analytics: {topProducts, currency}}) {
             </Text>
             <ProductPicture productId={productId} name={name} size={40} />
             <Column isFlexible gap={7}>
-              <Text weight="semibold" numberOfLines={1}>
+              <Text weight="semibold" numberOfLines={2}>
                 {name}
               </Text>
               <View style={styles.track}>
@@ -49,7 +60,7 @@ export function TopProductsCard({analytics: {topProducts, currency}}) {
                 />
               </View>
             </Column>
-            <Column align="flex-end" gap={2} style={styles.figures}>
+            <Column align="flex-end" gap={2} style={{minWidth}}>
               <Text weight="semibold" isTabular>
                 {t('dashboard.topProducts.sold', {
                   unitCount: formatNumber(unitCount),
@@ -69,8 +80,13 @@ export function TopProductsCard({analytics: {topProducts, currency}}) {
 const useStyles = createThemedStyles(({colors}) => ({
   card: {paddingTop: 13, paddingBottom: 7},
   rows: {marginTop: 5},
-  row: {flexDirection: 'row', alignItems: 'center', gap: 12, minHeight: 52},
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 12,
+    minHeight: 52,
+    paddingVertical: 4,
+  },
   track: {height: 4, borderRadius: 2, backgroundColor: colors.segmentTrack},
   fill: {height: 4, borderRadius: 2, backgroundColor: colors.accent},
-  figures: {minWidth: 66},
 }));

@@ -1,5 +1,6 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
 import {Chip, Column, Icon, Row, Text, Touchable} from '../../components';
 import {CalendarSheet} from '../../components/CalendarSheet';
 import {getPeriodRange, moveRangeBound} from '../../domain/periods';
@@ -30,10 +31,9 @@ export function DateRangePicker({value, onChange}) {
   const [editedBound, setEditedBound] = useState(null);
   return (
     <Column gap={8}>
-      <Row
+      <View
         role="radiogroup"
         aria-label={t('dashboard.export.dateRange')}
-        gap={6}
         style={styles.presets}>
         {Object.keys(PRESETS).map(preset => (
           <Chip
@@ -44,7 +44,7 @@ export function DateRangePicker({value, onChange}) {
             onPress={() => onChange(getPresetRange(preset, today))}
           />
         ))}
-      </Row>
+      </View>
       <Row style={styles.fields}>
         {['from', 'to'].map(bound => (
           <Touchable
@@ -76,7 +76,7 @@ export function DateRangePicker({value, onChange}) {
 }
 
 const useStyles = createThemedStyles(({colors}) => ({
-  presets: {flexWrap: 'wrap', rowGap: 0},
+  presets: {flexDirection: 'row', flexWrap: 'wrap', columnGap: 6},
   fields: {flexWrap: 'wrap'},
   field: {
     flexGrow: 1,
