@@ -5,12 +5,14 @@ import {View} from 'react-native';
 import {Card, CardTitle, Icon, Row, Text, Touchable} from '../../components';
 import {useBusinessStore} from '../../hooks/stores';
 import {useRemoteResource} from '../../hooks/useRemoteResource';
+import {getShopeeStatus} from '../../services/api/shopee';
+import {getWebsiteChannel} from '../../services/api/website';
 import {createThemedStyles, MIN_TOUCH_SIZE} from '../../theme';
 
 async function fetchHasConnectedChannel(client) {
   const [website, shopee] = await Promise.all([
-    client.get('/channels/website'),
-    client.get('/channels/shopee'),
+    getWebsiteChannel(client),
+    getShopeeStatus(client),
   ]);
   return (
     shopee.state === 'connected' ||
