@@ -1,3 +1,4 @@
+import {openAsBlob} from 'node:fs';
 import {expect, test} from './support/fixtures.mjs';
 import {
   addToCart,
@@ -8,6 +9,11 @@ import {
   sellForExactCash,
 } from './support/posSteps.mjs';
 
+const PICTURE_URL = new URL(
+  '../dev/demo/artwork/product-mug.png',
+  import.meta.url,
+);
+
 async function openSell(openPhone, account) {
   const phone = await openPhone(account);
   await phone.openTab('Sell');
@@ -17,6 +23,23 @@ async function openSell(openPhone, account) {
 async function openQrPayment(phone) {
   await openPayment(phone, 'RM25.00');
   await selectOption(phone, 'QR');
+}
+
+function getQrPicture(phone) {
+  return phone.page
+    .getByRole('img', {name: 'Payment QR of Kedai Demo'})
+    .first();
+}
+
+async function uploadPaymentQr({apiUrl, token}) {
+  const body = new FormData();
+  body.append('file', await openAsBlob(PICTURE_URL), 'qr.png');
+  const response = await fetch(`${apiUrl}/business/payment-qr`, {
+    method: 'PUT',
+    headers: {Authorization: `Bearer ${token}`},
+    body,
+  });
+  expect(response.status).toBe(200);
 }
 
 test('a held cart survives a restart', async ({owner, openPhone}) => {
@@ -106,20 +129,26 @@ test("a denied camera leads to the phone's settings", async ({
   expect(await phone.listDeviceCalls('openSettings')).toHaveLength(1);
 });
 
+test("the owner's picked QR shows on Payment", async ({owner, openPhone}) => {
+  await owner.createProduct();
+  const phone = await openSell(openPhone, owner);
+  await addToCart(phone, 'Tote Bag');
+  await openQrPayment(phone);
+
+  await phone.tap('Add my QR picture');
+  await phone.pickFile('Choose picture', await createQrPicture(phone));
+  await phone.getButton('Replace picture').waitFor();
+  await phone.tap('Back');
+
+  await expect(getQrPicture(phone)).toBeVisible();
+});
+
 test("staff can show the owner's QR offline and cannot change it", async ({
   owner,
   openPhone,
 }) => {
   await owner.createProduct();
-  const ownerPhone = await openSell(openPhone, owner);
-  await addToCart(ownerPhone, 'Tote Bag');
-  await openQrPayment(ownerPhone);
-  await ownerPhone.tap('Add my QR picture');
-  await ownerPhone.pickFile(
-    'Choose picture',
-    await createQrPicture(ownerPhone),
-  );
-  await ownerPhone.getButton('Replace picture').waitFor();
+  await uploadPaymentQr(owner);
   const phone = await openSell(openPhone, await owner.createStaff());
   await addToCart(phone, 'Tote Bag');
   await expect
@@ -135,8 +164,6 @@ test("staff can show the owner's QR offline and cannot change it", async ({
   await phone.openTab('Sell');
   await openQrPayment(phone);
 
-  await expect(
-    phone.page.getByRole('img', {name: 'Payment QR of Kedai Demo'}).first(),
-  ).toBeVisible();
+  await expect(getQrPicture(phone)).toBeVisible();
   await expect(phone.getButton('Change my QR picture')).toBeHidden();
 });
