@@ -1,8 +1,8 @@
 const SWIPE_DISTANCE = 160;
 
-/** A row is a button, or a checkbox during a selection. Its name is its texts, joined by commas. */
-export function getOrderRow(phone, {number}, role = 'button') {
-  return phone.page.getByRole(role, {name: `, #${number}, `});
+/** A row's name is its texts, joined by commas. */
+export function getOrderRow(phone, {number}) {
+  return phone.page.getByRole('button', {name: `, #${number}, `});
 }
 
 /** Drags the order's row 'left' or 'right' with the pointer. */

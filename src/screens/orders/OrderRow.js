@@ -132,7 +132,6 @@ const OrderRowBody = observer(function OrderRowBody({
       run: toggleSelection,
     },
   ].filter(Boolean);
-  const role = selection.isActive ? 'checkbox' : 'button';
   const customer = getCustomerLabel(order, t);
   const total = formatMoney(order.total, order.currency);
   const details = [
@@ -150,10 +149,8 @@ const OrderRowBody = observer(function OrderRowBody({
       isOpen={isSwiped}
       onOpenChange={isOpen => list.setSwipedOrderId(isOpen ? order.id : null)}>
       <Pressable
-        // The gesture stays attached to the view that it mounted with, so a new role remounts it.
-        key={role}
-        role={role}
-        aria-checked={selection.isActive ? isSelected : undefined}
+        role="button"
+        aria-selected={selection.isActive ? isSelected : undefined}
         aria-label={[
           customer,
           ...details,
