@@ -12,6 +12,7 @@ import {
   Notice,
   Screen,
   SectionTitle,
+  Text,
 } from '../../components';
 import {StockLabel} from '../../components/StockLabel';
 import {formatMoney, formatNumber} from '../../domain/money';
@@ -121,12 +122,16 @@ const ProductDetail = observer(function ProductDetail({product, sales}) {
       <Card padding={0}>
         <ListRow
           title={t('products.lowStockThreshold')}
-          value={formatNumber(product.lowStockThreshold)}
+          right={
+            <Text color="textMuted">
+              {formatNumber(product.lowStockThreshold)}
+            </Text>
+          }
         />
         {product.barcode && (
           <>
             <Divider inset={DIVIDER_INSET} />
-            <ListRow title={t('products.barcode')} value={product.barcode} />
+            <ListRow title={t('products.barcode')} subtitle={product.barcode} />
           </>
         )}
       </Card>

@@ -15,7 +15,7 @@ import {useBusinessStore} from '../../hooks/stores';
 import {radii} from '../../theme';
 
 const PICTURE_HEIGHT = 168;
-const BACKDROP_BLUR_RADIUS = 40;
+const BACKDROP_SCALE = 40;
 
 /** Returns `RM25.00`, or `RM25.00–27.00` if the variations' prices differ. */
 function formatPriceRange(product) {
@@ -36,12 +36,12 @@ export const ProductHero = observer(function ProductHero({product}) {
   ];
   return (
     <Card padding={5}>
-      <Column align="center" style={styles.frame}>
-        {/* The blurred copy fills the frame, so that the picture itself is not cropped. */}
+      <Column style={styles.frame}>
+        {/* An enlarged corner extends the picture's background, so the picture needs no cropping. */}
         <MediaImage
           aria-hidden
           url={product.thumbnailUrl}
-          blurRadius={BACKDROP_BLUR_RADIUS}
+          resizeMode="stretch"
           style={styles.backdrop}
         />
         <MediaImage
@@ -78,7 +78,13 @@ export const ProductHero = observer(function ProductHero({product}) {
 
 const styles = StyleSheet.create({
   frame: {borderRadius: radii.field, overflow: 'hidden'},
-  backdrop: {position: 'absolute', width: '140%', height: '100%', opacity: 0.4},
+  backdrop: {
+    position: 'absolute',
+    width: '100%',
+    height: '100%',
+    transformOrigin: 'left top',
+    transform: [{scale: BACKDROP_SCALE}],
+  },
   picture: {width: '100%', height: PICTURE_HEIGHT, borderRadius: 0},
   texts: {padding: 11},
   titleLine: {flexWrap: 'wrap', rowGap: 2},

@@ -81,6 +81,8 @@ export const StockAdjustmentSheet = observer(function StockAdjustmentSheet({
     handleSubmit(async validValues => {
       const {kind, quantity} = buildAdjustment(validValues);
       await adjuster.submit(kind, quantity);
+      // The stock history reloads on the new revision, also while the socket is disconnected.
+      businessStore.sync.refresh();
       onClose();
       showToast(t('products.stock.saved'));
     }),
@@ -127,7 +129,6 @@ export const StockAdjustmentSheet = observer(function StockAdjustmentSheet({
             name="quantity"
             label={t(`products.stock.quantity.${values.mode}`)}
             inputMode="numeric"
-            autoFocus
             onSubmitEditing={() => saving.run()}
           />
           {stock !== null && (

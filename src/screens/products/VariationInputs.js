@@ -1,6 +1,6 @@
 import {observer} from 'mobx-react-lite';
 import {useState} from 'react';
-import {useController, useFormState} from 'react-hook-form';
+import {useController, useFormState, useWatch} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {useWindowDimensions} from 'react-native';
 import {
@@ -44,6 +44,7 @@ export function VariationHeadings({currency}) {
           variant="caption"
           color="textMuted"
           numberOfLines={1}
+          align={INPUT_PROPS[column].inputMode && 'right'}
           style={styles[column]}>
           {t(`products.form.columns.${column}`)}
           {column === 'price' && `, ${getCurrencySymbol(currency)}`}
@@ -67,6 +68,7 @@ export function VariationInputs({
   const columns = useColumns();
   const {control} = form;
   const errors = useFormState({control}).errors.variations?.[index];
+  const basePrice = useWatch({control, name: 'basePrice'});
   const getLabel = name =>
     t(`products.form.variationLabels.${name}`, {number: index + 1});
   const renderInput = (column, props) => (
@@ -76,6 +78,7 @@ export function VariationInputs({
       name={`variations.${index}.${column}`}
       aria-label={getLabel(column)}
       column={column}
+      placeholder={column === 'price' ? basePrice : undefined}
       {...props}
     />
   );
