@@ -1,5 +1,6 @@
+import {Fragment} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Card, Column, Footnote, Row, Text} from '../../components';
+import {Card, Column, Divider, Footnote, Row, Text} from '../../components';
 import {formatMoney, formatNumber} from '../../domain/money';
 import {createThemedStyles} from '../../theme';
 
@@ -16,24 +17,29 @@ export function SpendCard({customer}) {
     <>
       {totals.length > 0 && (
         <Card padding={14} gap={14}>
-          {totals.map(total => (
-            <Row key={total.currency} gap={12} style={styles.figures}>
-              <Figure
-                label={t('customers.detail.orders')}
-                value={formatNumber(total.orderCount)}
-                style={styles.count}
-              />
-              <Figure
-                label={t('customers.detail.spend')}
-                value={formatMoney(total.spend, total.currency)}
-                style={styles.amount}
-              />
-              <Figure
-                label={t('customers.detail.average')}
-                value={formatMoney(total.averageOrderValue, total.currency)}
-                style={styles.amount}
-              />
-            </Row>
+          {totals.map((total, index) => (
+            <Fragment key={total.currency}>
+              {index > 0 && <Divider />}
+              <Row gap={12} style={styles.figures}>
+                <Figure
+                  label={t('customers.detail.orders')}
+                  value={formatNumber(total.orderCount)}
+                  style={styles.count}
+                />
+                <Row isFlexible style={styles.amounts}>
+                  <Figure
+                    label={t('customers.detail.spend')}
+                    value={formatMoney(total.spend, total.currency)}
+                    style={styles.amount}
+                  />
+                  <Figure
+                    label={t('customers.detail.average')}
+                    value={formatMoney(total.averageOrderValue, total.currency)}
+                    style={styles.amount}
+                  />
+                </Row>
+              </Row>
+            </Fragment>
           ))}
         </Card>
       )}
@@ -56,7 +62,8 @@ function Figure({label, value, style}) {
 }
 
 const useStyles = createThemedStyles(({colors}) => ({
-  figures: {flexWrap: 'wrap'},
+  figures: {alignItems: 'flex-start'},
+  amounts: {flexWrap: 'wrap'},
   count: {minWidth: 48},
   amount: {
     flexGrow: 1,

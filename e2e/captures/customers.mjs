@@ -1,0 +1,74 @@
+import {
+  getCustomerRow,
+  NURUL,
+  openCustomers,
+  openNewOrder,
+} from '../support/orderFormSteps.mjs';
+
+export const scenes = [
+  {
+    name: 'customers-list',
+    account: 'owner',
+    async show(phone, {t}) {
+      await openCustomers(phone, t);
+      await getCustomerRow(phone, '.+').first().waitFor();
+    },
+  },
+  {
+    name: 'customers-detail',
+    account: 'owner',
+    async show(phone, {t}) {
+      await openCustomers(phone, t);
+      await getCustomerRow(phone, '.+').first().click();
+    },
+  },
+  {
+    name: 'customers-detail-long-values',
+    account: 'emptyOwner',
+    async show(phone, {t, account}) {
+      const customer = {
+        ...NURUL,
+        customerName: 'Nurul Aisyah binti Abdul Rahman '.repeat(3),
+      };
+      await account.createOrder({...customer, items: [{unitPrice: 123456789}]});
+      await account.createOrder({...customer, country: 'SG'});
+      await account.moveOrder(await account.createOrder(customer), 'cancelled');
+      await openCustomers(phone, t);
+      await getCustomerRow(phone, '.+').click();
+    },
+  },
+  {
+    name: 'customers-empty',
+    account: 'emptyOwner',
+    async show(phone, {t}) {
+      await openCustomers(phone, t);
+      await phone.getText(t('customers.empty.title')).waitFor();
+    },
+  },
+  {
+    name: 'customers-loading',
+    account: 'emptyOwner',
+    async show(phone, {t}) {
+      await phone.page.route('**/customers?*', () => {});
+      await openCustomers(phone, t);
+    },
+  },
+  {
+    name: 'customers-offline',
+    account: 'emptyOwner',
+    async show(phone, {t}) {
+      await phone.setOffline(true);
+      await openCustomers(phone, t);
+      await phone.getButton(t('common.retry')).waitFor();
+    },
+  },
+  {
+    name: 'customers-picker-staff',
+    account: 'staff',
+    async show(phone, {t}) {
+      await openNewOrder(phone, t);
+      await phone.tap(t('customers.picker.title'));
+      await getCustomerRow(phone, '.+').first().waitFor();
+    },
+  },
+];

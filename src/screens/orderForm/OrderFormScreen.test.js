@@ -1,0 +1,48 @@
+import {screen} from '@testing-library/react-native';
+import {FakeServer} from '../../../dev/FakeServer';
+import {renderSignedInApp} from '../../../dev/testing/renderApp';
+
+const getButton = name => screen.getByRole('button', {name});
+
+async function openNewOrder(server) {
+  const app = await renderSignedInApp(server, 'Orders');
+  await app.user.press(getButton('New order'));
+  return app;
+}
+
+test('a failed storage write keeps the form and shows the reason', async () => {
+  const server = new FakeServer();
+  server.addProduct({name: 'Tote Bag'});
+  const {phone, user} = await openNewOrder(server);
+  await user.paste(screen.getByLabelText('Name'), 'Jasmine Koh');
+  await user.press(getButton('Add item'));
+  await user.press(screen.getByText('Tote Bag'));
+  phone.services.storage.isFull = true;
+
+  await user.press(getButton('Save order'));
+
+  expect(
+    await screen.findByText(/This phone couldn’t save it/),
+  ).toBeOnTheScreen();
+  expect(screen.getByLabelText('Name')).toHaveDisplayValue('Jasmine Koh');
+});
+
+test('a customer who is in no cached order is suggested by the server', async () => {
+  const server = new FakeServer();
+  server.routes['GET /customers/suggestions'] = () => ({
+    items: [
+      {
+        name: 'Rachel Tan',
+        phoneE164: '+6581234470',
+        address: 'Bishan',
+        country: 'SG',
+      },
+    ],
+  });
+  const {user} = await openNewOrder(server);
+
+  await user.paste(screen.getByLabelText('Phone'), '8123');
+  await user.press(await screen.findByText('Rachel Tan'));
+
+  expect(screen.getByLabelText('Address')).toHaveDisplayValue('Bishan');
+});
