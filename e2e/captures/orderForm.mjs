@@ -22,7 +22,7 @@ async function fillOrder(phone, {t, account}) {
 const scrollToField = (phone, label) =>
   phone
     .getField(label)
-    .evaluate(field => field.scrollIntoView({block: 'center'}));
+    .evaluate(field => field.scrollIntoView({block: 'nearest'}));
 
 export const scenes = [
   {

@@ -30,7 +30,12 @@ export function CustomerSection({form, onChangeCountry}) {
   const [isPickerOpen, setIsPickerOpen] = useState(false);
   // Suggestions stay until another field changes: hiding them on blur would move the next tap's target.
   const [lastChangedField, setLastChangedField] = useState(null);
-  const autofilledCustomerRef = useRef(null);
+  // The form may open with a customer's details already filled in.
+  const autofilledCustomerRef = useRef({
+    name: customerName,
+    phone: customerPhone,
+    address: getValues('address'),
+  });
 
   useEffect(() => {
     const subscription = watch((_, {name}) => setLastChangedField(name));
@@ -51,9 +56,9 @@ export function CustomerSection({form, onChangeCountry}) {
     const previous = autofilledCustomerRef.current;
     autofilledCustomerRef.current = customer;
     onChangeCountry?.(customer.country);
-    fillField('customerName', customer.name, previous?.name);
-    fillField('customerPhone', customer.phone, previous?.phone);
-    fillField('address', customer.address, previous?.address);
+    fillField('customerName', customer.name, previous.name);
+    fillField('customerPhone', customer.phone, previous.phone);
+    fillField('address', customer.address, previous.address);
     setLastChangedField(null);
     setIsPickerOpen(false);
     Keyboard.dismiss();

@@ -46,3 +46,21 @@ test('a customer who is in no cached order is suggested by the server', async ()
 
   expect(screen.getByLabelText('Address')).toHaveDisplayValue('Bishan');
 });
+
+test('choosing a customer without an address clears the previous customer’s', async () => {
+  const server = new FakeServer();
+  server.routes['GET /customers/suggestions'] = () => ({
+    items: [
+      {name: 'Nurul', phoneE164: '+60123456789', address: 'Ipoh', country: 'MY'},
+      {name: 'Rachel', phoneE164: '+6581234470', address: null, country: 'SG'},
+    ],
+  });
+  const {user} = await openNewOrder(server);
+
+  for (const name of ['Nurul', 'Rachel']) {
+    await user.press(getButton('Choose a customer'));
+    await user.press(await screen.findByText(name));
+  }
+
+  expect(screen.getByLabelText('Address')).toHaveDisplayValue('');
+});
