@@ -88,15 +88,13 @@ export function useOrderForm({orderId, customer}) {
   }
 
   async function saveValues(values) {
-    const errorCode = isPricingEditable && findPricingError(values);
-    if (errorCode) {
-      const name =
-        errorCode === 'discount_too_large' ? 'discount' : 'items.root';
-      form.setError(
-        name,
-        {message: t(`errors.${errorCode}`)},
-        {shouldFocus: true},
-      );
+    // The order store reports the other pricing errors, which belong to no single field.
+    if (
+      isPricingEditable &&
+      findPricingError(values) === 'discount_too_large'
+    ) {
+      const message = t('errors.discount_too_large');
+      form.setError('discount', {message}, {shouldFocus: true});
       reportInvalidFields();
       return;
     }
