@@ -51,7 +51,12 @@ test('choosing a customer without an address clears the previous customer’s', 
   const server = new FakeServer();
   server.routes['GET /customers/suggestions'] = () => ({
     items: [
-      {name: 'Nurul', phoneE164: '+60123456789', address: 'Ipoh', country: 'MY'},
+      {
+        name: 'Nurul',
+        phoneE164: '+60123456789',
+        address: 'Ipoh',
+        country: 'MY',
+      },
       {name: 'Rachel', phoneE164: '+6581234470', address: null, country: 'SG'},
     ],
   });
