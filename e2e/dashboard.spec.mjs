@@ -81,7 +81,7 @@ test('a past year is compared with the year before', async ({
   await expect(getRevenue(phone)).toHaveText('RM30.00');
   await expect(phone.getText('vs RM20.00 the year before')).toBeVisible();
   await expect(phone.page.getByLabel('Up 50.0%').first()).toBeVisible();
-  await expect(phone.getText('June · 1 order')).toBeVisible();
+  await expect(phone.page.getByRole('slider')).toContainText('June · 1 order');
 });
 
 test('the line of another currency shows its figures, and leads back', async ({
@@ -117,15 +117,15 @@ test('a drag across the chart selects the nearest bar', async ({
   });
   const phone = await openPhone(owner);
   await phone.tap('Previous day');
-  await expect(phone.getText('8–9 am · 1 order')).toBeVisible();
   const chart = phone.page.getByRole('slider', {name: 'Revenue by hour'});
+  await expect(chart).toContainText('8–9 am · 1 order');
   const {x, y, width} = await chart.boundingBox();
 
   await chart.hover();
   await phone.page.mouse.down();
   await phone.page.mouse.move(x + width - 2, y + 110, {steps: 8});
 
-  await expect(phone.getText('8–9 pm · 1 order')).toBeVisible();
+  await expect(chart).toContainText('8–9 pm · 1 order');
 });
 
 test('a top product opens Product Detail', async ({owner, openPhone}) => {
