@@ -1,0 +1,158 @@
+import {randomUUID} from 'node:crypto';
+import {addToCart, openCart} from '../support/posSteps.mjs';
+import {
+  blockOrderRequests,
+  denyNotifications,
+  openMenuItem,
+  postWebsiteOrder,
+  removeStaff,
+} from '../support/settingsSteps.mjs';
+
+/** Returns a scene that opens the Menu item `getLabel(context)`, then taps the buttons `buttonKeys`. */
+function buildMenuScene(name, getLabel, ...buttonKeys) {
+  return {
+    name: `settings-${name}`,
+    account: 'owner',
+    async show(phone, context) {
+      await openMenuItem(phone, getLabel(context));
+      for (const key of buttonKeys) {
+        await phone.tap(context.t(key));
+      }
+    },
+  };
+}
+
+const translateLabel =
+  key =>
+  ({t}) =>
+    t(key);
+const getAccountLabel = ({account}) => account.email;
+
+/** Signs in as new staff of `owner` and makes a sale that stays in the outbox. */
+async function queueStaffSale(phone, t, owner) {
+  await owner.createProduct();
+  const staff = await owner.createStaff();
+  await openMenuItem(phone, t('common.signOut'));
+  await phone.signIn(staff);
+  await blockOrderRequests(phone);
+  await phone.openTab(t('common.tabs.Sell'));
+  await addToCart(phone, 'Tote Bag');
+  await openCart(phone, t('pos.sell.viewCart'));
+  await phone.tap(t('pos.pay', {amount: 'RM25.00'}));
+  await phone.page
+    .getByRole('heading', {name: t('pos.payment.title')})
+    .waitFor();
+  await phone.tap(t('pos.pay', {amount: 'RM25.00'}));
+  await phone.tap(t('pos.complete.newSale'));
+  return staff;
+}
+
+export const scenes = [
+  {
+    name: 'settings-menu',
+    account: 'owner',
+    show: phone => phone.openTab('Menu'),
+  },
+  {
+    name: 'settings-menu-end',
+    account: 'owner',
+    async show(phone, {t}) {
+      await phone.openTab('Menu');
+      await phone.getButton(t('common.signOut')).scrollIntoViewIfNeeded();
+    },
+  },
+  {
+    name: 'settings-menu-staff',
+    account: 'staff',
+    show: phone => phone.openTab('Menu'),
+  },
+  buildMenuScene('currency', translateLabel('settings.currency.title')),
+  buildMenuScene('language', translateLabel('settings.language.title')),
+  buildMenuScene('business', translateLabel('settings.business.title')),
+  buildMenuScene('account', getAccountLabel),
+  buildMenuScene(
+    'account-password',
+    getAccountLabel,
+    'settings.password.title',
+    'settings.password.submit',
+  ),
+  buildMenuScene(
+    'account-deletion',
+    getAccountLabel,
+    'settings.deletion.title',
+  ),
+  buildMenuScene(
+    'notifications-test',
+    translateLabel('settings.menu.Notifications'),
+    'settings.notifications.test',
+  ),
+  {
+    name: 'settings-notifications-denied',
+    account: 'owner',
+    async show(phone, {t}) {
+      await denyNotifications(phone);
+      await openMenuItem(phone, t('settings.menu.Notifications'));
+    },
+  },
+  {
+    name: 'settings-order-alert',
+    account: 'emptyOwner',
+    async show(phone, {t, account}) {
+      await account.createOrder({customerName: 'Mei Ling'});
+      await phone.openTab(t('common.tabs.Orders'));
+      await phone.getText('Mei Ling').waitFor();
+      await postWebsiteOrder(account);
+      await phone.getButton(t('settings.alerts.dismiss')).waitFor();
+    },
+  },
+  {
+    name: 'settings-staff',
+    account: 'emptyOwner',
+    async show(phone, {t, account}) {
+      await account.createStaff();
+      await account.post('/invites', {id: randomUUID()});
+      await openMenuItem(phone, t('settings.menu.Staff'));
+      await phone.getButton(t('settings.invites.revoke')).waitFor();
+    },
+  },
+  buildMenuScene(
+    'staff-invite',
+    translateLabel('settings.menu.Staff'),
+    'settings.invites.open',
+  ),
+  {
+    name: 'settings-staff-removal',
+    account: 'owner',
+    async show(phone, {t}) {
+      await openMenuItem(phone, t('settings.menu.Staff'));
+      await phone.tap(t('settings.staff.remove', {name: 'Hafiz Ismail'}));
+    },
+  },
+  {
+    name: 'settings-staff-offline',
+    account: 'owner',
+    async show(phone, {t}) {
+      await phone.setOffline(true);
+      await openMenuItem(phone, t('settings.menu.Staff'));
+      await phone.getButton(t('common.retry')).waitFor();
+    },
+  },
+  {
+    name: 'settings-sign-out-warning',
+    account: 'emptyOwner',
+    async show(phone, {t, account}) {
+      await queueStaffSale(phone, t, account);
+      await openMenuItem(phone, t('common.signOut'));
+    },
+  },
+  {
+    name: 'settings-unsent-sales',
+    account: 'emptyOwner',
+    async show(phone, {t, account}) {
+      const staff = await queueStaffSale(phone, t, account);
+      await removeStaff(account);
+      await phone.signIn(staff);
+      await phone.tap(t('settings.unsentSales.view'));
+    },
+  },
+];
