@@ -37,7 +37,6 @@ export const NotificationsScreen = observer(function NotificationsScreen() {
   return (
     <Screen
       header={<Header title={t('settings.menu.Notifications')} />}
-      isFooterPlain
       footer={
         <>
           <Text variant="small" color="textMuted" align="center">

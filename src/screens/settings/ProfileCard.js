@@ -30,7 +30,7 @@ export const ProfileCard = observer(function ProfileCard() {
           <Initials name={user.name} size={48} />
           <Column isFlexible gap={2}>
             <Row>
-              <Text variant="headline" numberOfLines={1} style={styles.name}>
+              <Text variant="headline" numberOfLines={2} style={styles.name}>
                 {user.name}
               </Text>
               <RoleBadge role={member.role} />
