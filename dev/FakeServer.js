@@ -1,4 +1,5 @@
 import {applyPendingChanges} from '../src/domain/pendingChanges';
+import {buildAnalytics} from './testing/analyticsFactories';
 import {buildProduct, buildProfile} from './testing/factories';
 
 const readBody = data =>
@@ -40,6 +41,7 @@ export class FakeServer {
       'POST /auth/signout': () => ({}),
       'GET /auth/profile': () => this.profile,
       'GET /changes': ({params}) => this.listChanges(params.cursor),
+      'GET /analytics': ({params}) => buildAnalytics(params),
       'GET /products': () => ({
         items: [...this.products.values()].filter(row => !row.isDeleted),
       }),

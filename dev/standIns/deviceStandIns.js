@@ -8,6 +8,7 @@ export function createDeviceStandIns() {
   const calls = {
     copyText: [],
     createPdf: [],
+    deleteSharedFiles: [],
     haptics: [],
     openSettings: [],
     openUrl: [],
@@ -46,6 +47,7 @@ export function createDeviceStandIns() {
     share: {
       shareText: recordCall('shareText'),
       shareFile: recordCall('shareFile'),
+ deleteSharedFiles: recordCall('deleteSharedFiles'),
     },
     splash: {hide() {}},
   };

@@ -7,6 +7,7 @@ import {
 } from '../services/storage/businessStorage';
 import {AlertStore} from './AlertStore';
 import {CartStore} from './CartStore';
+import {EXPORT_DIRECTORY} from './csvExports';
 import {MediaStore} from './MediaStore';
 import {OrderStore} from './OrderStore';
 import {ProductStore} from './ProductStore';
@@ -65,6 +66,7 @@ export class BusinessStore {
   start() {
     this.alerts.start();
     this.sync.start();
+    this.deleteExportedFiles();
     this.disposers = [
       reaction(
         () => this.business,
@@ -90,7 +92,13 @@ export class BusinessStore {
 
   async clearCache() {
     this.stop();
-    await Promise.all([this.cacheStorage.clear(), this.media.clear()]);
+    await Promise.all([this.cacheStorage.clear(), this.media.clear(), this.deleteExportedFiles()]);
+  }
+
+  /** Exports and receipts hold customer details. A file that cannot be deleted is tried next time. */
+  async deleteExportedFiles() {
+    const {files, share} = this.root.services;
+    await Promise.allSettled([files.deleteDirectory(EXPORT_DIRECTORY), share.deleteSharedFiles()]);
   }
 
   setProfile({user, member, business}) {

@@ -9,7 +9,7 @@ import {useRemoteResource} from '../../hooks/useRemoteResource';
 import {
   listCourierAccounts,
   listTrackedCouriers,
-} from '../../services/api/tracking';
+} from '../../services/api/couriers';
 
 /** Says why a shipment has no tracking events. */
 export function EmptyTimeline({order}) {

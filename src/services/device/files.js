@@ -66,6 +66,10 @@ export function copyToCache(path, sourceUri) {
   return copyAtomically(`${FileSystem.CachesDirectoryPath}/${path}`, sourceUri);
 }
 
+export function deleteFromCache(path) {
+  return deleteIfPresent(`${FileSystem.CachesDirectoryPath}/${path}`);
+}
+
 export const files = {
   saveFile: (path, sourceUri) =>
     copyAtomically(getAbsolutePath(path), sourceUri),

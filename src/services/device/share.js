@@ -1,6 +1,8 @@
 import Share from 'react-native-share';
 
-import {copyToCache} from './files';
+import {copyToCache, deleteFromCache} from './files';
+
+const SHARED_DIRECTORY = 'shared';
 
 export const share = {
   async shareText({title, message}) {
@@ -11,7 +13,10 @@ export const share = {
     // The library's Android FileProvider exposes the cache directory only, and
     // the recipient sees the name that the file has on disk.
     const fileName = name.replace(/[^\w.-]+/g, '-');
-    const url = await copyToCache(`shared/${fileName}`, uri);
+    const url = await copyToCache(`${SHARED_DIRECTORY}/${fileName}`, uri);
     await Share.open({url, type, failOnCancel: false});
   },
+
+  /** The receiving app may read a copy after `shareFile` resolves, so copies are deleted later. */
+  deleteSharedFiles: () => deleteFromCache(SHARED_DIRECTORY),
 };

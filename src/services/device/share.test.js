@@ -1,10 +1,12 @@
 import Share from 'react-native-share';
 
+import {deleteFromCache} from './files';
 import {share} from './share';
 
 jest.mock('react-native-share', () => ({open: jest.fn()}));
 jest.mock('./files', () => ({
   copyToCache: async path => `file:///cache/${path}`,
+  deleteFromCache: jest.fn(),
 }));
 
 const FILE = {
@@ -51,4 +53,10 @@ describe.each([
 
     await expect(share[method](content)).rejects.toThrow('not_available');
   });
+});
+
+test('deleteSharedFiles deletes the cached copies', async () => {
+  await share.deleteSharedFiles();
+
+  expect(deleteFromCache).toHaveBeenCalledWith('shared');
 });

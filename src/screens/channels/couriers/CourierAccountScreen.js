@@ -19,7 +19,7 @@ import {useConfirm} from '../../../hooks/useConfirm';
 import {useDiscardGuard} from '../../../hooks/useDiscardGuard';
 import {useValidatedForm} from '../../../hooks/useValidatedForm';
 import {formatDateTime} from '../../../i18n/dates';
-import * as accountsApi from '../../../services/api/courierAccounts';
+import * as accountsApi from '../../../services/api/couriers';
 import {CARD_GAP} from '../../../theme';
 
 /** Edits `route.params.account`, which lists the credential fields and never their values. */

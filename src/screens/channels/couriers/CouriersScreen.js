@@ -23,7 +23,7 @@ import {getCourierAccountState} from '../../../domain/channels';
 import {useToday} from '../../../hooks/stores';
 import {useRemoteResource} from '../../../hooks/useRemoteResource';
 import {formatDateTime} from '../../../i18n/dates';
-import {listCourierAccounts} from '../../../services/api/tracking';
+import {listCourierAccounts} from '../../../services/api/couriers';
 import {StateBadge} from '../StateBadge';
 import {usePolling} from '../usePolling';
 
