@@ -5,7 +5,7 @@ import {StatusBar, StyleSheet, useColorScheme} from 'react-native';
 import {GestureHandlerRootView} from 'react-native-gesture-handler';
 import {KeyboardProvider} from 'react-native-keyboard-controller';
 import {SafeAreaProvider} from 'react-native-safe-area-context';
-import {ConfirmProvider, ToastHost} from './components';
+import {ToastHost} from './components';
 import {RootStoreContext} from './hooks/stores';
 import {i18n} from './i18n';
 import {RootStore} from './models/RootStore';
@@ -59,9 +59,7 @@ const RunningApp = observer(function RunningApp({services, onRestart}) {
         {root.status === 'failed' && recoveryScreen}
         {root.status === 'ready' && (
           <ErrorBoundary fallback={recoveryScreen}>
-            <ConfirmProvider>
-              <RootNavigator />
-            </ConfirmProvider>
+            <RootNavigator />
             <ToastHost />
           </ErrorBoundary>
         )}

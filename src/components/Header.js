@@ -1,4 +1,5 @@
 import {useNavigation} from '@react-navigation/native';
+import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {MIN_TOUCH_SIZE, radii, useTheme} from '../theme';
@@ -10,12 +11,23 @@ import {Touchable} from './Touchable';
 
 /** A centred title. `left` defaults to the back button; a tab's screen passes null or its own. */
 export function Header({title, subtitle, left = <BackButton />, right}) {
+  const [leftWidth, setLeftWidth] = useState(left ? MIN_TOUCH_SIZE : 0);
+  const [rightWidth, setRightWidth] = useState(right ? MIN_TOUCH_SIZE : 0);
+  const sideWidth = Math.max(leftWidth, rightWidth, MIN_TOUCH_SIZE);
   return (
     <Row gap={4} style={styles.header}>
-      <Row gap={0} style={styles.side}>
+      <Row
+        gap={0}
+        onLayout={({nativeEvent}) => setLeftWidth(nativeEvent.layout.width)}>
         {left}
       </Row>
-      <Column style={styles.titles}>
+      <Column
+        isFlexible
+        // The margins even out the two sides, which keeps the title centred.
+        style={{
+          marginLeft: sideWidth - leftWidth,
+          marginRight: sideWidth - rightWidth,
+        }}>
         <Text
           role="heading"
           variant="headline"
@@ -33,7 +45,9 @@ export function Header({title, subtitle, left = <BackButton />, right}) {
           </Text>
         ) : null}
       </Column>
-      <Row gap={0} justify="flex-end" style={styles.side}>
+      <Row
+        gap={0}
+        onLayout={({nativeEvent}) => setRightWidth(nativeEvent.layout.width)}>
         {right}
       </Row>
     </Row>
@@ -71,8 +85,6 @@ export function AddButton({label, onPress}) {
 
 const styles = StyleSheet.create({
   header: {minHeight: 52, paddingHorizontal: 8},
-  side: {flexGrow: 1, flexShrink: 0, flexBasis: 0, minWidth: MIN_TOUCH_SIZE},
   addTarget: {padding: 4, marginRight: 4},
   addShape: {padding: 7, borderRadius: radii.field},
-  titles: {flexShrink: 1, maxWidth: '46%'},
 });

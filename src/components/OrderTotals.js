@@ -36,6 +36,7 @@ export function OrderTotals({
           amount={amount}
           currency={currency}
           variant={lineVariant}
+          color={name === 'discount' ? 'green' : undefined}
         />
       ))}
       <Row justify="space-between" style={styles.total}>

@@ -5,6 +5,7 @@ import {
 } from '@react-navigation/native';
 import {createNativeStackNavigator} from '@react-navigation/native-stack';
 import {observer} from 'mobx-react-lite';
+import {ConfirmProvider} from '../components';
 import {BusinessStoreContext, useRootStore} from '../hooks/stores';
 import {AlertHost} from '../screens/settings/AlertHost';
 import {useTheme} from '../theme';
@@ -38,21 +39,24 @@ export const RootNavigator = observer(function RootNavigator() {
     <BusinessStoreContext
       key={`${profile?.user.id}/${businessStore?.business.id}`}
       value={businessStore}>
-      <NavigationContainer
-        theme={buildNavigationTheme(theme)}
-        documentTitle={{enabled: false}}>
-        <Stack.Navigator screenOptions={{headerShown: false}}>
-          {selectRoutes(session).map(({name, component, options}) => (
-            <Stack.Screen
-              key={name}
-              name={name}
-              component={component}
-              options={options}
-            />
-          ))}
-        </Stack.Navigator>
-        {businessStore && <AlertHost />}
-      </NavigationContainer>
+      <ConfirmProvider>
+        {' '}
+        <NavigationContainer
+          theme={buildNavigationTheme(theme)}
+          documentTitle={{enabled: false}}>
+          <Stack.Navigator screenOptions={{headerShown: false}}>
+            {selectRoutes(session).map(({name, component, options}) => (
+              <Stack.Screen
+                key={name}
+                name={name}
+                component={component}
+                options={options}
+              />
+            ))}
+          </Stack.Navigator>
+          {businessStore && <AlertHost />}
+        </NavigationContainer>
+      </ConfirmProvider>
     </BusinessStoreContext>
   );
 });

@@ -1,9 +1,16 @@
 import {observer} from 'mobx-react-lite';
 import {useCallback, useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Header, IconButton, ResourceView, Screen, Text} from '../../components';
-import {CalendarSheet} from '../../components/CalendarSheet';
-import {GradientCard, HeadlineAmount} from '../../components/GradientCard';
+import {
+  CalendarSheet,
+  GradientCard,
+  Header,
+  HeadlineAmount,
+  IconButton,
+  ResourceView,
+  Screen,
+  Text,
+} from '../../components';
 import {countUnsyncedOrders} from '../../domain/analytics';
 import {formatMoney} from '../../domain/money';
 import {useBusinessStore, useServices, useToday} from '../../hooks/stores';

@@ -2,8 +2,15 @@ import {useNavigation} from '@react-navigation/native';
 import {observer} from 'mobx-react-lite';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
-import {Button, Card, Column, Row, Text} from '../../components';
-import {GradientCard, HeadlineAmount} from '../../components/GradientCard';
+import {
+  Button,
+  Card,
+  Column,
+  GradientCard,
+  HeadlineAmount,
+  Row,
+  Text,
+} from '../../components';
 import {formatMoney} from '../../domain/money';
 import {LiveBadge} from './LiveBadge';
 import {SetUpChecklist} from './SetUpChecklist';

@@ -1,8 +1,14 @@
 import {observer} from 'mobx-react-lite';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
-import {Icon, Row, Text, Touchable} from '../../components';
-import {GradientCard, HeadlineAmount} from '../../components/GradientCard';
+import {
+  GradientCard,
+  HeadlineAmount,
+  Icon,
+  Row,
+  Text,
+  Touchable,
+} from '../../components';
 import {calculateChangeRatio, formatPercent} from '../../domain/analytics';
 import {formatMoney} from '../../domain/money';
 import {useBusinessStore, useServices} from '../../hooks/stores';

@@ -1,8 +1,7 @@
 import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
-import {Button, Card, CardTitle, EmptyState} from '../../components';
-import {BarChart} from '../../components/BarChart';
+import {BarChart, Button, Card, CardTitle, EmptyState} from '../../components';
 import {formatAxisAmount, selectChartBuckets} from '../../domain/analytics';
 import {formatMoney} from '../../domain/money';
 import {formatBucketAxisLabel, formatBucketName} from './periodLabels';

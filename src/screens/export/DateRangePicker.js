@@ -1,8 +1,15 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
-import {Chip, Column, Icon, Row, Text, Touchable} from '../../components';
-import {CalendarSheet} from '../../components/CalendarSheet';
+import {
+  CalendarSheet,
+  Chip,
+  Column,
+  Icon,
+  Row,
+  Text,
+  Touchable,
+} from '../../components';
 import {getPeriodRange, moveRangeBound} from '../../domain/periods';
 import {useToday} from '../../hooks/stores';
 import {formatDate} from '../../i18n/dates';

@@ -13,10 +13,10 @@ import {
   Row,
   SearchField,
   Sheet,
+  StockLabel,
   Text,
   Touchable,
 } from '../../components';
-import {StockLabel} from '../../components/StockLabel';
 import {formatMoney} from '../../domain/money';
 import {findByCode, getPriceRange, hasOptions} from '../../domain/products';
 import {searchProducts} from '../../domain/search';

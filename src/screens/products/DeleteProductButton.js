@@ -3,7 +3,7 @@ import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {Icon, IconButton, ProductPicture} from '../../components';
 import {hasOptions} from '../../domain/products';
-import {BusinessStoreContext, useBusinessStore} from '../../hooks/stores';
+import {useBusinessStore} from '../../hooks/stores';
 import {showToast, useAction} from '../../hooks/useAction';
 import {useConfirm} from '../../hooks/useConfirm';
 import {createThemedStyles} from '../../theme';
@@ -12,24 +12,21 @@ export function DeleteProductButton({product, onDeleted}) {
   const {t} = useTranslation();
   const styles = useStyles();
   const navigation = useNavigation();
-  const businessStore = useBusinessStore();
+  const {products} = useBusinessStore();
   const confirm = useConfirm();
   const deletion = useAction(async () => {
     const isConfirmed = await confirm({
-      // The dialog renders above the navigator, outside the business store's provider.
       artwork: (
-        <BusinessStoreContext value={businessStore}>
-          <View>
-            <ProductPicture
-              productId={product.id}
-              name={product.name}
-              size={76}
-            />
-            <View style={styles.mark}>
-              <Icon name="trash-can-outline" size={18} color="onDanger" />
-            </View>
+        <View>
+          <ProductPicture
+            productId={product.id}
+            name={product.name}
+            size={76}
+          />
+          <View style={styles.mark}>
+            <Icon name="trash-can-outline" size={18} color="onDanger" />
           </View>
-        </BusinessStoreContext>
+        </View>
       ),
       title: t('products.delete.title', {name: product.name}),
       message: hasOptions(product)
@@ -41,7 +38,7 @@ export function DeleteProductButton({product, onDeleted}) {
       cancelLabel: t('products.delete.cancel'),
     });
     if (isConfirmed) {
-      await businessStore.products.deleteProduct(product.id);
+      await products.deleteProduct(product.id);
       onDeleted();
       navigation.popToTop();
       showToast(t('products.delete.done'));

@@ -12,9 +12,9 @@ import {
   Notice,
   Screen,
   SectionTitle,
+  StockLabel,
   Text,
 } from '../../components';
-import {StockLabel} from '../../components/StockLabel';
 import {formatMoney, formatNumber} from '../../domain/money';
 import {findShortage} from '../../domain/productList';
 import {getVariationPrice, hasOptions} from '../../domain/products';

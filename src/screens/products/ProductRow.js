@@ -1,7 +1,6 @@
 import {observer} from 'mobx-react-lite';
 import {useTranslation} from 'react-i18next';
-import {Badge, ProductPicture} from '../../components';
-import {StockLabel} from '../../components/StockLabel';
+import {Badge, ProductPicture, StockLabel} from '../../components';
 import {formatMoney} from '../../domain/money';
 import {findShortage} from '../../domain/productList';
 import {getPriceRange, hasOptions} from '../../domain/products';

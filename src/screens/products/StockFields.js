@@ -2,8 +2,7 @@ import {observer} from 'mobx-react-lite';
 import {useWatch} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
-import {Card, FormField, Row, SectionTitle} from '../../components';
-import {StockLabel} from '../../components/StockLabel';
+import {Card, FormField, Row, SectionTitle, StockLabel} from '../../components';
 import {useBusinessStore} from '../../hooks/stores';
 import {AdjustStockButton} from './AdjustStockButton';
 

@@ -17,10 +17,10 @@ import {
   ResourceView,
   Screen,
   SectionTitle,
+  StockLabel,
   useBottomInset,
   useRefreshControl,
 } from '../../components';
-import {StockLabel} from '../../components/StockLabel';
 import {useBusinessStore} from '../../hooks/stores';
 import {CARD_GAP, GUTTER} from '../../theme';
 import {AdjustStockButton} from './AdjustStockButton';
