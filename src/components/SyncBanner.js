@@ -3,14 +3,11 @@ import {observer} from 'mobx-react-lite';
 import {useEffect, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useBusinessStore} from '../hooks/stores';
-import {UNDO_DURATION_MS} from '../models/SyncStore';
+import {SLOW_SYNC_MS} from '../models/SyncStore';
 import {createThemedStyles, MIN_TOUCH_SIZE, radii} from '../theme';
 import {Icon} from './Icon';
 import {Text} from './Text';
 import {Touchable} from './Touchable';
-
-// An entry that leaves within this time is normal, and a banner for it would only shift the screen.
-const SLOW_SYNC_MS = UNDO_DURATION_MS + 3000;
 
 function useIsSlow(oldestEntryId) {
   const [slowEntryId, setSlowEntryId] = useState(null);

@@ -6,6 +6,8 @@ import {OutboxSender} from '../services/sync/OutboxSender';
 import {RowCache} from '../services/sync/RowCache';
 
 export const UNDO_DURATION_MS = 5000;
+// An entry normally leaves within this time, and a notice about it would only shift the screen.
+export const SLOW_SYNC_MS = UNDO_DURATION_MS + 3000;
 // Events that arrive within this time cause one request.
 const EVENT_COALESCING_MS = 300;
 

@@ -8,11 +8,8 @@ import {getLocalDate} from '../../domain/time';
 import {useBusinessStore, useRootStore} from '../../hooks/stores';
 import {useAction} from '../../hooks/useAction';
 import {formatShortDate} from '../../i18n/dates';
-import {UNDO_DURATION_MS} from '../../models/SyncStore';
+import {SLOW_SYNC_MS} from '../../models/SyncStore';
 import {createThemedStyles, MIN_TOUCH_SIZE, radii} from '../../theme';
-
-// Online, a change normally syncs within this time, and a badge for it would only shift the list.
-const PENDING_BADGE_DELAY_MS = UNDO_DURATION_MS + 3000;
 
 function useIsPendingShown(order, changeTime) {
   const {sync} = useBusinessStore();
@@ -24,10 +21,7 @@ function useIsPendingShown(order, changeTime) {
     const ageMs = Date.parse(clock.getCurrentTime()) - Date.parse(changeTime);
     const timer =
       changeTime &&
-      setTimeout(
-        () => setSlowChangeTime(changeTime),
-        PENDING_BADGE_DELAY_MS - ageMs,
-      );
+      setTimeout(() => setSlowChangeTime(changeTime), SLOW_SYNC_MS - ageMs);
     return () => clearTimeout(timer);
   }, [changeTime, clock]);
 
