@@ -55,7 +55,7 @@
           },
         );
         findElement('outcome').textContent = response.ok
-          ? `${event.submitter.textContent}: done; Jualan fetches it in about 15 seconds`
+          ? `${event.submitter.textContent}: done; Jualan fetches it at its next poll`
           : `HTTP ${response.status}`;
       };
 

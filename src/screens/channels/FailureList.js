@@ -35,6 +35,7 @@ export const FailureList = observer(function FailureList({
         paddingHorizontal: GUTTER,
         paddingBottom: GUTTER + bottomInset,
       }}
+      ListHeaderComponentStyle={styles.header}
       ListHeaderComponent={
         <ResourceView resource={resource}>
           {() =>
@@ -85,5 +86,6 @@ export function FailureCard({title, subtitle, reason, detail, children}) {
 }
 
 const styles = StyleSheet.create({
+  header: {paddingTop: 8},
   card: {marginTop: CARD_GAP},
 });

@@ -20,5 +20,5 @@ export function StatusLine({textKey, time, fallbackText, children}) {
 
 const styles = StyleSheet.create({
   line: {minHeight: 48, paddingLeft: 14, paddingRight: 4},
-  text: {flex: 1, paddingVertical: 6},
+  text: {flex: 1, paddingVertical: 10},
 });

@@ -111,5 +111,5 @@ function ListingRow({listing, onSelect}) {
 
 const styles = StyleSheet.create({
   content: {paddingHorizontal: GUTTER},
-  header: {paddingBottom: CARD_GAP},
+  header: {paddingTop: 4, paddingBottom: CARD_GAP},
 });

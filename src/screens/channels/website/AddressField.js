@@ -1,12 +1,12 @@
 import {useTranslation} from 'react-i18next';
 import {Column, IconButton, Row, Text} from '../../../components';
 import {createThemedStyles, radii} from '../../../theme';
-import {useCopyText} from '../useCopyText';
+import {useExternalActions} from '../../orderDetail/useExternalActions';
 
 export function AddressField({url}) {
   const {t} = useTranslation();
   const styles = useStyles();
-  const copyText = useCopyText();
+  const {copyText} = useExternalActions();
   return (
     <Row gap={4} style={styles.field}>
       <Column isFlexible gap={2}>

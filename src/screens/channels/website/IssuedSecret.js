@@ -1,13 +1,13 @@
 import {useTranslation} from 'react-i18next';
 import {Button, Column, Notice, Row, Text} from '../../../components';
 import {createThemedStyles, radii} from '../../../theme';
-import {useCopyText} from '../useCopyText';
+import {useExternalActions} from '../../orderDetail/useExternalActions';
 
 /** Shows the value of `secret`, from `useIssuedSecret`, or the button that issues one. */
 export function IssuedSecret({secret}) {
   const {t} = useTranslation();
   const styles = useStyles();
-  const copyText = useCopyText();
+  const {copyText} = useExternalActions();
   const {value, textKey, isIssued, issuing, hideValue} = secret;
 
   if (!value) {
