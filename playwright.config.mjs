@@ -29,6 +29,7 @@ export default defineConfig({
     launchOptions: {
       executablePath: findChromium(),
       args: [
+        '--disable-gpu',
         '--disable-quic',
         '--disable-background-networking',
         '--disable-component-update',

@@ -15,6 +15,8 @@ export class Phone {
       viewport: {width: 390, height: 844},
       // The app must show UTC+8 times whatever the phone's zone is.
       timezoneId: 'America/Los_Angeles',
+      // Looping animations repaint in software on every frame, which starves parallel tests.
+      reducedMotion: 'reduce',
       permissions: ['local-network-access'],
       ...contextOptions,
     });
