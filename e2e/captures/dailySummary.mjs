@@ -1,4 +1,5 @@
 import {getLocalDate} from '../support/dashboardSteps.mjs';
+import {LARGE_AMOUNT, LONG_PERSON_NAME} from '../support/longValues.mjs';
 
 async function openDailySummary(phone, t) {
   await phone.openTab(t('common.tabs.Menu'));
@@ -64,6 +65,24 @@ export const scenes = [
       await phone.setOffline(true);
       await openDailySummary(phone, t);
       await phone.getButton(t('common.retry')).waitFor();
+    },
+  },
+  {
+    name: 'daily-summary-long-values',
+    account: 'emptyOwner',
+    async show(phone, {t, account}) {
+      await account.request('PATCH', '/account', {name: LONG_PERSON_NAME});
+      await account.createSale({items: [{unitPrice: LARGE_AMOUNT}]});
+      await account.createSale({paymentMethod: 'card'});
+      await openLoadedSummary(phone, t);
+    },
+  },
+  {
+    name: 'daily-summary-loading',
+    account: 'emptyOwner',
+    async show(phone, {t}) {
+      await phone.page.route('**/daily-summary?*', () => {});
+      await openDailySummary(phone, t);
     },
   },
 ];

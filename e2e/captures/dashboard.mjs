@@ -1,3 +1,6 @@
+import {LARGE_AMOUNT, LONG_PRODUCT_NAME} from '../support/longValues.mjs';
+import {sellProduct} from '../support/productSteps.mjs';
+
 const SCROLL_MARGIN = 26;
 
 const waitForFigures = (phone, t) =>
@@ -88,6 +91,18 @@ export const scenes = [
     async show(phone, {t, account}) {
       await account.createSale({items: [{unitPrice: 41152263, qty: 3}]});
       await waitForFigures(phone, t);
+    },
+  },
+  {
+    name: 'dashboard-long-values-scrolled',
+    account: 'emptyOwner',
+    async show(phone, {t, account}) {
+      const {id, variations} = await account.createProduct({name: LONG_PRODUCT_NAME});
+      await account.createSale({items: [{productId: id, variationId: variations[0].id, nameSnapshot: LONG_PRODUCT_NAME, unitPrice: LARGE_AMOUNT}]});
+      await sellProduct(account, await account.createProduct(), 12);
+      await account.createOrder();
+      await phone.getText(t('common.sources.manual')).waitFor();
+      await scrollToText(phone, t('dashboard.topProducts.title'));
     },
   },
   {

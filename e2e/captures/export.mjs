@@ -13,4 +13,13 @@ export const scenes = [
       await phone.setOffline(true);
     },
   },
+  {
+    name: 'export-error',
+    account: 'emptyOwner',
+    async show(phone, {t}) {
+      await phone.page.route('**/exports/orders?*', route => route.abort());
+      await openExport(phone, {t});
+      await phone.tap(t('dashboard.export.orders.action'));
+    },
+  },
 ];

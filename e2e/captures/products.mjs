@@ -1,3 +1,4 @@
+import {LARGE_AMOUNT, LONG_PRODUCT_NAME} from '../support/longValues.mjs';
 import {
   buildCsvFile,
   getProductRow,
@@ -142,10 +143,23 @@ export const scenes = [
       await openList(phone, t);
       await waitForText(phone, t('products.list.empty.catalogue.title'));
     },
+    async 'list-long-values'(phone, t, account) {
+      await account.createProduct({
+        name: LONG_PRODUCT_NAME,
+        basePrice: LARGE_AMOUNT,
+        variations: [
+          {label: 'Small', stock: 0},
+          {label: 'Large', price: LARGE_AMOUNT + 100, stock: 1200},
+        ],
+      });
+      await account.createProduct();
+      await openList(phone, t);
+      await getProductRow(phone, 'Tote Bag').waitFor();
+    },
     async 'detail-below-zero'(phone, t, account) {
       const product = await account.createProduct({
-        name: 'Hand-woven Mengkuang Picnic Basket with Leather Straps, Brass Buckles and a Removable Batik Lining from Terengganu',
-        basePrice: 123456789,
+        name: LONG_PRODUCT_NAME,
+        basePrice: LARGE_AMOUNT,
         active: false,
         stock: 1,
       });

@@ -1,4 +1,5 @@
 import {randomUUID} from 'node:crypto';
+import {LONG_PERSON_NAME, LONG_PRODUCT_NAME} from '../support/longValues.mjs';
 import {addToCart, openCart} from '../support/posSteps.mjs';
 import {
   blockOrderRequests,
@@ -66,6 +67,17 @@ export const scenes = [
     account: 'staff',
     show: phone => phone.openTab('Menu'),
   },
+  {
+    name: 'settings-menu-long-values',
+    account: 'emptyOwner',
+    async show(phone, {account}) {
+      await account.request('PATCH', '/account', {name: LONG_PERSON_NAME});
+      await account.request('PATCH', '/business', {name: LONG_PRODUCT_NAME});
+      await phone.restart();
+      await phone.openTab('Menu');
+      await phone.getText(LONG_PERSON_NAME).waitFor();
+    },
+  },
   buildMenuScene('currency', translateLabel('settings.currency.title')),
   buildMenuScene('language', translateLabel('settings.language.title')),
   buildMenuScene('business', translateLabel('settings.business.title')),
@@ -126,6 +138,14 @@ export const scenes = [
     async show(phone, {t}) {
       await openMenuItem(phone, t('settings.menu.Staff'));
       await phone.tap(t('settings.staff.remove', {name: 'Hafiz Ismail'}));
+    },
+  },
+  {
+    name: 'settings-staff-loading',
+    account: 'emptyOwner',
+    async show(phone, {t}) {
+      await phone.page.route('**/members', () => {});
+      await openMenuItem(phone, t('settings.menu.Staff'));
     },
   },
   {
