@@ -61,6 +61,8 @@ export function BarChart({bars, label, formatAxisValue}) {
   const selectedBar = bars[selectedIndex];
   const selectedAnchor = anchorsByIndex[selectedIndex];
   const labelInterval = getLabelInterval(bars, width);
+  // Counting from the peak gives the initially selected bar a label.
+  const hasAxisLabel = index => (index - peakIndex) % labelInterval === 0;
 
   function selectBar(index) {
     if (bars[index] && index !== selectedIndex) {
@@ -93,7 +95,7 @@ export function BarChart({bars, label, formatAxisValue}) {
   const renderBar = ({bar}) => (
     <Bar
       layout={bar}
-      axisLabel={bar.dataIndex % labelInterval === 0 && bar.raw.axisLabel}
+      axisLabel={hasAxisLabel(bar.dataIndex) && bar.raw.axisLabel}
       isSelected={bar.dataIndex === selectedIndex}
       onAnchorChange={saveAnchor}
     />

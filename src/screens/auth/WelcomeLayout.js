@@ -38,7 +38,7 @@ const styles = StyleSheet.create({
   gradient: {height: '45%'},
   hero: {flexGrow: 1, justifyContent: 'flex-end', paddingVertical: 16},
   title: {marginTop: 12},
-  message: {maxWidth: 260},
+  message: {maxWidth: 250},
   card: {borderRadius: radii.hero},
   bottom: {flexGrow: 2, justifyContent: 'flex-end'},
 });

@@ -101,7 +101,7 @@ const useStyles = createThemedStyles(({colors}) => ({
     width: 21,
     height: 5,
     borderRadius: 3,
-    backgroundColor: colors.segmentTrack,
+    backgroundColor: colors.divider,
   },
   doneSegment: {backgroundColor: colors.accent},
   progress: {marginLeft: 8},

@@ -87,6 +87,6 @@ const useStyles = createThemedStyles(({colors}) => ({
     minHeight: 52,
     paddingVertical: 4,
   },
-  track: {height: 4, borderRadius: 2, backgroundColor: colors.segmentTrack},
+  track: {height: 4, borderRadius: 2, backgroundColor: colors.divider},
   fill: {height: 4, borderRadius: 2, backgroundColor: colors.accent},
 }));
