@@ -5,7 +5,10 @@ import {startSignedInPhone} from './createTestPhone';
 /** Renders the whole app on `phone`, from what its storage holds. Returns a `userEvent` instance. */
 export async function renderApp(phone) {
   await phone.stop();
-  render(<App services={phone.services} />);
+  // A string outside <Text> is an error on a phone, though not in the preview.
+  render(<App services={phone.services} />, {
+    unstable_validateStringsRenderedWithinText: true,
+  });
   await screen.findAllByRole('heading');
   return userEvent.setup();
 }

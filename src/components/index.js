@@ -15,6 +15,7 @@ export * from './ListRow';
 export * from './Logo';
 export * from './Notice';
 export * from './OrderTotals';
+export * from './PageFooter';
 export * from './Pictures';
 export * from './ScanButton';
 export * from './Screen';

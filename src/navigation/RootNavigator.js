@@ -40,7 +40,6 @@ export const RootNavigator = observer(function RootNavigator() {
       key={`${profile?.user.id}/${businessStore?.business.id}`}
       value={businessStore}>
       <ConfirmProvider>
-        {' '}
         <NavigationContainer
           theme={buildNavigationTheme(theme)}
           documentTitle={{enabled: false}}>

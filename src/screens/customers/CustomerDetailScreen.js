@@ -11,6 +11,7 @@ import {
   Header,
   ListSkeleton,
   Notice,
+  PageFooter,
   Screen,
   SectionTitle,
   useRefreshControl,
@@ -22,9 +23,8 @@ import {getCustomer} from '../../services/api/customers';
 import {CARD_GAP, GUTTER} from '../../theme';
 import {ContactCard} from './ContactCard';
 import {HistoryRow} from './HistoryRow';
-import {PageFooter} from './PageFooter';
 import {SpendCard} from './SpendCard';
-import {usePagedResource} from './usePagedResource';
+import {usePagedResource} from '../../hooks/usePagedResource';
 
 const DIVIDER_INSET = 64;
 

@@ -14,6 +14,7 @@ import {
   Header,
   ListSkeleton,
   Notice,
+  PageFooter,
   Screen,
   SearchField,
   useRefreshControl,
@@ -23,9 +24,8 @@ import {useBusinessStore} from '../../hooks/stores';
 import {listCustomers} from '../../services/api/customers';
 import {CARD_GAP, GUTTER} from '../../theme';
 import {CustomerRow} from './CustomerRow';
-import {PageFooter} from './PageFooter';
 import {useDebouncedQuery} from './useDebouncedQuery';
-import {usePagedResource} from './usePagedResource';
+import {usePagedResource} from '../../hooks/usePagedResource';
 
 const SORTS = ['recent', 'spend', 'name'];
 const DIVIDER_INSET = 66;

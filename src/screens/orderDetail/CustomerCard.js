@@ -19,7 +19,7 @@ import {useBusinessStore} from '../../hooks/stores';
 import {CustomerAvatar} from '../customers/CustomerAvatar';
 import {getCustomerLabel} from '../orders/orderTexts';
 import {buildCustomerMessage} from './customerMessage';
-import {useExternalActions} from './useExternalActions';
+import {useExternalActions} from '../../hooks/useExternalActions';
 
 export const CustomerCard = observer(function CustomerCard({order}) {
   const {t} = useTranslation();

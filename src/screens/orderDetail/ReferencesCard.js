@@ -1,7 +1,7 @@
 import {useTranslation} from 'react-i18next';
 import {Card, Divider, Icon, ListRow} from '../../components';
 import {getChannelReference} from '../../domain/channelOrders';
-import {useExternalActions} from './useExternalActions';
+import {useExternalActions} from '../../hooks/useExternalActions';
 
 export function ReferencesCard({order}) {
   const {t} = useTranslation();

@@ -20,7 +20,7 @@ import {useToday} from '../../hooks/stores';
 import {formatDateTime} from '../../i18n/dates';
 import {EmptyTimeline} from './EmptyTimeline';
 import {TrackingTimeline} from './TrackingTimeline';
-import {useExternalActions} from './useExternalActions';
+import {useExternalActions} from '../../hooks/useExternalActions';
 
 export function ShipmentCard({order}) {
   const {t} = useTranslation();

@@ -1,6 +1,6 @@
 import {FlashList} from '@shopify/flash-list';
 import {observer} from 'mobx-react-lite';
-import {useDeferredValue, useMemo, useState} from 'react';
+import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 import {
@@ -19,8 +19,8 @@ import {
 } from '../../components';
 import {formatMoney} from '../../domain/money';
 import {findByCode, getPriceRange, hasOptions} from '../../domain/products';
-import {searchProducts} from '../../domain/search';
 import {useBusinessStore} from '../../hooks/stores';
+import {useProductSearch} from '../../hooks/useProductSearch';
 
 /** Calls `onSelect(product, variation)`. `variation` is set if the search is exactly its barcode or SKU. */
 export const ProductPickerSheet = observer(function ProductPickerSheet({
@@ -31,12 +31,8 @@ export const ProductPickerSheet = observer(function ProductPickerSheet({
   const {t} = useTranslation();
   const {products, sync} = useBusinessStore();
   const [query, setQuery] = useState('');
-  const deferredQuery = useDeferredValue(query);
   const {sellable} = products;
-  const matches = useMemo(
-    () => searchProducts(sellable, deferredQuery),
-    [sellable, deferredQuery],
-  );
+  const matches = useProductSearch(sellable, query);
   const emptyKey =
     sellable.length > 0 ? 'orderForm.picker.noMatch' : 'orderForm.picker.empty';
 

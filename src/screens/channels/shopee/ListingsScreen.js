@@ -11,6 +11,7 @@ import {
   Header,
   Initials,
   ListRow,
+  PageFooter,
   ResourceView,
   Screen,
   useRefreshControl,
@@ -19,8 +20,7 @@ import {useBusinessStore} from '../../../hooks/stores';
 import {showToast} from '../../../hooks/useAction';
 import {listUnmatchedListings} from '../../../services/api/shopee';
 import {CARD_GAP, GUTTER} from '../../../theme';
-import {PageFooter} from '../../customers/PageFooter';
-import {usePagedResource} from '../../customers/usePagedResource';
+import {usePagedResource} from '../../../hooks/usePagedResource';
 import {LinkListingSheet} from './LinkListingSheet';
 
 export const ListingsScreen = observer(function ListingsScreen() {

@@ -1,6 +1,6 @@
 import {FlashList} from '@shopify/flash-list';
 import {observer} from 'mobx-react-lite';
-import {useDeferredValue, useMemo, useState} from 'react';
+import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {
   Divider,
@@ -11,20 +11,16 @@ import {
   SearchField,
 } from '../../../components';
 import {hasOptions} from '../../../domain/products';
-import {searchProducts} from '../../../domain/search';
 import {useBusinessStore} from '../../../hooks/stores';
+import {useProductSearch} from '../../../hooks/useProductSearch';
 
 /** Searches the cached catalogue, hidden products included. */
 export const ProductSearch = observer(function ProductSearch({onSelect}) {
   const {t} = useTranslation();
   const {products, sync} = useBusinessStore();
   const [query, setQuery] = useState('');
-  const deferredQuery = useDeferredValue(query);
   const {list} = products;
-  const matches = useMemo(
-    () => searchProducts(list, deferredQuery),
-    [list, deferredQuery],
-  );
+  const matches = useProductSearch(list, query);
 
   return (
     <>

@@ -1,7 +1,7 @@
 import {useTranslation} from 'react-i18next';
 import {Column, IconButton, Row, Text} from '../../../components';
 import {createThemedStyles, radii} from '../../../theme';
-import {useExternalActions} from '../../orderDetail/useExternalActions';
+import {useExternalActions} from '../../../hooks/useExternalActions';
 
 export function AddressField({url}) {
   const {t} = useTranslation();

@@ -1,7 +1,7 @@
 import {useTranslation} from 'react-i18next';
 import {Button, Column, Notice, Row, Text} from '../../../components';
 import {createThemedStyles, radii} from '../../../theme';
-import {useExternalActions} from '../../orderDetail/useExternalActions';
+import {useExternalActions} from '../../../hooks/useExternalActions';
 
 /** Shows the value of `secret`, from `useIssuedSecret`, or the button that issues one. */
 export function IssuedSecret({secret}) {

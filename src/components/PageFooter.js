@@ -1,8 +1,11 @@
 import {observer} from 'mobx-react-lite';
 import {useTranslation} from 'react-i18next';
 import {ActivityIndicator, StyleSheet} from 'react-native';
-import {Button, Column, Text, useBottomInset} from '../../components';
-import {GUTTER, useTheme} from '../../theme';
+import {GUTTER, useTheme} from '../theme';
+import {Button} from './Button';
+import {useBottomInset} from './Screen';
+import {Column} from './Stack';
+import {Text} from './Text';
 
 /** The end of a list of a `PagedResource`: progress, or Retry if the next page failed. */
 export const PageFooter = observer(function PageFooter({resource}) {

@@ -1,8 +1,8 @@
 import {useFocusEffect} from '@react-navigation/native';
 import {reaction} from 'mobx';
 import {useCallback, useMemo} from 'react';
-import {useBusinessStore} from '../../hooks/stores';
-import {PagedResource} from '../../models/PagedResource';
+import {useBusinessStore} from './stores';
+import {PagedResource} from '../models/PagedResource';
 
 /** Returns a `PagedResource` that loads on focus and on reconnection. `fetchPage` must be stable. */
 export function usePagedResource(fetchPage) {

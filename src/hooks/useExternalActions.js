@@ -1,6 +1,6 @@
 import {useTranslation} from 'react-i18next';
-import {useServices} from '../../hooks/stores';
-import {showToast, useAction} from '../../hooks/useAction';
+import {useServices} from './stores';
+import {showToast, useAction} from './useAction';
 
 /** Returns `openUrl(url)` and `copyText(text)`, which report their outcome in a toast. */
 export function useExternalActions() {
