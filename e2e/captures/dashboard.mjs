@@ -1,5 +1,6 @@
 import {LARGE_AMOUNT, LONG_PRODUCT_NAME} from '../support/longValues.mjs';
 import {sellProduct} from '../support/productSteps.mjs';
+import {openMenuItem} from '../support/settingsSteps.mjs';
 
 const SCROLL_MARGIN = 26;
 
@@ -26,16 +27,11 @@ const scrollToText = (phone, text) =>
       margin;
   }, SCROLL_MARGIN);
 
-/** Restarts the app without saved reports, with `handleRoute` answering `GET /analytics`. */
-async function restartWithoutReports(phone, t, handleRoute) {
-  await phone.getText(t('dashboard.empty.title')).waitFor();
+/** Signs in again, which clears the saved reports, with `handleRoute` answering `GET /analytics`. */
+async function signInWithoutReports(phone, {t, account}, handleRoute) {
   await phone.page.route('**/analytics?*', handleRoute);
-  await phone.page.evaluate(async () => {
-    const {storage} = window.services;
-    const keys = await storage.getAllKeys();
-    await storage.removeMany(keys.filter(key => key.endsWith('Reports')));
-  });
-  await phone.restart();
+  await openMenuItem(phone, t('common.signOut'));
+  await phone.signIn(account);
 }
 
 export const scenes = [
@@ -97,8 +93,19 @@ export const scenes = [
     name: 'dashboard-long-values-scrolled',
     account: 'emptyOwner',
     async show(phone, {t, account}) {
-      const {id, variations} = await account.createProduct({name: LONG_PRODUCT_NAME});
-      await account.createSale({items: [{productId: id, variationId: variations[0].id, nameSnapshot: LONG_PRODUCT_NAME, unitPrice: LARGE_AMOUNT}]});
+      const {id, variations} = await account.createProduct({
+        name: LONG_PRODUCT_NAME,
+      });
+      await account.createSale({
+        items: [
+          {
+            productId: id,
+            variationId: variations[0].id,
+            nameSnapshot: LONG_PRODUCT_NAME,
+            unitPrice: LARGE_AMOUNT,
+          },
+        ],
+      });
       await sellProduct(account, await account.createProduct(), 12);
       await account.createOrder();
       await phone.getText(t('common.sources.manual')).waitFor();
@@ -118,16 +125,16 @@ export const scenes = [
   {
     name: 'dashboard-loading',
     account: 'emptyOwner',
-    async show(phone, {t}) {
-      await restartWithoutReports(phone, t, () => {});
+    async show(phone, {t, account}) {
+      await signInWithoutReports(phone, {t, account}, () => {});
       await phone.page.getByRole('progressbar').waitFor();
     },
   },
   {
     name: 'dashboard-error',
     account: 'emptyOwner',
-    async show(phone, {t}) {
-      await restartWithoutReports(phone, t, route => route.abort());
+    async show(phone, {t, account}) {
+      await signInWithoutReports(phone, {t, account}, route => route.abort());
       await phone.getButton(t('common.retry')).waitFor();
     },
   },

@@ -14,6 +14,7 @@ import {Text} from './Text';
 import {Touchable} from './Touchable';
 
 const PADDING = 18;
+const NO_BREAK_SPACE = '\u00A0';
 // The mean advance of a bold amount's characters, as a fraction of the font size.
 const CHARACTER_WIDTH_RATIO = 0.6;
 
@@ -69,6 +70,7 @@ function CurrencyLine({currency, orderCount, amount, onPress}) {
   const styles = useStyles();
   const country = t(`common.countries.${COUNTRY_BY_CURRENCY[currency]}`);
   const hasFigures = amount !== undefined;
+  const countText = t('common.orderCount', {count: orderCount});
   return (
     <Touchable
       isScaled={false}
@@ -80,7 +82,7 @@ function CurrencyLine({currency, orderCount, amount, onPress}) {
       </Text>
       <Text variant="small" color="onGradientMuted" style={styles.lineDetail}>
         {hasFigures
-          ? `${country} · ${t('common.orderCount', {count: orderCount})}`
+          ? `${country} · ${countText.replaceAll(' ', NO_BREAK_SPACE)}`
           : country}
       </Text>
       {hasFigures && (
@@ -103,6 +105,7 @@ const useStyles = createThemedStyles(({colors, shadows}) => ({
     gap: 12,
     minHeight: MIN_TOUCH_SIZE,
     paddingHorizontal: PADDING,
+    paddingVertical: 6,
   },
   lineDetail: {flex: 1},
 }));

@@ -1,24 +1,14 @@
 import {observer} from 'mobx-react-lite';
 import {useTranslation} from 'react-i18next';
-import {
-  ErrorState,
-  Header,
-  Notice,
-  Screen,
-  Skeleton,
-  SkeletonBlock,
-  SourceTile,
-} from '../../components';
+import {ErrorState, Header, Notice, Screen, SourceTile} from '../../components';
 import {useRemoteResource} from '../../hooks/useRemoteResource';
 import {getShopeeStatus} from '../../services/api/shopee';
 import {getWebsiteChannel} from '../../services/api/website';
-import {CARD_GAP, radii} from '../../theme';
 import {ChannelCard} from './ChannelCard';
+import {ChannelsSkeleton} from './ChannelsSkeleton';
 import {ShopeeCard} from './shopee/ShopeeCard';
 import {usePolling} from './usePolling';
 import {WebsiteCard} from './website/WebsiteCard';
-
-const SKELETON_HEIGHTS = [176, 300, 68];
 
 export const ChannelsScreen = observer(function ChannelsScreen() {
   const {t} = useTranslation();
@@ -61,13 +51,3 @@ export const ChannelsScreen = observer(function ChannelsScreen() {
     </Screen>
   );
 });
-
-function ChannelsSkeleton() {
-  return (
-    <Skeleton style={{gap: CARD_GAP}}>
-      {SKELETON_HEIGHTS.map(height => (
-        <SkeletonBlock key={height} height={height} radius={radii.card} />
-      ))}
-    </Skeleton>
-  );
-}

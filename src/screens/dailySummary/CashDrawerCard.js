@@ -13,7 +13,7 @@ import {
 import {formatMoney} from '../../domain/money';
 import {useToday} from '../../hooks/stores';
 import {formatDateTime} from '../../i18n/dates';
-import {createThemedStyles, radii} from '../../theme';
+import {createThemedStyles, MIN_TOUCH_SIZE, radii} from '../../theme';
 import {describeDifference, listDrawerLines} from './summaryText';
 import {useCashDrawerSheet} from './useCashDrawerSheet';
 
@@ -34,6 +34,7 @@ export function CashDrawerCard({date, currency, drawer, onSummaryChange}) {
     onSummaryChange,
   });
   const isCounted = drawer.countedCash !== null;
+  const [floatLine, ...cashLines] = listDrawerLines(drawer);
   return (
     <Card padding={15} gap={6}>
       <CardTitle
@@ -47,7 +48,20 @@ export function CashDrawerCard({date, currency, drawer, onSummaryChange}) {
           )
         }
       />
-      {listDrawerLines(drawer).map(line => (
+      <Touchable
+        isScaled={false}
+        accessibilityHint={t('dashboard.dailySummary.drawer.edit')}
+        onPress={() => openSheet('openingFloat')}
+        style={styles.floatLine}>
+        <Text color="link" style={styles.floatLabel}>
+          {floatLine.label}
+        </Text>
+        <Icon name="pencil-outline" size={16} color="link" />
+        <Text align="right" isTabular style={styles.floatAmount}>
+          {formatMoney(floatLine.amount, currency)}
+        </Text>
+      </Touchable>
+      {cashLines.map(line => (
         <AmountRow key={line.label} {...line} currency={currency} />
       ))}
       <Row style={styles.panels}>
@@ -61,7 +75,7 @@ export function CashDrawerCard({date, currency, drawer, onSummaryChange}) {
         </View>
         <Touchable
           accessibilityHint={t('dashboard.dailySummary.drawer.edit')}
-          onPress={openSheet}
+          onPress={() => openSheet('countedCash')}
           style={[styles.panel, styles.counted]}>
           <View>
             <Text variant="caption" color="textMuted">
@@ -93,6 +107,16 @@ export function CashDrawerCard({date, currency, drawer, onSummaryChange}) {
 }
 
 const useStyles = createThemedStyles(({colors}) => ({
+  floatLine: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 6,
+    minHeight: MIN_TOUCH_SIZE,
+    // The target overlaps the gaps, which keeps the lines evenly spaced.
+    marginVertical: -10,
+  },
+  floatLabel: {flexShrink: 1},
+  floatAmount: {flexGrow: 1},
   panels: {flexWrap: 'wrap', alignItems: 'stretch', marginTop: 6},
   panel: {
     flexGrow: 1,

@@ -19,6 +19,7 @@ import {useRemoteResource} from '../../hooks/useRemoteResource';
 import {formatDate, formatShortDate} from '../../i18n/dates';
 import {getDailySummary} from '../../services/api/dailySummary';
 import {CashDrawerCard} from './CashDrawerCard';
+import {SummarySkeleton} from './SummarySkeleton';
 import {buildSummaryText} from './summaryText';
 import {TakingsCards} from './TakingsCards';
 import {UnsyncedSalesWarning} from './UnsyncedSalesWarning';
@@ -75,7 +76,7 @@ export const DailySummaryScreen = observer(function DailySummaryScreen() {
       {unsyncedSaleCount > 0 && (
         <UnsyncedSalesWarning saleCount={unsyncedSaleCount} />
       )}
-      <ResourceView resource={resource}>
+      <ResourceView resource={resource} skeleton={<SummarySkeleton />}>
         {summary => (
           <SummaryFigures
             key={summary.date}

@@ -1,5 +1,5 @@
 import {useTranslation} from 'react-i18next';
-import {StyleSheet} from 'react-native';
+import {StyleSheet, useWindowDimensions, View} from 'react-native';
 import {
   Card,
   CardTitle,
@@ -15,12 +15,20 @@ import {PAYMENT_APPEARANCES} from '../../theme';
 import {getMemberName} from './summaryText';
 
 const TILE_SIZE = 28;
+// Past either limit, every row has its count under its label. The width is at font scale 1.
+const MIN_INLINE_WIDTH = 360;
+const MAX_INLINE_TAKINGS = 999_999;
 
 /** `figures` is a `CurrencySummary`. */
 export function TakingsCards({figures}) {
   const {t} = useTranslation();
   const {currency, paymentMethods, members, saleCount, refundCount} = figures;
+  const {width, fontScale} = useWindowDimensions();
+  const isStacked =
+    width / fontScale < MIN_INLINE_WIDTH ||
+    figures.takings > MAX_INLINE_TAKINGS;
   const describeTakings = row => ({
+    isStacked,
     countText: t('dashboard.dailySummary.saleCount', {count: row.saleCount}),
     amountText: formatMoney(row.takings, currency),
   });
@@ -63,12 +71,17 @@ export function TakingsCards({figures}) {
           </TakingsCard>
         </>
       )}
-      {refundCount > 0 && <RefundsCard figures={figures} />}
+      {refundCount > 0 && (
+        <RefundsCard figures={figures} isStacked={isStacked} />
+      )}
     </>
   );
 }
 
-function RefundsCard({figures: {currency, paymentMethods, netTakings}}) {
+function RefundsCard({
+  figures: {currency, paymentMethods, netTakings},
+  isStacked,
+}) {
   const {t} = useTranslation();
   return (
     <TakingsCard title={t('dashboard.dailySummary.refunds')}>
@@ -78,6 +91,7 @@ function RefundsCard({figures: {currency, paymentMethods, netTakings}}) {
           <MethodRow
             key={paymentMethod}
             paymentMethod={paymentMethod}
+            isStacked={isStacked}
             countText={t('dashboard.dailySummary.refundCount', {
               count: refundCount,
             })}
@@ -123,11 +137,11 @@ function MethodRow({paymentMethod, ...props}) {
   );
 }
 
-function TakingsRow({left, label, countText, amountText}) {
+function TakingsRow({left, label, countText, amountText, isStacked}) {
   return (
     <Row accessible role="group" gap={10} style={styles.row}>
       {left}
-      <Row isFlexible gap={2} justify="space-between" style={styles.texts}>
+      <View style={[styles.texts, !isStacked && styles.inlineTexts]}>
         <Text numberOfLines={2} style={styles.label}>
           {label}
         </Text>
@@ -136,7 +150,7 @@ function TakingsRow({left, label, countText, amountText}) {
             {countText}
           </Text>
         )}
-      </Row>
+      </View>
       <Text weight="semibold" align="right" isTabular style={styles.amount}>
         {amountText}
       </Text>
@@ -147,7 +161,13 @@ function TakingsRow({left, label, countText, amountText}) {
 const styles = StyleSheet.create({
   card: {paddingVertical: 12},
   row: {minHeight: TILE_SIZE},
-  texts: {flexWrap: 'wrap'},
+  texts: {flex: 1, minWidth: 0},
+  inlineTexts: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    gap: 8,
+  },
   label: {flexShrink: 1},
   amount: {minWidth: 84},
 });

@@ -22,11 +22,15 @@ function buildFormValues({openingFloat, countedCash}) {
   };
 }
 
-/** Returns `{openSheet, sheet}`. The form outlives the sheet, so dismissing it keeps the typed text. */
+/**
+ * Returns `{openSheet(fieldName), sheet}`; the sheet opens with that field focused.
+ * The form outlives the sheet, so dismissing it keeps the typed text.
+ */
 export function useCashDrawerSheet({date, currency, drawer, onSummaryChange}) {
   const {t} = useTranslation();
   const {client} = useBusinessStore();
-  const [isOpen, setIsOpen] = useState(false);
+  // Null while the sheet is closed.
+  const [initialFieldName, setInitialFieldName] = useState(null);
   const {control, handleSubmit, reset, setFocus, formState} = useValidatedForm(
     drawerSchema,
     buildFormValues(drawer),
@@ -34,9 +38,9 @@ export function useCashDrawerSheet({date, currency, drawer, onSummaryChange}) {
   const {dirtyFields} = formState;
   const saving = useAction(handleSubmit(saveDrawer), {onError: null});
 
-  function openSheet() {
+  function openSheet(fieldName) {
     reset(buildFormValues(drawer), {keepDirtyValues: true});
-    setIsOpen(true);
+    setInitialFieldName(fieldName);
   }
 
   async function saveDrawer(values) {
@@ -46,7 +50,7 @@ export function useCashDrawerSheet({date, currency, drawer, onSummaryChange}) {
     );
     onSummaryChange(await updateCashDrawer(client, {date, currency}, request));
     reset(buildFormValues(values));
-    setIsOpen(false);
+    setInitialFieldName(null);
   }
 
   const amountProps = {
@@ -55,11 +59,11 @@ export function useCashDrawerSheet({date, currency, drawer, onSummaryChange}) {
     inputMode: 'decimal',
     selectTextOnFocus: true,
   };
-  const sheet = isOpen && (
+  const sheet = initialFieldName && (
     <Sheet
       title={t('dashboard.dailySummary.drawer.title')}
       subtitle={formatDate(date, 'EEEE, d MMMM yyyy')}
-      onClose={() => setIsOpen(false)}
+      onClose={() => setInitialFieldName(null)}
       footer={
         <Button
           label={t('common.save')}
@@ -71,6 +75,7 @@ export function useCashDrawerSheet({date, currency, drawer, onSummaryChange}) {
       <FormField
         {...amountProps}
         name="openingFloat"
+        autoFocus={initialFieldName === 'openingFloat'}
         label={t('dashboard.dailySummary.drawer.openingFloat')}
         hint={t('dashboard.dailySummary.drawer.floatHint')}
         placeholder="0.00"
@@ -80,6 +85,7 @@ export function useCashDrawerSheet({date, currency, drawer, onSummaryChange}) {
       <FormField
         {...amountProps}
         name="countedCash"
+        autoFocus={initialFieldName === 'countedCash'}
         label={t('dashboard.dailySummary.drawer.countedCash')}
         hint={t('dashboard.dailySummary.drawer.countedHint')}
         enterKeyHint="done"

@@ -6,6 +6,9 @@ import {formatMoney, formatNumber} from '../../domain/money';
 import {CARD_GAP} from '../../theme';
 import {Change} from './Change';
 
+// A longer average does not fit beside the order count on a small phone.
+const MAX_INLINE_AMOUNT_LENGTH = 11;
+
 export function MetricCards({analytics}) {
   const {t} = useTranslation();
   const {currency, previous} = analytics;
@@ -16,8 +19,10 @@ export function MetricCards({analytics}) {
     orderCount > 0
       ? calculateChangeRatio(averageOrderValue, previous.averageOrderValue)
       : null;
+  const averageText = formatMoney(averageOrderValue, currency);
+  const canWrap = averageText.length > MAX_INLINE_AMOUNT_LENGTH;
   return (
-    <Row gap={CARD_GAP} style={styles.cards}>
+    <Row gap={CARD_GAP} style={[styles.cards, canWrap && styles.wrapping]}>
       <MetricCard
         label={t('dashboard.ordersIn', {currency})}
         value={formatNumber(orderCount)}
@@ -29,7 +34,7 @@ export function MetricCards({analytics}) {
       </MetricCard>
       <MetricCard
         label={t('dashboard.averageOrderValue')}
-        value={formatMoney(averageOrderValue, currency)}
+        value={averageText}
         style={styles.averageCard}>
         <Change difference={averageRatio} text={formatPercent(averageRatio)} />
       </MetricCard>
@@ -48,7 +53,7 @@ function MetricCard({label, value, style, children}) {
       <Text variant="small" color="textMuted">
         {label}
       </Text>
-      <Row gap={2} justify="space-between" style={styles.figures}>
+      <Row gap={2} justify="space-between" style={styles.wrapping}>
         <Text variant="title2" numberOfLines={1} adjustsFontSizeToFit>
           {value}
         </Text>
@@ -63,5 +68,5 @@ const styles = StyleSheet.create({
   card: {flexShrink: 1, justifyContent: 'space-between', paddingHorizontal: 15},
   countCard: {flexGrow: 1},
   averageCard: {flexGrow: 1.2},
-  figures: {flexWrap: 'wrap'},
+  wrapping: {flexWrap: 'wrap'},
 });

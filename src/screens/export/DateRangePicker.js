@@ -94,6 +94,7 @@ const useStyles = createThemedStyles(({colors}) => ({
     minWidth: '46%',
     minHeight: 56,
     paddingHorizontal: 12,
+    paddingVertical: 7,
     borderRadius: radii.field,
     borderWidth: 1,
     borderColor: colors.border,

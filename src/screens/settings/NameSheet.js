@@ -34,6 +34,7 @@ export function NameSheet({onClose}) {
         control={form.control}
         name="name"
         label={t('auth.signUp.name')}
+        autoFocus
         autoCapitalize="words"
         autoComplete="name"
         enterKeyHint="done"
