@@ -1,3 +1,10 @@
+import {randomUUID} from 'node:crypto';
+import {
+  LARGE_AMOUNT,
+  LARGE_AMOUNT_TEXT,
+  LONG_CUSTOMER_NAME,
+  LONG_PRODUCT_NAME,
+} from '../support/captureSteps.mjs';
 import {
   addPhoto,
   createPackedOrder,
@@ -9,6 +16,7 @@ import {
   shipOffline,
 } from '../support/orderDetailSteps.mjs';
 import {searchOrders} from '../support/orderListSteps.mjs';
+import {addToCart, openCart} from '../support/posSteps.mjs';
 
 const SHIPMENT_SCREEN_OFFSET = 124;
 
@@ -47,6 +55,18 @@ async function addPhotoInEachState(phone, t) {
   await waitForPhoto(2, 'failed');
   await phone.setOffline(true);
   await addPhoto(phone, t, 3);
+}
+
+/** Taps the notification of an order that is not cached, whose request `handleRoute` answers. */
+async function openUncachedOrder(phone, t, handleRoute) {
+  const orderId = randomUUID();
+  await phone.page.route(`**/orders/${orderId}`, handleRoute);
+  await phone.openTab(t('common.tabs.Orders'));
+  await phone.page.evaluate(
+    message => window.services.push.fireMessage(message),
+    {orderId},
+  );
+  await phone.getButton(t('common.back')).waitFor();
 }
 
 /** A scene that taps the buttons of `labelKeys` on a new order. */
@@ -95,11 +115,10 @@ export const scenes = [
     name: 'detail-long-values',
     account: 'emptyOwner',
     async show(phone, {t, account}) {
-      const name = 'Nur Aisyah Humaira binti Muhammad Firdaus '.repeat(3);
       const sale = await account.createSale({
         ...CUSTOMER,
-        customerName: name.slice(0, 120),
-        items: [{nameSnapshot: name, unitPrice: 123_456_789}],
+        customerName: LONG_CUSTOMER_NAME,
+        items: [{nameSnapshot: LONG_PRODUCT_NAME, unitPrice: LARGE_AMOUNT}],
         amountTendered: 200_000_000,
       });
       await openOrder(phone, sale, t);
@@ -115,6 +134,16 @@ export const scenes = [
       await phone.getButton(t('orderDetail.notices.openQueue')).waitFor();
     },
   },
+  {
+    name: 'detail-loading',
+    account: 'emptyOwner',
+    show: (phone, {t}) => openUncachedOrder(phone, t, () => {}),
+  },
+  {
+    name: 'detail-error',
+    account: 'emptyOwner',
+    show: (phone, {t}) => openUncachedOrder(phone, t, route => route.abort()),
+  },
   createSheetScene('detail-share', 'common.share'),
   createSheetScene('detail-more', 'orderDetail.more.title'),
   createSheetScene('detail-mark-paid', 'orderDetail.payment.markPaid'),
@@ -128,6 +157,23 @@ export const scenes = [
     name: 'sync-queue-empty',
     account: 'emptyOwner',
     show: (phone, {t}) => openSyncQueue(phone, t),
+  },
+  {
+    name: 'sync-queue-long-values',
+    account: 'emptyOwner',
+    async show(phone, {t, account}) {
+      const payLabel = t('pos.pay', {amount: LARGE_AMOUNT_TEXT});
+      await account.createProduct({basePrice: LARGE_AMOUNT});
+      await phone.openTab(t('common.tabs.Sell'));
+      await addToCart(phone, 'Tote Bag');
+      await phone.setOffline(true);
+      await openCart(phone, t('pos.sell.viewCart'));
+      await phone.tap(payLabel);
+      await phone.getText(t('pos.cash.received')).waitFor();
+      await phone.tap(payLabel);
+      await phone.tap(t('pos.complete.newSale'));
+      await phone.getText(t('common.syncBanner.offline')).click();
+    },
   },
   {
     name: 'sync-queue-offline',

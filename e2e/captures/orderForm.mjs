@@ -1,5 +1,10 @@
 import {randomUUID} from 'node:crypto';
 import {
+  LARGE_AMOUNT,
+  LONG_CUSTOMER_NAME,
+  LONG_PRODUCT_NAME,
+} from '../support/captureSteps.mjs';
+import {
   chooseOption,
   NURUL,
   openEditOrder,
@@ -98,6 +103,19 @@ export const scenes = [
       await openNewOrder(phone, t);
       await phone.getField(t('orderForm.customer.name')).fill('Nur');
       await phone.page.getByRole('button', {name: ', +60'}).first().waitFor();
+    },
+  },
+  {
+    name: 'order-form-long-values',
+    account: 'emptyOwner',
+    async show(phone, {t, account}) {
+      const order = await account.createOrder({
+        ...NURUL,
+        customerName: LONG_CUSTOMER_NAME,
+        items: [{nameSnapshot: LONG_PRODUCT_NAME, unitPrice: LARGE_AMOUNT}],
+      });
+      await openEditOrder(phone, order, t);
+      await phone.getButton(t('orderForm.items.add')).scrollIntoViewIfNeeded();
     },
   },
   {

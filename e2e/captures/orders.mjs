@@ -1,11 +1,14 @@
 import {
+  LARGE_AMOUNT,
+  LONG_CUSTOMER_NAME,
+  restartFirstLoad,
+} from '../support/captureSteps.mjs';
+import {
   getOrderRow,
   getStatusTab,
   searchOrders,
   swipeOrder,
 } from '../support/orderListSteps.mjs';
-
-const LONG_NAME = 'Siti Nur Aisyah binti Abdul Rahman '.repeat(4).slice(0, 120);
 
 async function openOrders(phone, t) {
   await phone.openTab(t('common.tabs.Orders'));
@@ -17,8 +20,8 @@ async function openOrders(phone, t) {
 /** Creates the newest order of an empty business, moves it through `statuses` and shows it. */
 async function showOrder(phone, {t, account}, ...statuses) {
   await account.createOrder({
-    customerName: LONG_NAME,
-    items: [{unitPrice: 123456789}],
+    customerName: LONG_CUSTOMER_NAME,
+    items: [{unitPrice: LARGE_AMOUNT}],
   });
   const order = await account.createOrder({
     customerName: 'Lim Mei Ling',
@@ -43,19 +46,6 @@ async function selectNewOrders(phone, t) {
   await selectAllOrders(phone, t);
 }
 
-/** Restarts with an empty cache, whose first load `handleRoute` answers. */
-async function restartFirstLoad(phone, t, handleRoute) {
-  await openOrders(phone, t);
-  await phone.page.route('**/changes*', handleRoute);
-  await phone.page.evaluate(async () => {
-    const {storage} = window.services;
-    const keys = await storage.getAllKeys();
-    await storage.removeMany(keys.filter(key => /position|orders\//.test(key)));
-  });
-  await phone.restart();
-  await phone.openTab(t('common.tabs.Orders'));
-}
-
 export const scenes = [
   {
     name: 'orders-list',
@@ -70,12 +60,14 @@ export const scenes = [
   {
     name: 'orders-loading',
     account: 'emptyOwner',
-    show: (phone, {t}) => restartFirstLoad(phone, t, () => {}),
+    show: (phone, {t}) =>
+      restartFirstLoad(phone, t('common.tabs.Orders'), () => {}),
   },
   {
     name: 'orders-error',
     account: 'emptyOwner',
-    show: (phone, {t}) => restartFirstLoad(phone, t, route => route.abort()),
+    show: (phone, {t}) =>
+      restartFirstLoad(phone, t('common.tabs.Orders'), route => route.abort()),
   },
   {
     name: 'orders-no-matches',

@@ -1,14 +1,16 @@
 import {
+  LARGE_AMOUNT,
+  LARGE_AMOUNT_TEXT,
+  LONG_PRODUCT_NAME,
+  restartFirstLoad,
+} from '../support/captureSteps.mjs';
+import {
   addToCart,
   createQrPicture,
-  getButtonStartingWith,
   openCart,
   selectOption,
   typeOnKeypad,
 } from '../support/posSteps.mjs';
-
-const LONG_NAME =
-  'Kain Songket Terengganu Tenunan Tangan Benang Emas Corak Pucuk Rebung Edisi Terhad Sempena Hari Raya Aidilfitri';
 
 const openSell = (phone, t) => phone.openTab(t('common.tabs.Sell'));
 
@@ -38,6 +40,27 @@ async function openDemoPayment(phone, t) {
   await phone.tap(t('pos.pay', {amount: 'RM52.00'}));
 }
 
+async function addLongProduct(phone, t, account, variations) {
+  await account.createProduct({
+    name: LONG_PRODUCT_NAME,
+    basePrice: LARGE_AMOUNT,
+    ...(variations ? {variations} : {stock: 0}),
+  });
+  await openSell(phone, t);
+  await addToCart(phone, LONG_PRODUCT_NAME);
+}
+
+async function openLongCart(phone, t, account) {
+  await addLongProduct(phone, t, account);
+  await openCart(phone, t('pos.sell.viewCart'));
+}
+
+async function openLongPayment(phone, t, account) {
+  await openLongCart(phone, t, account);
+  await phone.tap(t('pos.pay', {amount: LARGE_AMOUNT_TEXT}));
+  await typeOnKeypad(phone, '2500000');
+}
+
 async function openPaymentQrSettings(phone, t, account) {
   await account.createProduct();
   await openSell(phone, t);
@@ -65,6 +88,19 @@ export const scenes = [
     addDemoProducts(phone, t, 'Gift Wrap', 'Gift Wrap', 'Enamel Mug'),
   ),
   createScene('sell-empty', 'emptyOwner', openSell),
+  createScene('sell-loading', 'emptyOwner', (phone, t) =>
+    restartFirstLoad(phone, t('common.tabs.Sell'), () => {}),
+  ),
+  createScene('sell-error', 'emptyOwner', (phone, t) =>
+    restartFirstLoad(phone, t('common.tabs.Sell'), route => route.abort()),
+  ),
+  createScene('sell-long-values', 'emptyOwner', addLongProduct),
+  createScene('sheet-long-values', 'emptyOwner', (phone, t, account) =>
+    addLongProduct(phone, t, account, [
+      {label: 'Merah Hati / Benang Emas / 4 meter', stock: 2},
+      {label: 'Biru', stock: 0},
+    ]),
+  ),
   createScene('sell-no-match', 'owner', async (phone, t) => {
     await openSell(phone, t);
     await phone.page
@@ -103,15 +139,10 @@ export const scenes = [
     await phone.tap(t('pos.held.count', {count: 1}));
   }),
   createScene('cart', 'owner', openDemoCart),
-  createScene('cart-long-name', 'emptyOwner', async (phone, t, account) => {
-    await account.createProduct({
-      name: LONG_NAME,
-      basePrice: 123_456_789,
-      stock: 0,
-    });
-    await openSell(phone, t);
-    await getButtonStartingWith(phone, LONG_NAME).click();
-    await openCart(phone, t('pos.sell.viewCart'));
+  createScene('cart-long-values', 'emptyOwner', openLongCart),
+  createScene('cart-discount-error', 'owner', async (phone, t) => {
+    await openDemoCart(phone, t);
+    await phone.getField(t('pos.discount.amount')).fill('99');
   }),
   createScene('cart-customer', 'owner', async (phone, t) => {
     await openDemoCart(phone, t);
@@ -125,6 +156,16 @@ export const scenes = [
     await openDemoPayment(phone, t);
     await typeOnKeypad(phone, '50');
   }),
+  createScene('pay-cash-long-values', 'emptyOwner', openLongPayment),
+  createScene(
+    'pay-complete-long-values',
+    'emptyOwner',
+    async (phone, t, account) => {
+      await openLongPayment(phone, t, account);
+      await phone.tap(t('pos.pay', {amount: LARGE_AMOUNT_TEXT}));
+      await phone.getText(t('pos.complete.title')).waitFor();
+    },
+  ),
   createScene('pay-card', 'owner', async (phone, t) => {
     await openDemoPayment(phone, t);
     await selectOption(phone, t('common.paymentMethods.card'));
