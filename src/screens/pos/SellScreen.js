@@ -1,4 +1,4 @@
-import {useCallback, useDeferredValue, useState} from 'react';
+import {useCallback, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 import {
@@ -29,8 +29,8 @@ export function SellScreen() {
   const {t} = useTranslation();
   const {cart, products} = useBusinessStore();
   const {haptics} = useServices();
+  // Never deferred: FlashList updates its indexes during a render, and throws if React discards it.
   const [query, setQuery] = useState('');
-  const deferredQuery = useDeferredValue(query);
   const [variationRequest, setVariationRequest] = useState(null);
   const [isAddingCustomLine, setIsAddingCustomLine] = useState(false);
 
@@ -108,7 +108,7 @@ export function SellScreen() {
         />
       </Column>
       <ProductGrid
-        query={deferredQuery}
+        query={query}
         onSelect={addProduct}
         onAddCustomLine={openCustomLine}
       />
