@@ -1,6 +1,6 @@
 // Predicts the order that the server will hold once the outbox has been sent.
 import {CURRENCY_BY_COUNTRY} from './money';
-import {getShortReference} from './orders';
+import {canEditLines, getShortReference} from './orders';
 import {isMoveAllowed} from './orderStatus';
 import {calculateTotals} from './totals';
 
@@ -33,6 +33,16 @@ function buildPayment(total, {paymentMethod, amountTendered, paidAt}) {
   const received = paymentMethod === 'cash' ? (amountTendered ?? total) : null;
   const changeDue = received === null ? 0 : received - total;
   return {paymentMethod, amountTendered: received, changeDue, paidAt};
+}
+
+/** A paid order whose total changes counts as paid exactly, as on the server. */
+function repriceOrder(order, pricing) {
+  const fields = buildPricing(pricing);
+  const payment =
+    order.paidAt && fields.total !== order.total
+      ? buildPayment(fields.total, {...order, amountTendered: null})
+      : {};
+  return {...order, ...fields, ...payment};
 }
 
 function buildShipment(order, request) {
@@ -123,13 +133,16 @@ const APPLY_BY_TYPE = {
 
   editOrder(order, entry) {
     const {id, baseEditId, pricing, shipment, ...contact} = entry.payload;
-    if (entry.failure || baseEditId !== order.lastEditId) {
+    if (
+      entry.failure ||
+      baseEditId !== order.lastEditId ||
+      (pricing && !canEditLines(order))
+    ) {
       return order;
     }
     return {
-      ...order,
+      ...(pricing ? repriceOrder(order, pricing) : order),
       ...contact,
-      ...(pricing && buildPricing(pricing)),
       shipment:
         shipment === undefined
           ? order.shipment

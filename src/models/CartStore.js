@@ -158,7 +158,7 @@ export class CartStore {
     if (this.isSubmitted(cartId)) {
       return Promise.resolve();
     }
-    this.submission ??= this.writeSale(payment).finally(
+    this.submission ??= this.writeSale(cartId, payment).finally(
       action(() => {
         this.submission = null;
       }),
@@ -166,8 +166,14 @@ export class CartStore {
     return this.submission;
   }
 
-  async writeSale(payment) {
+  async writeSale(cartId, payment) {
     const cart = this.current;
+    if (cart.id !== cartId) {
+      throw new CodedError(
+        'not_found',
+        `Cart ${cartId} is not the current cart.`,
+      );
+    }
     const errorCode = findCartError(cart) ?? findPaymentError(cart, payment);
     if (errorCode) {
       throw new CodedError(

@@ -225,3 +225,17 @@ test('no sequence of holds, resumes, sales and restarts loses or duplicates a li
     {numRuns: 25},
   );
 });
+
+test('a confirmation of another cart does not sell the current one', async () => {
+  const phone = await startPhoneWithCart();
+  const {cart} = phone.store;
+  const {id} = cart.current;
+  cart.hold();
+  cart.addLine(LINE);
+
+  await expect(cart.completeSale(id, CASH)).rejects.toMatchObject({
+    code: 'not_found',
+  });
+
+  expect(phone.store.orders.list).toEqual([]);
+});

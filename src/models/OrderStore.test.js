@@ -197,3 +197,25 @@ test('a restart keeps every open order and the latest 2,000 closed ones', async 
   expect(phone.store.orders.list).toHaveLength(2001);
   expect(phone.store.orders.get(closedOrders[0].id)).toBeUndefined();
 });
+
+test("a pending edit of a cash order's total shows the cash that the server will record", async () => {
+  phone.setOnline(false);
+  await phone.store.orders.markPaid(orderId, 'cash');
+  const pricing = {country: 'MY', items: [buildItem({unitPrice: 700, qty: 1})]};
+
+  await phone.store.orders.editOrder(orderId, {baseEditId: null, pricing});
+
+  expect(getOrder()).toMatchObject({amountTendered: 700, changeDue: 0});
+});
+
+test('a pending edit does not change the total of an order that was shipped meanwhile', async () => {
+  const {total} = getOrder();
+  server.failRequests('POST /orders/:id/edits', {count: Infinity});
+  const pricing = {country: 'MY', items: [buildProductItem(1)]};
+  await phone.store.orders.editOrder(orderId, {baseEditId: null, pricing});
+  server.saveOrder({...server.orders.get(orderId), status: 'in_transit'});
+
+  await phone.sync();
+
+  expect(getOrder().total).toBe(total);
+});

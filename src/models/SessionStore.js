@@ -209,10 +209,13 @@ export class SessionStore {
   }
 
   async saveProfile(profile) {
-    await Promise.all([
+    const steps = [
       this.root.storage.write(PROFILE_KEY, profile),
       this.applyProfile(profile),
-    ]);
+    ];
+    // If this rejected early, a second sign-in could keep the stores that hold the first one's token.
+    await Promise.allSettled(steps);
+    await Promise.all(steps);
   }
 
   async applyProfile(profile) {

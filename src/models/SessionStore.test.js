@@ -85,3 +85,12 @@ test('signing out revokes the token on the server', async () => {
     server.listRequests('POST /auth/signout')[0].headers.Authorization,
   ).toBe('Bearer test-token');
 });
+
+test('a sign-in whose profile write fails settles only once the session has started', async () => {
+  await signOutWithPendingSale();
+  phone.services.storage.isFull = true;
+
+  await expect(phone.signIn()).rejects.toMatchObject({code: 'storage_failed'});
+
+  expect(phone.store?.client).toBe(phone.root.session.client);
+});

@@ -120,6 +120,7 @@ export class SyncStore {
   async stop() {
     this.disposers.splice(0).forEach(dispose => dispose());
     this.holdTimers.forEach(clearTimeout);
+    this.holdTimers.clear();
     this.socket.disconnect();
     this.productCache.close();
     this.orderCache.close();
@@ -173,10 +174,9 @@ export class SyncStore {
         return false;
       }
       clearTimeout(timer);
-      const entries = changes.flatMap(change =>
-        this.listStatusEntriesFrom(change),
-      );
-      await this.outbox.remove(entries).finally(release);
+      const selectEntries = () =>
+        changes.flatMap(change => this.listStatusEntriesFrom(change));
+      await this.outbox.removeSelected(selectEntries).finally(release);
       return true;
     };
   }
@@ -195,14 +195,21 @@ export class SyncStore {
     this.sender.flush();
   }
 
-  /** Removes an entry. Discarding an order's creation discards all of its entries. */
-  async discardEntry(entry) {
-    const entries =
-      entry.type === 'createOrder'
+  /**
+   * Removes a failed entry. Discarding an order's creation discards all of its entries.
+   * An entry that has been retried stays, because it may already have reached the server.
+   */
+  async discardEntry({id}) {
+    const entries = await this.outbox.removeSelected(() => {
+      const entry = this.outbox.findEntry(id);
+      if (!entry?.failure) {
+        return [];
+      }
+      return entry.type === 'createOrder'
         ? this.outbox.entriesByOrderId.get(entry.orderId)
         : [entry];
-    await this.outbox.remove(entries ?? []);
-    await this.deleteEntryFiles(entries ?? []);
+    });
+    await this.deleteEntryFiles(entries);
     this.sender.flush();
   }
 

@@ -86,8 +86,8 @@ export class ChangeFeed {
     const page = await this.fetchChanges();
     await this.storage.removeMany([POSITION_KEY]);
     this.onReload(page.business);
-    this.productCache.clear();
-    this.orderCache.clear();
+    this.productCache.markRowsStale();
+    this.orderCache.markRowsStale();
     await Promise.all([
       listProducts(this.client).then(({items}) =>
         this.productCache.merge(items),
@@ -95,6 +95,8 @@ export class ChangeFeed {
       this.loadOrders(OPEN_STATUSES, Infinity),
       this.loadOrders(CLOSED_STATUSES, CACHED_CLOSED_ORDER_COUNT),
     ]);
+    this.productCache.removeStaleRows();
+    this.orderCache.removeStaleRows();
     await this.advancePosition(page);
   }
 

@@ -141,3 +141,33 @@ test('an expired cursor reloads the lists and keeps the outbox', async () => {
 
   expect(phone.store.orders.list.map(({id}) => id)).toEqual([sale.id]);
 });
+
+describe('a reload', () => {
+  const expireCursor = () =>
+    server.failRequests('GET /changes', {
+      response: buildRefusal(410, 'cursor_expired'),
+    });
+
+  test('that fails keeps the synced sales on the phone', async () => {
+    const order = server.saveOrder(buildOrder());
+    const phone = await startSignedInPhone(server);
+    expireCursor();
+    server.failRequests('GET /orders', {count: Infinity});
+
+    await phone.sync();
+
+    expect(phone.store.orders.list).toEqual([order]);
+  });
+
+  test('takes a restored row although its revision is lower', async () => {
+    const restoredOrder = server.saveOrder(buildOrder());
+    server.saveOrder({...restoredOrder, status: 'pending'});
+    const phone = await startSignedInPhone(server);
+    server.orders.set(restoredOrder.id, restoredOrder);
+    expireCursor();
+
+    await phone.sync();
+
+    expect(phone.store.orders.list).toEqual([restoredOrder]);
+  });
+});

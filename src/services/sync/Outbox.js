@@ -24,6 +24,7 @@ export class Outbox {
   // Entries that this version cannot read stay in storage untouched.
   unreadableKeys = [];
   lastSequenceNumber = 0;
+  lastMutation = Promise.resolve();
 
   constructor(storage) {
     this.storage = storage;
@@ -62,27 +63,57 @@ export class Outbox {
    * Resolves once the entries are in storage. An id that is already queued is queued once.
    * `otherValuesByKey` are written in the same atomic write.
    */
-  async add(changes, otherValuesByKey = {}) {
-    const queuedIds = new Set(this.allEntries.map(entry => entry.id));
-    const entries = changes
-      .filter(change => !queuedIds.has(change.id))
-      .map(change => ({...change, sequenceNumber: ++this.lastSequenceNumber}));
-    await this.storage.writeMany({
-      ...Object.fromEntries(entries.map(entry => [getKey(entry), entry])),
-      ...otherValuesByKey,
+  add(changes, otherValuesByKey = {}) {
+    return this.enqueueMutation(async () => {
+      const queuedIds = new Set(this.allEntries.map(entry => entry.id));
+      const entries = changes
+        .filter(change => !queuedIds.has(change.id))
+        .map(change => ({
+          ...change,
+          sequenceNumber: ++this.lastSequenceNumber,
+        }));
+      await this.storage.writeMany({
+        ...Object.fromEntries(entries.map(entry => [getKey(entry), entry])),
+        ...otherValuesByKey,
+      });
+      this.replaceEntries([], entries);
     });
-    this.replaceEntries(entries, entries);
   }
 
-  async update(entry, fields) {
-    const updatedEntry = {...entry, ...fields};
-    await this.storage.write(getKey(entry), updatedEntry);
-    this.replaceEntries([entry], [updatedEntry]);
+  /** Has no effect on an entry that has been removed. */
+  update({id}, fields) {
+    return this.enqueueMutation(async () => {
+      const entry = this.findEntry(id);
+      if (entry) {
+        const updatedEntry = {...entry, ...fields};
+        await this.storage.write(getKey(entry), updatedEntry);
+        this.replaceEntries([entry], [updatedEntry]);
+      }
+    });
   }
 
-  async remove(entries) {
-    await this.storage.removeMany(entries.map(getKey));
-    this.replaceEntries(entries, []);
+  remove(entries) {
+    return this.removeSelected(() => entries);
+  }
+
+  /** Calls `selectEntries` once earlier mutations have ended, and resolves with the removed entries. */
+  removeSelected(selectEntries) {
+    return this.enqueueMutation(async () => {
+      const entries = selectEntries();
+      await this.storage.removeMany(entries.map(getKey));
+      this.replaceEntries(entries, []);
+      return entries;
+    });
+  }
+
+  findEntry(id) {
+    return this.allEntries.find(entry => entry.id === id);
+  }
+
+  /** Runs mutations one at a time, so that none decides on entries that another is still writing. */
+  enqueueMutation(mutate) {
+    this.lastMutation = this.lastMutation.then(mutate, mutate);
+    return this.lastMutation;
   }
 
   replaceEntries(removedEntries, addedEntries) {

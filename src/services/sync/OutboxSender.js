@@ -13,6 +13,9 @@ export class OutboxSender {
   // Entries behind an Undo toast. A restart releases them.
   heldEntryIds = new Set();
   serverErrorCounts = new Map();
+  // Once stopped, the cache saves nothing and another sender may own the stored outbox, so a late
+  // response leaves its entry queued.
+  isStopped = false;
 
   constructor({client, outbox, orderCache, onEntryConfirmed}) {
     this.client = client;
@@ -28,6 +31,7 @@ export class OutboxSender {
   }
 
   async stop() {
+    this.isStopped = true;
     await Promise.all([this.orderTask.stop(), this.photoTask.stop()]);
   }
 
@@ -52,9 +56,8 @@ export class OutboxSender {
   }
 
   async sendQueue(isPhotoQueue) {
-    const task = isPhotoQueue ? this.photoTask : this.orderTask;
     const skippedEntryIds = new Set();
-    while (!task.isStopped) {
+    while (!this.isStopped) {
       const entry = this.findNextEntry(isPhotoQueue, skippedEntryIds);
       if (!entry) {
         break;
@@ -78,7 +81,7 @@ export class OutboxSender {
     try {
       result = await sendEntry(this.client, entry);
     } catch (error) {
-      if (!error.isRefusal) {
+      if (!error.isRefusal || this.isStopped) {
         throw error;
       }
       await this.outbox.update(entry, {
@@ -89,6 +92,9 @@ export class OutboxSender {
 
     this.orderCache.merge([result.order]);
     await this.orderCache.save();
+    if (this.isStopped) {
+      return;
+    }
     if (result.isApplied) {
       await this.outbox.remove([entry]);
     } else {

@@ -15,6 +15,7 @@ export class RowCache {
     this.name = name;
     this.rowsById = observable.map(undefined, {deep: false});
     this.unsavedShardIndexes = new Set();
+    this.staleIds = new Set();
     this.isClosed = false;
     this.lastSave = Promise.resolve();
     makeObservable(this, {merge: action, remove: action});
@@ -41,7 +42,8 @@ export class RowCache {
   /** Keeps each row whose revision is higher than the cached one, so arrival order is irrelevant. */
   merge(rows) {
     for (const row of rows) {
-      if (row.revision > (this.get(row.id)?.revision ?? -1)) {
+      const isStale = this.staleIds.delete(row.id);
+      if (isStale || row.revision > (this.get(row.id)?.revision ?? -1)) {
         this.rowsById.set(row.id, row);
         this.unsavedShardIndexes.add(getShardIndex(row.id));
       }
@@ -55,8 +57,15 @@ export class RowCache {
     }
   }
 
-  clear() {
-    this.remove([...this.rowsById.keys()]);
+  /** Starts a reload. A stale row stays visible, but a row of any revision replaces it. */
+  markRowsStale() {
+    this.staleIds = new Set(this.rowsById.keys());
+  }
+
+  /** Ends a reload. The next save writes every shard, as `load` requires. */
+  removeStaleRows() {
+    this.remove([...this.staleIds]);
+    this.staleIds.clear();
     this.unsavedShardIndexes = new Set(SHARD_INDEXES);
   }
 
