@@ -104,6 +104,7 @@ export const scenes = [
     async show(phone, {t}) {
       await denyNotifications(phone);
       await openMenuItem(phone, t('settings.menu.Notifications'));
+      await phone.getText(t('settings.notifications.deniedTitle')).waitFor();
     },
   },
   {

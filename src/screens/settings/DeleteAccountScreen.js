@@ -1,3 +1,4 @@
+import {useNavigation} from '@react-navigation/native';
 import Joi from 'joi';
 import {observer} from 'mobx-react-lite';
 import {useEffect, useState} from 'react';
@@ -99,6 +100,7 @@ export const DeleteAccountScreen = observer(function DeleteAccountScreen() {
 /** `business` is the `BusinessDeletionSummary` of an owner, or null. */
 function DeletionSummary({profile, business}) {
   const {t} = useTranslation();
+  const navigation = useNavigation();
   const countRows = [
     {
       icon: 'clipboard-text-outline',
@@ -142,12 +144,17 @@ function DeletionSummary({profile, business}) {
           <IconRow key={key} icon={icon} title={t(key, {count})} />
         ))}
       </RowGroup>
-      {profile.member && (
-        <Footnote>
-          {business
-            ? t('settings.deletion.ownerNote')
-            : t('settings.deletion.staffNote')}
-        </Footnote>
+      {business && (
+        <Button
+          variant="tonal"
+          isCompact
+          icon="tray-arrow-up"
+          label={t('settings.deletion.exportFirst')}
+          onPress={() => navigation.navigate('Export')}
+        />
+      )}
+      {profile.member && !business && (
+        <Footnote>{t('settings.deletion.staffNote')}</Footnote>
       )}
     </>
   );

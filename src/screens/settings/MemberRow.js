@@ -31,15 +31,19 @@ export function MemberRow({member, onRemoved}) {
     <Row gap={12} style={styles.row}>
       <Initials name={name} />
       <Column isFlexible gap={2}>
-        <Text weight="semibold" numberOfLines={2}>
-          {name}
-          {isOwner && <Text color="textMuted"> {t('settings.staff.you')}</Text>}
-        </Text>
+        <Row style={styles.nameLine}>
+          <Text weight="semibold" numberOfLines={2} style={styles.name}>
+            {name}
+            {isOwner && (
+              <Text color="textMuted"> {t('settings.staff.you')}</Text>
+            )}
+          </Text>
+          <RoleBadge role={member.role} />
+        </Row>
         <Text variant="small" color="textMuted" numberOfLines={1}>
           {member.email}
         </Text>
       </Column>
-      <RoleBadge role={member.role} />
       {!isOwner && (
         <IconButton
           icon="account-remove-outline"
@@ -56,5 +60,7 @@ export function MemberRow({member, onRemoved}) {
 
 const styles = StyleSheet.create({
   row: {paddingHorizontal: 14, paddingVertical: 12},
+  nameLine: {flexWrap: 'wrap', rowGap: 2},
+  name: {flexShrink: 1},
   removeButton: {marginHorizontal: -10},
 });

@@ -29,7 +29,7 @@ export const ProfileCard = observer(function ProfileCard() {
         <Row gap={12} style={styles.userRow}>
           <Initials name={user.name} size={48} />
           <Column isFlexible gap={2}>
-            <Row>
+            <Row style={styles.nameLine}>
               <Text variant="headline" numberOfLines={2} style={styles.name}>
                 {user.name}
               </Text>
@@ -64,6 +64,7 @@ export const ProfileCard = observer(function ProfileCard() {
 
 const styles = StyleSheet.create({
   userRow: {padding: 14},
+  nameLine: {flexWrap: 'wrap', rowGap: 2},
   name: {flexShrink: 1},
   businessTile: {paddingHorizontal: 4},
 });
