@@ -1,6 +1,7 @@
 """Turns an uploaded file into a header and rows."""
 
 import csv
+from collections.abc import Iterator
 from dataclasses import dataclass, field
 from io import StringIO
 from itertools import islice
@@ -21,6 +22,7 @@ MAX_FILE_BYTES = 10 * 1024 * 1024
 MAX_ROW_COUNT = 20_000
 # A spreadsheet's own limit, which bounds the time spent on blank rows.
 MAX_ROW_NUMBER = 1_048_576
+MAX_ROW_DELIMITER_COUNT = 100_000
 MAX_HEADER_ROW_NUMBER = 20
 MAX_HEADER_OFFSET = 32 * 1024
 # Above every field's limit, so truncation bounds the work per cell and hides no error.
@@ -115,9 +117,27 @@ def add_row(table: Table, row_number: int, cells: list[str]) -> None:
         table.rows[row_number] = row
 
 
+def iterate_records(text: str, delimiter: str) -> Iterator[list[str]]:
+    """Yield each row's cells. A row with too many cells is an error before it is split."""
+    delimiter_count = 0
+
+    def iterate_lines() -> Iterator[str]:
+        nonlocal delimiter_count
+        for line in StringIO(text, newline=""):
+            delimiter_count += line.count(delimiter)
+            if delimiter_count > MAX_ROW_DELIMITER_COUNT:
+                raise csv.Error(f"row exceeds {MAX_ROW_DELIMITER_COUNT} delimiters")
+            yield line
+
+    for cells in csv.reader(
+        iterate_lines(), delimiter=delimiter, skipinitialspace=True, strict=True
+    ):
+        delimiter_count = 0
+        yield cells
+
+
 def read_rows(table: Table, text: str) -> None:
-    lines = StringIO(text, newline="")
-    records = csv.reader(lines, delimiter=table.delimiter, skipinitialspace=True, strict=True)
+    records = iterate_records(text, table.delimiter)
     row_number = row_count = 0
     try:
         for row_number, cells in enumerate(records, 1):

@@ -19,8 +19,8 @@ import {
 } from '../../components';
 import {formatMoney} from '../../domain/money';
 import {findByCode, getPriceRange, hasOptions} from '../../domain/products';
+import {searchProducts} from '../../domain/search';
 import {useBusinessStore} from '../../hooks/stores';
-import {useProductSearch} from '../../hooks/useProductSearch';
 
 /** Calls `onSelect(product, variation)`. `variation` is set if the search is exactly its barcode or SKU. */
 export const ProductPickerSheet = observer(function ProductPickerSheet({
@@ -32,7 +32,7 @@ export const ProductPickerSheet = observer(function ProductPickerSheet({
   const {products, sync} = useBusinessStore();
   const [query, setQuery] = useState('');
   const {sellable} = products;
-  const matches = useProductSearch(sellable, query);
+  const matches = searchProducts(sellable, query);
   const emptyKey =
     sellable.length > 0 ? 'orderForm.picker.noMatch' : 'orderForm.picker.empty';
 

@@ -11,8 +11,8 @@ import {
   SearchField,
 } from '../../../components';
 import {hasOptions} from '../../../domain/products';
+import {searchProducts} from '../../../domain/search';
 import {useBusinessStore} from '../../../hooks/stores';
-import {useProductSearch} from '../../../hooks/useProductSearch';
 
 /** Searches the cached catalogue, hidden products included. */
 export const ProductSearch = observer(function ProductSearch({onSelect}) {
@@ -20,7 +20,7 @@ export const ProductSearch = observer(function ProductSearch({onSelect}) {
   const {products, sync} = useBusinessStore();
   const [query, setQuery] = useState('');
   const {list} = products;
-  const matches = useProductSearch(list, query);
+  const matches = searchProducts(list, query);
 
   return (
     <>
