@@ -1,11 +1,12 @@
 """Building blocks for table definitions."""
 
-from typing import Any
 from uuid import UUID
 
-from sqlalchemy import ForeignKeyConstraint, ScalarSelect, Table, func, literal_column, select
-from sqlalchemy.dialects.postgresql import aggregate_order_by
+from sqlalchemy import ForeignKeyConstraint, Table
 from sqlmodel import Field, SQLModel
+
+# Every search reads the whole pending list, whose default limit is 4,096 kB.
+GIN_STORAGE_PARAMETERS = {"gin_pending_list_limit": 128}
 
 
 class BusinessRow(SQLModel):
@@ -27,16 +28,4 @@ def build_parent_constraint(column_name: str, parent_table_name: str) -> Foreign
         ["business_id", column_name],
         [f"{parent_table_name}.business_id", f"{parent_table_name}.id"],
         ondelete="CASCADE",
-    )
-
-
-def select_json_array(model: type[SQLModel], *conditions: Any, order_by: Any) -> ScalarSelect[Any]:
-    """Return a subquery of the matching rows as one JSON array, to load children in one query."""
-    table = get_table(model)
-    json_array = func.json_agg(aggregate_order_by(table.table_valued(), order_by))
-    return (
-        select(func.coalesce(json_array, literal_column("'[]'::json")))
-        .select_from(table)
-        .where(*conditions)
-        .scalar_subquery()
     )

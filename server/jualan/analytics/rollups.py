@@ -2,11 +2,11 @@
 
 from collections import Counter, defaultdict
 from collections.abc import Iterable
-from functools import cache
 from typing import Any, get_args
 from uuid import UUID
 
-from sqlalchemy import TextClause, text
+from pydantic_core import to_json
+from sqlalchemy import text
 from sqlmodel import Session, SQLModel
 
 from jualan.analytics.models import DailySales, OrderCounter, ProductSales
@@ -15,26 +15,33 @@ from jualan.orders.transitions import VOID_STATUSES
 from jualan.periods import Period, get_local_date, get_period_start
 from jualan.tables import get_table
 
+ROLLUP_MODELS: tuple[type[SQLModel], ...] = (OrderCounter, DailySales, ProductSales)
 
-@cache
-def build_increment_statement(model: type[SQLModel]) -> TextClause:
+
+def build_increment_sql(model: type[SQLModel]) -> str:
     """Return an upsert that adds to every column of `model` outside its primary key.
 
-    It is text because SQLAlchemy compiles `on_conflict_do_update` again on every execution.
+    Its rows are the JSON array in the parameter named after the table.
     """
     table = get_table(model)
     column_names = table.columns.keys()
     key_names = table.primary_key.columns.keys()
-    parameters = [f":{name}" for name in column_names]
     increments = [
         f"{name} = {table.name}.{name} + excluded.{name}"
         for name in column_names
         if name not in key_names
     ]
-    return text(
-        f"INSERT INTO {table.name} ({', '.join(column_names)}) VALUES ({', '.join(parameters)}) "
+    return (
+        f"INSERT INTO {table.name} "
+        f"SELECT * FROM json_populate_recordset(NULL::{table.name}, CAST(:{table.name} AS json)) "
         f"ON CONFLICT ({', '.join(key_names)}) DO UPDATE SET {', '.join(increments)}"
     )
+
+
+# One round trip. It is text because SQLAlchemy compiles `on_conflict_do_update` on every execution.
+INCREMENT_ROLLUPS = text(
+    "WITH counters AS ({}), days AS ({}) {}".format(*map(build_increment_sql, ROLLUP_MODELS))
+)
 
 
 class RollupChanges:
@@ -53,14 +60,18 @@ class RollupChanges:
         self._apply_order(order, items, sign=-1)
 
     def save(self, session: Session) -> None:
-        for model, increments_by_key in self.increments.items():
-            rows = [
-                {"business_id": self.business_id, **dict(key), **increments}
-                for key, increments in increments_by_key.items()
-                if any(increments.values())
-            ]
-            if rows:
-                session.connection().execute(build_increment_statement(model), rows)
+        parameters = {
+            get_table(model).name: to_json(self._list_rows(model)).decode()
+            for model in ROLLUP_MODELS
+        }
+        session.connection().execute(INCREMENT_ROLLUPS, parameters)
+
+    def _list_rows(self, model: type[SQLModel]) -> list[dict[str, Any]]:
+        return [
+            {"business_id": self.business_id, **dict(key), **increments}
+            for key, increments in self.increments[model].items()
+            if any(increments.values())
+        ]
 
     def _get_increments(self, model: type[SQLModel], **key: Any) -> Counter[str]:
         return self.increments[model][tuple(key.items())]

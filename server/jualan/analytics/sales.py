@@ -12,6 +12,7 @@ from jualan.money import Currency
 from jualan.orders.models import Order, OrderSource
 from jualan.orders.transitions import VOID_STATUSES
 from jualan.periods import get_day_start_time
+from jualan.statements import UNPREPARED
 
 
 class SalesRow(NamedTuple):
@@ -63,6 +64,7 @@ def fetch_hourly_sales(
             created_at < end_at,
             col(Order.status).not_in(VOID_STATUSES),
         )
-        .group_by(*keys)
+        .group_by(*keys),
+        execution_options=UNPREPARED,
     )
     return [SalesRow(*row) for row in rows]

@@ -1,11 +1,14 @@
 """Who is calling. An endpoint states the access it needs through its parameter's type."""
 
+from collections.abc import Callable
 from dataclasses import dataclass
 from typing import Annotated
 from uuid import UUID
 
-from fastapi import Depends
-from fastapi.security import HTTPAuthorizationCredentials, HTTPBearer
+from fastapi import Depends, Request
+from fastapi.openapi.models import HTTPBearer
+from fastapi.security.base import SecurityBase
+from fastapi.security.utils import get_authorization_scheme_param
 from sqlalchemy import bindparam
 from sqlmodel import col, select
 
@@ -13,7 +16,7 @@ from jualan.auth.models import AuthSession, User
 from jualan.auth.tokens import decode_token
 from jualan.businesses.models import Member, Role
 from jualan.businesses.transaction import Actor
-from jualan.database import open_read_session
+from jualan.database import get_autocommit_engine
 from jualan.errors import ForbiddenError, UnauthorizedError
 from jualan.periods import get_current_time
 
@@ -52,39 +55,43 @@ class MemberCaller(Caller):
 def authenticate_token(token: str) -> Caller:
     session_id = decode_token(token)
     parameters = {"session_id": session_id, "now": get_current_time()}
-    with open_read_session() as session:
-        row = session.connection().execute(SELECT_CALLER, parameters).first()
+    with get_autocommit_engine().connect() as connection:
+        row = connection.execute(SELECT_CALLER, parameters).first()
     if row is None:
         raise UnauthorizedError("The session has expired or was revoked.")
     return MemberCaller(session_id, *row) if row.business_id else Caller(session_id, *row)
 
 
-def require_user(
-    credentials: Annotated[
-        HTTPAuthorizationCredentials | None, Depends(HTTPBearer(auto_error=False))
-    ],
-) -> Caller:
-    if credentials is None:
-        raise UnauthorizedError("The Authorization header must hold a bearer token.")
-    return authenticate_token(credentials.credentials)
-
-
-CurrentUser = Annotated[Caller, Depends(require_user)]
-
-
-async def require_member(caller: CurrentUser) -> MemberCaller:
+def authenticate_member(token: str) -> MemberCaller:
+    caller = authenticate_token(token)
     if not isinstance(caller, MemberCaller):
         raise NoBusinessError("The user is not a member of a business.")
     return caller
 
 
-CurrentMember = Annotated[MemberCaller, Depends(require_member)]
-
-
-async def require_owner(caller: CurrentMember) -> MemberCaller:
-    if caller.role != "owner":
+def authenticate_owner(token: str) -> MemberCaller:
+    member = authenticate_member(token)
+    if member.role != "owner":
         raise ForbiddenError("This action requires the owner role.")
-    return caller
+    return member
 
 
-CurrentOwner = Annotated[MemberCaller, Depends(require_owner)]
+class BearerAuthentication(SecurityBase):
+    """One dependency instead of a chain, because FastAPI resolves each link on every request."""
+
+    model = HTTPBearer()
+    scheme_name = "HTTPBearer"
+
+    def __init__(self, authenticate: Callable[[str], Caller]) -> None:
+        self.authenticate = authenticate
+
+    def __call__(self, request: Request) -> Caller:
+        scheme, token = get_authorization_scheme_param(request.headers.get("authorization"))
+        if scheme.lower() != "bearer" or not token:
+            raise UnauthorizedError("The Authorization header must hold a bearer token.")
+        return self.authenticate(token)
+
+
+CurrentUser = Annotated[Caller, Depends(BearerAuthentication(authenticate_token))]
+CurrentMember = Annotated[MemberCaller, Depends(BearerAuthentication(authenticate_member))]
+CurrentOwner = Annotated[MemberCaller, Depends(BearerAuthentication(authenticate_owner))]

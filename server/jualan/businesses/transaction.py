@@ -7,15 +7,24 @@ from datetime import datetime
 from typing import Literal
 from uuid import UUID
 
-from sqlmodel import Session, col, update
+from sqlalchemy import bindparam
+from sqlmodel import Session, col, select, update
 
 from jualan.businesses.models import Business
 from jualan.database import begin_transaction
 from jualan.errors import NotFoundError
 from jualan.periods import get_current_time
 from jualan.sync.events import Event, EventType, publish_events
+from jualan.tables import get_table
 
 ActorKind = Literal["member", "channel", "courier"]
+
+LOCK_BUSINESS = select(Business).from_statement(
+    update(get_table(Business))
+    .where(col(Business.id) == bindparam("business_id"))
+    .values(revision=Business.revision + 1)
+    .returning(get_table(Business))
+)
 
 
 @dataclass(frozen=True)
@@ -46,12 +55,7 @@ def begin_business_transaction(business_id: UUID, actor: Actor) -> Iterator[Busi
     order, which the change feed relies on. Make no network call and write no file inside.
     """
     with begin_transaction() as session:
-        business = session.scalar(
-            update(Business)
-            .where(col(Business.id) == business_id)
-            .values(revision=Business.revision + 1)
-            .returning(Business)
-        )
+        business = session.scalar(LOCK_BUSINESS, {"business_id": business_id})
         if business is None:
             raise NotFoundError(f"Business {business_id} does not exist.")
         transaction = BusinessTransaction(session, business, actor, get_current_time())

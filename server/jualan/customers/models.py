@@ -6,7 +6,7 @@ from sqlalchemy import BigInteger, Index, Text, UniqueConstraint
 from sqlmodel import Field
 
 from jualan.money import Country, Currency
-from jualan.tables import BusinessRow
+from jualan.tables import GIN_STORAGE_PARAMETERS, BusinessRow
 
 CURRENCIES: tuple[Currency, ...] = get_args(Currency)
 SPEND_COLUMNS = {currency: f"{currency.lower()}_spend" for currency in CURRENCIES}
@@ -36,6 +36,7 @@ class Customer(BusinessRow, table=True):
             "phone_digits",
             postgresql_using="gin",
             postgresql_ops={"folded_name": "gin_trgm_ops", "phone_digits": "gin_trgm_ops"},
+            postgresql_with=GIN_STORAGE_PARAMETERS,
         ),
     )
 

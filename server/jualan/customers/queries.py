@@ -26,9 +26,10 @@ from jualan.customers.schemas import (
 )
 from jualan.errors import NotFoundError
 from jualan.money import CURRENCY_BY_COUNTRY, Currency, calculate_average
-from jualan.orders.queries import MAX_SEARCH_COUNT
+from jualan.orders.counts import MAX_SEARCH_COUNT
 from jualan.phones import get_phone_query_digits
 from jualan.schemas import LongText
+from jualan.statements import UNPREPARED
 from jualan.tables import get_table
 from jualan.text import fold_text
 
@@ -115,7 +116,7 @@ def count_customers(session: Session, business_id: UUID, query: str | None) -> i
         return counter.customer_count if counter else 0
     matches = select(Customer.id).where(*build_conditions(business_id, query))
     statement = select(func.count()).select_from(matches.limit(MAX_SEARCH_COUNT + 1).subquery())
-    return session.exec(statement).one()
+    return session.exec(statement, execution_options=UNPREPARED).one()
 
 
 def list_customers(session: Session, business_id: UUID, query: CustomerListQuery) -> CustomerPage:
@@ -131,7 +132,7 @@ def list_customers(session: Session, business_id: UUID, query: CustomerListQuery
 
     ordering = [column.asc() if is_ascending else column.desc() for column in columns]
     statement = select(Customer).where(*conditions).order_by(*ordering).limit(query.limit + 1)
-    customers = session.exec(statement).all()
+    customers = session.exec(statement, execution_options=UNPREPARED).all()
     page = customers[: query.limit]
     has_more = len(customers) > query.limit
     is_only_page = not has_more and not query.cursor
@@ -159,6 +160,7 @@ def suggest_customers(
         select(Customer)
         .where(*build_conditions(business_id, query))
         .order_by(col(Customer.last_order_at).desc())
-        .limit(SUGGESTION_COUNT)
+        .limit(SUGGESTION_COUNT),
+        execution_options=UNPREPARED,
     )
     return [build_contact(customer) for customer in customers]

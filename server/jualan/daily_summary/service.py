@@ -29,6 +29,7 @@ from jualan.errors import InvalidFieldError
 from jualan.money import CURRENCY_BY_COUNTRY, Currency
 from jualan.orders.models import Order, PaymentMethod
 from jualan.periods import get_day_start_time, get_local_date
+from jualan.statements import UNPREPARED
 
 
 class PaymentRow(NamedTuple):
@@ -65,7 +66,8 @@ def fetch_payments(session: Session, business_id: UUID, day: date) -> list[Payme
             func.count().filter(is_refunded_on_day),
         )
         .where(col(Order.business_id) == business_id, or_(is_paid_on_day, is_voided_on_day))
-        .group_by(*keys)
+        .group_by(*keys),
+        execution_options=UNPREPARED,
     )
     payments = [PaymentRow(*row) for row in rows]
     return [payment for payment in payments if payment.sale_count or payment.refund_count]

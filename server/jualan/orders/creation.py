@@ -2,6 +2,9 @@ from dataclasses import asdict, dataclass
 from datetime import datetime
 from uuid import UUID
 
+from sqlalchemy import bindparam, select
+from sqlmodel import col
+
 from jualan.analytics.rollups import RollupChanges
 from jualan.businesses.transaction import BusinessTransaction
 from jualan.customers.rollups import update_customers
@@ -19,6 +22,10 @@ from jualan.products.stock import take_stock
 from jualan.shipments.service import build_shipment
 
 SHORT_REFERENCE_LENGTH = 8
+
+SELECT_ORDER_ID = select(col(Order.id)).where(
+    col(Order.business_id) == bindparam("business_id"), col(Order.id) == bindparam("order_id")
+)
 
 
 @dataclass(frozen=True, kw_only=True)
@@ -98,7 +105,10 @@ def create_order(
 ) -> None:
     """Create an order from any source. A repeat of `request.id` changes nothing."""
     session, business = transaction.session, transaction.business
-    if session.get(Order, (business.id, request.id)):
+    session.flush()
+    if session.connection().scalar(
+        SELECT_ORDER_ID, {"business_id": business.id, "order_id": request.id}
+    ):
         return
 
     order = build_order(transaction, request, channel)

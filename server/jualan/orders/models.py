@@ -7,7 +7,7 @@ from sqlmodel import Field
 
 from jualan.businesses.transaction import ActorKind
 from jualan.money import Country, Currency
-from jualan.tables import BusinessRow, build_parent_constraint
+from jualan.tables import GIN_STORAGE_PARAMETERS, BusinessRow, build_parent_constraint
 
 OrderStatus = Literal["new", "pending", "in_transit", "completed", "returned", "cancelled"]
 OrderSource = Literal["shopee", "website", "instore", "manual"]
@@ -22,6 +22,7 @@ def build_trigram_index(column_name: str) -> Index:
         column_name,
         postgresql_using="gin",
         postgresql_ops={column_name: "gin_trgm_ops"},
+        postgresql_with=GIN_STORAGE_PARAMETERS,
     )
 
 
@@ -41,6 +42,14 @@ class Order(BusinessRow, table=True):
         ),
         Index("ix_sales_order_created_at", "business_id", "created_at", "number"),
         Index("ix_sales_order_status", "business_id", "status", "created_at", "number"),
+        Index("ix_sales_order_source", "business_id", "source", "created_at", "number"),
+        Index(
+            "ix_sales_order_unpaid",
+            "business_id",
+            "created_at",
+            "number",
+            postgresql_where=text("paid_at IS NULL AND status NOT IN ('returned', 'cancelled')"),
+        ),
         Index("ix_sales_order_revision", "business_id", "revision", "id"),
         Index("ix_sales_order_paid_at", "business_id", "paid_at"),
         Index(

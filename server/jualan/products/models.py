@@ -2,7 +2,7 @@ from datetime import datetime
 from typing import Literal
 from uuid import UUID, uuid4
 
-from sqlalchemy import BigInteger, CheckConstraint, Identity, Index, Text
+from sqlalchemy import BigInteger, CheckConstraint, Identity, Index, Text, text
 from sqlmodel import Column, Field
 
 from jualan.money import Currency
@@ -17,6 +17,7 @@ class Product(BusinessRow, table=True):
     __table_args__ = (
         CheckConstraint("base_price >= 0", name="product_base_price_check"),
         Index("ix_product_revision", "business_id", "revision", "id"),
+        Index("ix_product_sku", "business_id", text("lower(sku)")),
     )
 
     id: UUID = Field(primary_key=True)
@@ -41,6 +42,7 @@ class Variation(BusinessRow, table=True):
     __table_args__ = (
         build_parent_constraint("product_id", "product"),
         Index("ix_variation_product", "business_id", "product_id"),
+        Index("ix_variation_sku", "business_id", text("lower(sku)")),
     )
 
     id: UUID = Field(primary_key=True)

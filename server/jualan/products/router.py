@@ -1,6 +1,6 @@
 from uuid import UUID
 
-from fastapi import APIRouter, UploadFile
+from fastapi import APIRouter, Response, UploadFile
 
 from jualan.auth.dependencies import CurrentMember, CurrentOwner, MemberCaller
 from jualan.businesses.transaction import begin_business_transaction
@@ -15,15 +15,16 @@ from jualan.products.schemas import (
     ProductWrite,
     StockAdjustment,
 )
+from jualan.responses import build_json_response
 from jualan.schemas import OptionalName
 
 router = APIRouter(prefix="/products", tags=["products"])
 
 
-@router.get("")
-def list_products(member: CurrentMember, q: OptionalName = None) -> ProductList:
+@router.get("", response_model=ProductList)
+def list_products(member: CurrentMember, q: OptionalName = None) -> Response:
     with open_read_session() as session:
-        return ProductList(items=queries.list_products(session, member.business_id, q))
+        return build_json_response(queries.list_products(session, member.business_id, q))
 
 
 @router.get("/{product_id}")

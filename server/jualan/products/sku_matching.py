@@ -5,9 +5,27 @@ from collections.abc import Iterable
 from dataclasses import dataclass
 from uuid import UUID
 
-from sqlmodel import Session, col, func, or_, select
+from sqlalchemy import bindparam, func, select, union
+from sqlmodel import Session, col
 
 from jualan.products.models import Product, Variation
+from jualan.statements import UNPREPARED
+
+SKU_COLUMNS = (func.lower(Product.sku), func.lower(Variation.sku))
+SELECT_VARIATIONS = (
+    select(col(Variation.product_id), col(Variation.id), *SKU_COLUMNS)
+    .select_from(Variation)
+    .join(Product)
+    .where(
+        col(Variation.business_id) == bindparam("business_id"),
+        ~col(Product.is_deleted),
+        ~col(Variation.is_deleted),
+    )
+)
+# A union, because an OR across two tables can use neither table's index.
+SELECT_SKU_CANDIDATES = union(
+    *(SELECT_VARIATIONS.where(sku.in_(bindparam("skus", expanding=True))) for sku in SKU_COLUMNS)
+).execution_options(**UNPREPARED)
 
 
 @dataclass(frozen=True)
@@ -28,20 +46,9 @@ def match_skus(
     lowercase_skus = {sku: sku.lower() for sku in skus if sku}
     if not lowercase_skus:
         return {}
-    product_sku, variation_sku = func.lower(Product.sku), func.lower(Variation.sku)
-    rows = session.exec(
-        select(Variation.product_id, Variation.id, product_sku, variation_sku)
-        .select_from(Variation)
-        .join(Product)
-        .where(
-            Variation.business_id == business_id,
-            col(Product.is_deleted).is_(False),
-            col(Variation.is_deleted).is_(False),
-            or_(
-                product_sku.in_(lowercase_skus.values()), variation_sku.in_(lowercase_skus.values())
-            ),
-        )
-    )
+    session.flush()
+    parameters = {"business_id": business_id, "skus": list(lowercase_skus.values())}
+    rows = session.connection().execute(SELECT_SKU_CANDIDATES, parameters)
     product_matches: defaultdict[str, set[SkuMatch]] = defaultdict(set)
     variation_matches: defaultdict[str, set[SkuMatch]] = defaultdict(set)
     for product_id, variation_id, stored_product_sku, stored_variation_sku in rows:

@@ -4,12 +4,28 @@ from collections.abc import Iterable, Mapping, Sequence
 from datetime import datetime
 from uuid import UUID, uuid4
 
+from sqlalchemy import bindparam
 from sqlmodel import col, func, select, update
 
 from jualan.businesses.transaction import BusinessTransaction
 from jualan.errors import NotFoundError
 from jualan.products.models import MovementReason, Product, StockMovement, Variation
 from jualan.products.schemas import StockAdjustment
+from jualan.tables import get_table
+
+SELECT_TRACKED_VARIATIONS = select(Variation).where(
+    Variation.business_id == bindparam("business_id"),
+    col(Variation.id).in_(bindparam("variation_ids", expanding=True)),
+    col(Variation.stock).is_not(None),
+)
+UPDATE_PRODUCT_REVISIONS = (
+    update(get_table(Product))
+    .where(
+        col(Product.business_id) == bindparam("locked_business_id"),
+        col(Product.id).in_(bindparam("product_ids", expanding=True)),
+    )
+    .values(revision=bindparam("business_revision"))
+)
 
 
 def record_movement(
@@ -41,27 +57,20 @@ def record_movement(
 def stamp_products(transaction: BusinessTransaction, variations: Sequence[Variation]) -> None:
     """Put the variations' products in the change feed, so that phones see the new stock."""
     if variations:
-        transaction.session.exec(
-            update(Product)
-            .where(
-                col(Product.business_id) == transaction.business.id,
-                col(Product.id).in_({variation.product_id for variation in variations}),
-            )
-            .values(revision=transaction.business.revision),
-            execution_options={"synchronize_session": False},
-        )
+        transaction.session.flush()
+        parameters = {
+            "locked_business_id": transaction.business.id,
+            "product_ids": list({variation.product_id for variation in variations}),
+            "business_revision": transaction.business.revision,
+        }
+        transaction.session.connection().execute(UPDATE_PRODUCT_REVISIONS, parameters)
 
 
 def load_tracked_variations(
     transaction: BusinessTransaction, variation_ids: Iterable[UUID]
 ) -> Sequence[Variation]:
-    return transaction.session.exec(
-        select(Variation).where(
-            Variation.business_id == transaction.business.id,
-            col(Variation.id).in_(list(variation_ids)),
-            col(Variation.stock).is_not(None),
-        )
-    ).all()
+    parameters = {"business_id": transaction.business.id, "variation_ids": list(variation_ids)}
+    return transaction.session.exec(SELECT_TRACKED_VARIATIONS, params=parameters).all()
 
 
 def get_taken_quantities(transaction: BusinessTransaction, order_id: UUID) -> dict[UUID, int]:

@@ -10,7 +10,7 @@ from fastapi.security.utils import get_authorization_scheme_param
 from pydantic import BaseModel, ValidationError
 from sqlalchemy.exc import SQLAlchemyError
 
-from jualan.auth.dependencies import MemberCaller, authenticate_token, require_member
+from jualan.auth.dependencies import MemberCaller, authenticate_member
 from jualan.database import open_read_session
 from jualan.errors import ApiError, UnauthorizedError
 from jualan.sync.changes import load_business
@@ -37,10 +37,6 @@ async def receive_token(websocket: WebSocket) -> str:
     return AuthenticationMessage.model_validate_json(message.get("text") or "").token
 
 
-async def authenticate_member(token: str) -> MemberCaller:
-    return await require_member(await run_in_threadpool(authenticate_token, token))
-
-
 def get_revision(member: MemberCaller) -> int:
     with open_read_session() as session:
         return load_business(session, member.business_id).revision
@@ -58,13 +54,14 @@ async def forward_events(websocket: WebSocket, queue: EventQueue, member: Member
 
 
 async def send_messages(websocket: WebSocket, token: str) -> None:
-    member = await authenticate_member(token)
+    member = await run_in_threadpool(authenticate_member, token)
     with event_hub.subscribe(member.business_id) as queue:
         while True:
             revision = await run_in_threadpool(get_revision, member)
             await websocket.send_json({"type": "heartbeat", "revision": revision})
             await forward_events(websocket, queue, member)
-            if (await authenticate_member(token)).business_id != member.business_id:
+            current_member = await run_in_threadpool(authenticate_member, token)
+            if current_member.business_id != member.business_id:
                 raise UnauthorizedError("The user has moved to another business.")
 
 

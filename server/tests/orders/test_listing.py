@@ -79,7 +79,7 @@ def test_counts(owner, parameters, expected_counts):
 
 @pytest.mark.usefixtures("_orders")
 def test_search_count_is_capped(owner, monkeypatch):
-    monkeypatch.setattr("jualan.orders.queries.MAX_SEARCH_COUNT", 1)
+    monkeypatch.setattr("jualan.orders.counts.MAX_SEARCH_COUNT", 1)
 
     assert read_json(owner.get("/orders/counts", params={"q": "aisyah"}))["isCapped"]
 

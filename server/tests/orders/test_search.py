@@ -5,7 +5,14 @@ from jualan.orders import creation
 from jualan.orders.creation import ChannelFacts
 from jualan.orders.schemas import OrderCreate
 from jualan.periods import get_current_time
-from tests.support.factories import build_order, create_order, list_orders, move_order, post_edit
+from tests.support.factories import (
+    build_order,
+    create_order,
+    list_orders,
+    move_order,
+    post_edit,
+    read_json,
+)
 
 # Fixed, because a random shortReference could contain the digits of a query.
 ORDER_ID = "abcdefab-0000-4000-8000-000000000000"
@@ -87,3 +94,23 @@ def test_tracking_number_from_a_status_change_is_found(owner):
     order = move_order(owner, create_order(owner), "pending", "in_transit")
 
     assert list_orders(owner, q=order["shipment"]["trackingNumber"]) == [order]
+
+
+@pytest.mark.parametrize("scanned_order_count", [1, 3, 100])
+def test_newest_matches_come_first_however_many_orders_are_scanned(
+    owner, monkeypatch, scanned_order_count
+):
+    monkeypatch.setattr("jualan.orders.filters.MAX_SCANNED_ORDER_COUNT", scanned_order_count)
+    orders = [create_order(owner, customerName=name) for name in ("Siti", "Siti", "Siti", "Wong")]
+
+    page = read_json(owner.get("/orders", params={"q": "si", "limit": 1}))
+    next_orders = list_orders(owner, q="si", cursor=page["nextCursor"])
+
+    assert page["items"] + next_orders == orders[2::-1]
+
+
+def test_backslash_is_plain_text(owner):
+    order = create_order(owner, customerName="Ali\\Abu")
+    create_order(owner, customerName="AliAbu")
+
+    assert list_orders(owner, q="i\\") == [order]
