@@ -136,6 +136,7 @@ def upgrade() -> None:
         unique=False,
         postgresql_using="gin",
         postgresql_ops={"folded_name": "gin_trgm_ops", "phone_digits": "gin_trgm_ops"},
+        postgresql_with={"gin_pending_list_limit": 128},
     )
     op.create_index(
         "ix_customer_sgd_spend",
@@ -252,6 +253,9 @@ def upgrade() -> None:
     op.create_index(
         "ix_product_revision", "product", ["business_id", "revision", "id"], unique=False
     )
+    op.create_index(
+        "ix_product_sku", "product", ["business_id", sa.literal_column("lower(sku)")], unique=False
+    )
     op.create_table(
         "product_import",
         sa.Column("business_id", sa.Uuid(), nullable=False),
@@ -354,6 +358,7 @@ def upgrade() -> None:
         unique=False,
         postgresql_using="gin",
         postgresql_ops={"phone_digits": "gin_trgm_ops"},
+        postgresql_with={"gin_pending_list_limit": 128},
     )
     op.create_index(
         "ix_sales_order_refund",
@@ -372,12 +377,26 @@ def upgrade() -> None:
         unique=False,
         postgresql_using="gin",
         postgresql_ops={"search_text": "gin_trgm_ops"},
+        postgresql_with={"gin_pending_list_limit": 128},
+    )
+    op.create_index(
+        "ix_sales_order_source",
+        "sales_order",
+        ["business_id", "source", "created_at", "number"],
+        unique=False,
     )
     op.create_index(
         "ix_sales_order_status",
         "sales_order",
         ["business_id", "status", "created_at", "number"],
         unique=False,
+    )
+    op.create_index(
+        "ix_sales_order_unpaid",
+        "sales_order",
+        ["business_id", "created_at", "number"],
+        unique=False,
+        postgresql_where=sa.text("paid_at IS NULL AND status NOT IN ('returned', 'cancelled')"),
     )
     op.create_table(
         "shopee_authorization",
@@ -634,6 +653,12 @@ def upgrade() -> None:
     )
     op.create_index(
         "ix_variation_product", "variation", ["business_id", "product_id"], unique=False
+    )
+    op.create_index(
+        "ix_variation_sku",
+        "variation",
+        ["business_id", sa.literal_column("lower(sku)")],
+        unique=False,
     )
     op.create_table(
         "website_delivery",
