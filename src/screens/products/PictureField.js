@@ -63,8 +63,8 @@ export function PictureField({product, value, onChange}) {
             </Text>
             {(value || isSavedPictureShown) && (
               <IconButton
-                icon="close-circle-outline"
-                size={20}
+                icon="image-remove-outline"
+                size={22}
                 color="textMuted"
                 label={t('products.picture.remove')}
                 onPress={() => onChange(hasSavedPicture ? null : undefined)}

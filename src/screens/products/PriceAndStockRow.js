@@ -17,7 +17,7 @@ export function PriceAndStockRow({
       {left}
       <Column isFlexible gap={2}>
         <Row style={styles.firstLine}>
-          <Text weight="semibold" numberOfLines={2} style={styles.flexible}>
+          <Text weight="semibold" numberOfLines={2} style={styles.title}>
             {title}
           </Text>
           <Text weight="semibold" isTabular align="right" style={styles.price}>
@@ -47,8 +47,10 @@ export function PriceAndStockRow({
 
 const styles = StyleSheet.create({
   row: {flexDirection: 'row', alignItems: 'center', gap: 12, padding: 12},
-  firstLine: {alignItems: 'flex-start'},
+  // A price that leaves the title less than its `flexBasis` moves to the next line.
+  firstLine: {flexWrap: 'wrap', alignItems: 'flex-start', rowGap: 2},
+  title: {flexGrow: 1, flexShrink: 1, flexBasis: 80},
   secondLine: {minHeight: 22},
   flexible: {flex: 1},
-  price: {maxWidth: '68%'},
+  price: {flexShrink: 1, marginLeft: 'auto'},
 });
