@@ -16,9 +16,9 @@ OrderFlag = Literal["cancel_requested", "return_requested"]
 
 
 def build_trigram_index(column_name: str) -> Index:
+    """Omit `business_id`: GIN would read one entry per order of the business on every search."""
     return Index(
         f"ix_sales_order_{column_name}",
-        "business_id",
         column_name,
         postgresql_using="gin",
         postgresql_ops={column_name: "gin_trgm_ops"},

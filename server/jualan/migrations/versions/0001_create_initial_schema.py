@@ -354,7 +354,7 @@ def upgrade() -> None:
     op.create_index(
         "ix_sales_order_phone_digits",
         "sales_order",
-        ["business_id", "phone_digits"],
+        ["phone_digits"],
         unique=False,
         postgresql_using="gin",
         postgresql_ops={"phone_digits": "gin_trgm_ops"},
@@ -373,7 +373,7 @@ def upgrade() -> None:
     op.create_index(
         "ix_sales_order_search_text",
         "sales_order",
-        ["business_id", "search_text"],
+        ["search_text"],
         unique=False,
         postgresql_using="gin",
         postgresql_ops={"search_text": "gin_trgm_ops"},
