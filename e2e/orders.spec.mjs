@@ -167,7 +167,7 @@ test('a bulk advance moves what it can and names the order that it cannot', asyn
   await expect(
     phone.getText(`Tracking number needed: #${untrackedOrder.number}`),
   ).toBeVisible();
-  await phone.tap('Show them');
+  await phone.tap('Show');
   await expect(getOrderRow(phone, trackedOrder)).toBeHidden();
   await expect(getOrderRow(phone, untrackedOrder)).toContainText('Pending');
   await expectServerStatus(owner, trackedOrder, 'in_transit');

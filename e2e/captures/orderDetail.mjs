@@ -26,6 +26,10 @@ async function openTrackedOrder(phone, {t, account}) {
     (a, b) => b.shipment.events.length - a.shipment.events.length,
   );
   await phone.openTab(t('common.tabs.Orders'));
+  await phone.page
+    .getByRole('button', {name: /, #\d+, /})
+    .first()
+    .hover();
   await searchOrders(phone, order.shortReference);
   await openOrder(phone, order, t);
 }
@@ -188,6 +192,9 @@ export const scenes = [
       await phone.page.getByRole('radio', {name: 'QR'}).click();
       await phone.tap(t('orderDetail.payment.save'));
       await phone.tap(t('orderDetail.notices.openQueue'));
+      await phone
+        .getText(t('orderDetail.payment.saved'))
+        .waitFor({state: 'hidden'});
     },
   },
 ];

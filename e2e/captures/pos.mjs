@@ -75,6 +75,8 @@ async function uploadPaymentQr(phone, t, account) {
   await openPaymentQrSettings(phone, t, account);
   await phone.pickFile(t('pos.paymentQr.choose'), await createQrPicture(phone));
   await phone.getButton(t('pos.paymentQr.replace')).waitFor();
+  await phone.getText(t('pos.qr.downloading')).waitFor({state: 'hidden'});
+  await phone.getText(t('pos.paymentQr.saved')).waitFor({state: 'hidden'});
 }
 
 const createScene = (name, account, show) => ({
@@ -116,9 +118,13 @@ export const scenes = [
     await phone.denyCamera();
     await phone.tap(t('common.scanner.title'));
   }),
-  createScene('sheet-variation', 'owner', (phone, t) =>
-    addDemoProducts(phone, t, 'Tote Bag'),
-  ),
+  createScene('sheet-variation', 'owner', async (phone, t) => {
+    await openSell(phone, t);
+    await phone.page
+      .getByRole('searchbox', {name: t('pos.sell.search')})
+      .fill('Tote');
+    await addToCart(phone, 'Tote Bag');
+  }),
   createScene(
     'sheet-other-currency',
     'emptyOwner',
@@ -177,7 +183,6 @@ export const scenes = [
   createScene('pay-qr', 'emptyOwner', async (phone, t, account) => {
     await uploadPaymentQr(phone, t, account);
     await phone.tap(t('common.back'));
-    await phone.getText(t('pos.paymentQr.saved')).waitFor({state: 'hidden'});
   }),
   // Offline, so that the sale never reaches the shared demo business.
   createScene('pay-complete-offline', 'owner', async (phone, t) => {

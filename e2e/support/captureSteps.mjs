@@ -1,3 +1,7 @@
+import {expect} from '@playwright/test';
+
+const LOAD_TIMEOUT_MS = 20_000;
+
 export const LARGE_AMOUNT = 123_456_789;
 export const LARGE_AMOUNT_TEXT = 'RM1,234,567.89';
 // Both names have the maximum length, 120 characters.
@@ -10,6 +14,13 @@ export const LONG_CUSTOMER_NAME = 'Siti Nur Aisyah binti Abdul Rahman '
 /** Restarts on the tab `tabName` with an empty cache, whose first load `handleRoute` answers. */
 export async function restartFirstLoad(phone, tabName, handleRoute) {
   await phone.openTab(tabName);
+  // A first load that is still running would store its position after the removal.
+  await expect
+    .poll(
+      () => phone.page.evaluate(() => window.services.storage.getAllKeys()),
+      {timeout: LOAD_TIMEOUT_MS},
+    )
+    .toContainEqual(expect.stringContaining('position'));
   await phone.page.route('**/changes*', handleRoute);
   await phone.page.evaluate(async () => {
     const {storage} = window.services;

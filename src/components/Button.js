@@ -134,7 +134,7 @@ const useStyles = createThemedStyles(({colors, tones, shadows}) => ({
   destructive: {backgroundColor: colors.danger},
   destructiveOutline: {borderWidth: 1, borderColor: `${colors.danger}55`},
   round: {
-    backgroundColor: colors.segmentTrack,
+    backgroundColor: tones.grey.fill,
     borderRadius: MIN_TOUCH_SIZE / 2,
   },
   disabled: {backgroundColor: tones.grey.fill},

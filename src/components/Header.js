@@ -15,19 +15,14 @@ export function Header({title, subtitle, left = <BackButton />, right}) {
   const [rightWidth, setRightWidth] = useState(right ? MIN_TOUCH_SIZE : 0);
   const sideWidth = Math.max(leftWidth, rightWidth, MIN_TOUCH_SIZE);
   return (
-    <Row gap={4} style={styles.header}>
+    <Row gap={0} style={styles.header}>
       <Row
         gap={0}
         onLayout={({nativeEvent}) => setLeftWidth(nativeEvent.layout.width)}>
         {left}
       </Row>
-      <Column
-        isFlexible
-        // The margins even out the two sides, which keeps the title centred.
-        style={{
-          marginLeft: sideWidth - leftWidth,
-          marginRight: sideWidth - rightWidth,
-        }}>
+      <View style={[styles.spacer, {width: sideWidth - leftWidth}]} />
+      <Column style={styles.titles}>
         <Text
           role="heading"
           variant="headline"
@@ -45,6 +40,7 @@ export function Header({title, subtitle, left = <BackButton />, right}) {
           </Text>
         ) : null}
       </Column>
+      <View style={[styles.spacer, {width: sideWidth - rightWidth}]} />
       <Row
         gap={0}
         onLayout={({nativeEvent}) => setRightWidth(nativeEvent.layout.width)}>
@@ -85,6 +81,9 @@ export function AddButton({label, onPress}) {
 
 const styles = StyleSheet.create({
   header: {minHeight: 52, paddingHorizontal: 8},
+  titles: {flexGrow: 1, flexShrink: 1, paddingHorizontal: 4},
+  // The spacers even out the two sides to centre the title, and shrink before the title does.
+  spacer: {flexShrink: 100_000},
   addTarget: {padding: 4, marginRight: 4},
   addShape: {padding: 7, borderRadius: radii.field},
 });

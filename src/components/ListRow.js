@@ -12,6 +12,7 @@ export function ListRow({
   value,
   right,
   titleColor,
+  isTitleStrong = Boolean(subtitle),
   onPress,
   ...props
 }) {
@@ -20,7 +21,7 @@ export function ListRow({
       {left}
       <Column isFlexible gap={2}>
         <Text
-          weight={subtitle ? 'semibold' : undefined}
+          weight={isTitleStrong ? 'semibold' : undefined}
           color={titleColor ?? 'textStrong'}
           numberOfLines={2}>
           {title}

@@ -8,7 +8,7 @@ import {Text} from './Text';
 /** A label with its amount at the right. */
 export function AmountRow({label, amount, currency, variant = 'body', color}) {
   return (
-    <Row justify="space-between">
+    <Row justify="space-between" style={styles.amountRow}>
       <Text variant={variant} color="textMuted" style={styles.label}>
         {label}
       </Text>
@@ -50,6 +50,7 @@ export function OrderTotals({
 }
 
 const styles = StyleSheet.create({
+  amountRow: {alignItems: 'flex-start'},
   label: {flexShrink: 1},
-  total: {marginTop: 2},
+  total: {flexWrap: 'wrap', rowGap: 0, marginTop: 2},
 });

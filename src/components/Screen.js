@@ -26,6 +26,7 @@ export function Screen({
   background,
   isScrollable = true,
   onRefresh,
+  onScroll,
   contentStyle,
   children,
   ...scrollProps
@@ -34,17 +35,26 @@ export function Screen({
   const {top} = useSafeAreaInsets();
   const bottomInset = useBottomInset();
   const [footerHeight, setFooterHeight] = useState(0);
+  const [isScrolled, setIsScrolled] = useState(false);
   const refreshControl = useRefreshControl(onRefresh);
+
+  function handleScroll(event) {
+    setIsScrolled(event.nativeEvent.contentOffset.y > GUTTER);
+    onScroll?.(event);
+  }
 
   return (
     <View style={[styles.screen, {paddingTop: top}]}>
       {background}
       {header}
+      {header && isScrolled ? <View style={styles.headerDivider} /> : null}
       {isScrollable ? (
         <KeyboardAwareScrollView
           bottomOffset={(footer ? footerHeight : 0) + 2 * GUTTER}
           keyboardShouldPersistTaps="handled"
           refreshControl={refreshControl}
+          scrollEventThrottle={16}
+          onScroll={handleScroll}
           style={styles.body}
           contentContainerStyle={[
             styles.content,
@@ -103,6 +113,7 @@ export function useRefreshControl(onRefresh) {
 
 const useStyles = createThemedStyles(({colors}) => ({
   screen: {flex: 1, backgroundColor: colors.background},
+  headerDivider: {height: 1, marginTop: -1, backgroundColor: colors.divider},
   body: {flex: 1},
   content: {
     flexGrow: 1,

@@ -7,7 +7,7 @@ import {Text} from './Text';
 import {Touchable} from './Touchable';
 
 // Clears the tab bar and a screen's footer button.
-const BOTTOM_OFFSET = 88;
+const BOTTOM_OFFSET = 76;
 
 const TOAST_CONFIG = {
   message: ({isVisible, text1, props}) =>

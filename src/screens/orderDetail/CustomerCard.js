@@ -16,16 +16,23 @@ import {
   getWhatsAppUrl,
 } from '../../domain/phoneNumbers';
 import {useBusinessStore} from '../../hooks/stores';
+import {useIsNarrow} from '../../hooks/useIsNarrow';
 import {CustomerAvatar} from '../customers/CustomerAvatar';
 import {getCustomerLabel} from '../orders/orderTexts';
 import {buildCustomerMessage} from './customerMessage';
 import {useExternalActions} from '../../hooks/useExternalActions';
+
+// A longer name needs the avatar's width.
+const MAX_SHORT_NAME_LENGTH = 40;
 
 export const CustomerCard = observer(function CustomerCard({order}) {
   const {t} = useTranslation();
   const {business} = useBusinessStore();
   const {openUrl} = useExternalActions();
   const {customerName, customerPhone, address, country} = order;
+  const isNarrow = useIsNarrow();
+  const hasAvatar =
+    !isNarrow && (customerName?.length ?? 0) <= MAX_SHORT_NAME_LENGTH;
   const callUrl = customerPhone && getCallUrl(customerPhone, country);
 
   function openWhatsApp() {
@@ -36,7 +43,7 @@ export const CustomerCard = observer(function CustomerCard({order}) {
   return (
     <Card gap={12}>
       <Row gap={12} style={styles.contact}>
-        <CustomerAvatar name={customerName} size={44} />
+        {hasAvatar && <CustomerAvatar name={customerName} size={44} />}
         <Column gap={2} style={styles.texts}>
           <Text weight="semibold">{getCustomerLabel(order, t)}</Text>
           {customerPhone ? (
@@ -79,7 +86,7 @@ export const CustomerCard = observer(function CustomerCard({order}) {
 
 const styles = StyleSheet.create({
   contact: {flexWrap: 'wrap', justifyContent: 'flex-end'},
-  texts: {flexGrow: 1, flexShrink: 1, flexBasis: 116},
+  texts: {flexGrow: 1, flexShrink: 1, flexBasis: 110},
   addressRow: {alignItems: 'flex-start'},
   address: {flex: 1},
 });

@@ -19,6 +19,9 @@ import {isUnpaid} from '../../domain/orders';
 import {countUnits} from '../../domain/totals';
 import {MarkPaidSheet} from './MarkPaidSheet';
 
+// A longer name takes the row's full width, and its amount goes below it.
+const MAX_INLINE_NAME_LENGTH = 40;
+
 export function ItemsCard({order}) {
   const {t} = useTranslation();
   const [isPaymentOpen, setIsPaymentOpen] = useState(false);
@@ -75,15 +78,16 @@ function PaymentBadge({order}) {
 
 function ItemRow({item, currency}) {
   const pricing = `${formatNumber(item.qty)} × ${formatMoney(item.unitPrice, currency)}`;
+  const isNameLong = item.nameSnapshot.length > MAX_INLINE_NAME_LENGTH;
   return (
-    <Row gap={12}>
+    <Row gap={12} style={isNameLong && styles.tallRow}>
       <ProductPicture
         productId={item.productId}
         name={item.nameSnapshot}
         size={48}
       />
-      <Row isFlexible gap={0} justify="flex-end" style={styles.wrapping}>
-        <Column gap={2} style={styles.texts}>
+      <Row isFlexible justify="flex-end" style={styles.wrapping}>
+        <Column gap={2} style={[styles.texts, isNameLong && styles.fullWidth]}>
           <Text weight="semibold">{item.nameSnapshot}</Text>
           <Text variant="small" color="textMuted">
             {[item.variationLabel, pricing].filter(Boolean).join(' · ')}
@@ -98,6 +102,8 @@ function ItemRow({item, currency}) {
 }
 
 const styles = StyleSheet.create({
-  wrapping: {flexWrap: 'wrap', columnGap: 8},
+  wrapping: {flexWrap: 'wrap'},
+  tallRow: {alignItems: 'flex-start'},
   texts: {flexGrow: 1, flexShrink: 1, flexBasis: 104},
+  fullWidth: {flexBasis: '100%'},
 });

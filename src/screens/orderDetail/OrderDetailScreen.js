@@ -81,7 +81,6 @@ function OrderDetail({order}) {
         />
       }
       onRefresh={() => sync.refresh()}
-      scrollEventThrottle={16}
       onScroll={({nativeEvent}) =>
         setIsScrolled(nativeEvent.contentOffset.y > SCROLLED_OFFSET)
       }>

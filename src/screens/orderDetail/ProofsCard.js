@@ -1,10 +1,10 @@
 import {useNavigation} from '@react-navigation/native';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet, useWindowDimensions, View} from 'react-native';
 import {Card, CardTitle, Icon, Row, Text, Touchable} from '../../components';
 import {useBusinessStore} from '../../hooks/stores';
-import {createThemedStyles, radii, useTheme} from '../../theme';
+import {createThemedStyles, MAX_FONT_SCALE, radii, useTheme} from '../../theme';
 import {AddPhotoSheet} from './AddPhotoSheet';
 import {ProofImage} from './ProofImage';
 
@@ -19,9 +19,16 @@ const UPLOAD_APPEARANCES = {
   failed: {tone: 'red', icon: 'alert-circle', overlayIcon: 'refresh'},
 };
 
+/** A tile widens with the text size, so that its label fits below it. */
+function useTileWidth() {
+  const {fontScale} = useWindowDimensions();
+  return PHOTO_SIZE * Math.min(Math.max(fontScale, 1), MAX_FONT_SCALE);
+}
+
 export function ProofsCard({order}) {
   const {t} = useTranslation();
   const styles = useStyles();
+  const width = useTileWidth();
   const navigation = useNavigation();
   const {orders} = useBusinessStore();
   const [isAdding, setIsAdding] = useState(false);
@@ -50,7 +57,7 @@ export function ProofsCard({order}) {
         <Touchable
           aria-label={t('orderDetail.proofs.add')}
           onPress={() => setIsAdding(true)}
-          style={styles.tile}>
+          style={[styles.tile, {width}]}>
           <View style={[styles.photo, styles.addPhoto]}>
             <Icon name="camera-plus-outline" size={26} color="link" />
           </View>
@@ -77,6 +84,7 @@ export function ProofsCard({order}) {
 function ProofTile({proof, number, onPress}) {
   const {t} = useTranslation();
   const styles = useStyles();
+  const width = useTileWidth();
   const {tones} = useTheme();
   const uploadState = proof.uploadState ?? 'uploaded';
   const {tone, icon, overlayIcon} = UPLOAD_APPEARANCES[uploadState];
@@ -85,7 +93,7 @@ function ProofTile({proof, number, onPress}) {
     <Touchable
       aria-label={t('orderDetail.proofs.photoLabel', {number, state})}
       onPress={onPress}
-      style={styles.tile}>
+      style={[styles.tile, {width}]}>
       <View style={styles.photo}>
         <ProofImage
           proof={proof}
@@ -110,6 +118,7 @@ function ProofTile({proof, number, onPress}) {
           variant="caption"
           weight="semibold"
           color={tone}
+          numberOfLines={1}
           style={styles.state}>
           {state}
         </Text>
@@ -120,11 +129,11 @@ function ProofTile({proof, number, onPress}) {
 
 const useStyles = createThemedStyles(({colors}) => ({
   gallery: {flexDirection: 'row', flexWrap: 'wrap', columnGap: 6, rowGap: 12},
-  tile: {gap: 6, width: PHOTO_SIZE},
+  tile: {gap: 6},
   photo: {
     alignItems: 'center',
     justifyContent: 'center',
-    height: PHOTO_SIZE,
+    aspectRatio: 1,
     borderRadius: radii.field,
     backgroundColor: colors.inputBackground,
     overflow: 'hidden',

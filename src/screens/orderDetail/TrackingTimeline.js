@@ -1,6 +1,7 @@
 import {View} from 'react-native';
 import {Column, Row, Text} from '../../components';
 import {useToday} from '../../hooks/stores';
+import {useIsNarrow} from '../../hooks/useIsNarrow';
 import {formatDateTime} from '../../i18n/dates';
 import {createThemedStyles} from '../../theme';
 
@@ -25,6 +26,11 @@ export function TrackingTimeline({shipment}) {
 function TimelineEvent({event, isLatest, isOldest, isFailure}) {
   const styles = useStyles();
   const today = useToday();
+  const isNarrow = useIsNarrow();
+  const time = formatDateTime(event.at, today);
+  const details = [event.location, isNarrow && time]
+    .filter(Boolean)
+    .join(' · ');
   return (
     <Row role="listitem" gap={12} style={styles.event}>
       <Column align="center" style={styles.rail}>
@@ -44,19 +50,17 @@ function TimelineEvent({event, isLatest, isOldest, isFailure}) {
             color={isFailure ? 'danger' : undefined}>
             {event.description}
           </Text>
-          {event.location ? (
+          {details ? (
             <Text variant="caption" color="textMuted">
-              {event.location}
+              {details}
             </Text>
           ) : null}
         </Column>
-        <Text
-          variant="caption"
-          color="textMuted"
-          align="right"
-          style={styles.time}>
-          {formatDateTime(event.at, today)}
-        </Text>
+        {!isNarrow && (
+          <Text variant="caption" color="textMuted" style={styles.time}>
+            {time}
+          </Text>
+        )}
       </Row>
     </Row>
   );
@@ -83,5 +87,5 @@ const useStyles = createThemedStyles(({colors, tones}) => ({
   line: {flex: 1, width: 2, backgroundColor: colors.divider},
   texts: {alignItems: 'flex-start'},
   spaced: {paddingBottom: 14},
-  time: {maxWidth: '42%', paddingTop: 2},
+  time: {paddingTop: 2},
 }));

@@ -21,6 +21,7 @@ import {
 } from '../../domain/money';
 import {getItemName, getStockVariationId} from '../../domain/orders';
 import {useBusinessStore} from '../../hooks/stores';
+import {useIsNarrow} from '../../hooks/useIsNarrow';
 import {MIN_TOUCH_SIZE} from '../../theme';
 
 /**
@@ -38,6 +39,7 @@ export const LineRow = observer(function LineRow({
 }) {
   const {t} = useTranslation();
   const {products} = useBusinessStore();
+  const isNarrow = useIsNarrow();
   const price = useController({control, name: `items.${index}.unitPrice`});
   const quantity = useController({control, name: `items.${index}.qty`});
   const [isExpanded, setIsExpanded] = useState(line.isPriceRequested);
@@ -73,11 +75,13 @@ export const LineRow = observer(function LineRow({
           isScaled={false}
           onPress={() => setIsExpanded(!isExpanded)}
           style={styles.description}>
-          <ProductPicture
-            productId={line.productId}
-            name={line.nameSnapshot}
-            size={40}
-          />
+          {!isNarrow && (
+            <ProductPicture
+              productId={line.productId}
+              name={line.nameSnapshot}
+              size={40}
+            />
+          )}
           <Column isFlexible gap={1}>
             <Text weight="semibold" numberOfLines={2}>
               {line.nameSnapshot}
@@ -142,7 +146,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     flexGrow: 1,
     flexShrink: 1,
-    flexBasis: 160,
+    flexBasis: 130,
     gap: 12,
     minHeight: MIN_TOUCH_SIZE,
   },

@@ -18,6 +18,7 @@ import {formatMoney} from '../../domain/money';
 import {getOrderLabel} from '../../domain/orders';
 import {getNextStatus, isMoveAllowed} from '../../domain/orderStatus';
 import {useBusinessStore, useServices} from '../../hooks/stores';
+import {useIsNarrow} from '../../hooks/useIsNarrow';
 import {formatTime} from '../../i18n/dates';
 import {createThemedStyles} from '../../theme';
 import {FailedChange, OrderBadges, useOrderBadges} from './OrderRowNotes';
@@ -76,7 +77,7 @@ export const OrderRow = observer(function OrderRow({
   ).get();
   return (
     <CardSegment isFirst={isFirst} isLast={isLast}>
-      {!isFirst && <Divider inset={TEXT_INSET} />}
+      {!isFirst && <Divider inset={list.selection.isActive ? 0 : TEXT_INSET} />}
       {order && (
         <OrderRowBody
           order={order}
@@ -100,6 +101,7 @@ const OrderRowBody = observer(function OrderRowBody({
   const {t} = useTranslation();
   const styles = useStyles();
   const {haptics} = useServices();
+  const isNarrow = useIsNarrow();
   const badges = useOrderBadges(order, changeTime);
   const {selection} = list;
   const isSelected = selection.selectedIds.has(order.id);
@@ -134,11 +136,10 @@ const OrderRowBody = observer(function OrderRowBody({
   ].filter(Boolean);
   const customer = getCustomerLabel(order, t);
   const total = formatMoney(order.total, order.currency);
-  const details = [
-    getOrderLabel(order),
-    t(`common.sources.${order.source}`),
-    formatTime(order.createdAt),
-  ];
+  const source = t(`common.sources.${order.source}`);
+  const details = [getOrderLabel(order), source, formatTime(order.createdAt)];
+  // The tile also shows the source, so a narrow row omits its name and keeps to two lines.
+  const visibleDetails = details.filter(text => !isNarrow || text !== source);
   const status = t(`common.statuses.${order.status}`);
 
   return (
@@ -188,7 +189,9 @@ const OrderRowBody = observer(function OrderRowBody({
               color="textMuted"
               numberOfLines={2}
               style={styles.flexible}>
-              {details.map(text => text.replaceAll(' ', '\u00a0')).join(' · ')}
+              {visibleDetails
+                .map(text => text.replaceAll(' ', '\u00a0'))
+                .join(' · ')}
             </Text>
             <StatusBadge status={order.status} />
           </Row>
@@ -196,7 +199,10 @@ const OrderRowBody = observer(function OrderRowBody({
         </Column>
       </Pressable>
       {order.syncState === 'failed' && (
-        <FailedChange orderId={order.id} style={styles.failure} />
+        <FailedChange
+          orderId={order.id}
+          style={[styles.failure, !isNarrow && styles.indented]}
+        />
       )}
     </SwipeableRow>
   );
@@ -221,7 +227,8 @@ const useStyles = createThemedStyles(({colors}) => ({
   },
   highlighted: {backgroundColor: colors.selectedBackground},
   flexible: {flex: 1},
-  failure: {marginLeft: TEXT_INSET, marginRight: 12, marginBottom: 12},
+  failure: {marginLeft: 12, marginRight: 12, marginBottom: 12},
+  indented: {marginLeft: TEXT_INSET},
   checkbox: {
     alignItems: 'center',
     justifyContent: 'center',

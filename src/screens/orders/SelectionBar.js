@@ -3,6 +3,7 @@ import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {Button, Icon, Row, Text, Touchable} from '../../components';
+import {useIsNarrow} from '../../hooks/useIsNarrow';
 import {CARD_GAP, createThemedStyles, GUTTER} from '../../theme';
 import {ShareSelectionSheet} from './ShareSelectionSheet';
 import {useBulkActions} from './useBulkActions';
@@ -12,6 +13,7 @@ export const SelectionBar = observer(function SelectionBar({selection}) {
   const {t} = useTranslation();
   const styles = useStyles();
   const {bottom} = useSafeAreaInsets();
+  const isNarrow = useIsNarrow();
   const [isSharing, setIsSharing] = useState(false);
   const {
     openCount: count,
@@ -56,7 +58,7 @@ export const SelectionBar = observer(function SelectionBar({selection}) {
       />
       <Button
         isFlexible
-        icon="arrow-right-circle-outline"
+        icon={isNarrow ? undefined : 'arrow-right-circle-outline'}
         label={getAdvanceLabel()}
         isDisabled={count === 0}
         isLoading={advancing.isRunning}

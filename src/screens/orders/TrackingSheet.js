@@ -28,6 +28,7 @@ import {formatMoney} from '../../domain/money';
 import {getOrderLabel} from '../../domain/orders';
 import {useRootStore} from '../../hooks/stores';
 import {useAction} from '../../hooks/useAction';
+import {useIsNarrow} from '../../hooks/useIsNarrow';
 import {useValidatedForm} from '../../hooks/useValidatedForm';
 import {createThemedStyles, radii} from '../../theme';
 import {CourierPicker} from './CourierPicker';
@@ -145,6 +146,7 @@ export function TrackingSheet({order, onSave, onClose}) {
 function OrderSummary({order}) {
   const {t} = useTranslation();
   const styles = useStyles();
+  const isNarrow = useIsNarrow();
   return (
     <Row gap={12} style={styles.summary}>
       <SourceTile source={order.source} />
@@ -156,11 +158,13 @@ function OrderSummary({order}) {
           {getOrderLabel(order)} · {formatMoney(order.total, order.currency)}
         </Text>
       </Column>
-      <Row gap={2}>
-        <StatusBadge status={order.status} />
-        <Icon name="chevron-right" size={16} color="textMuted" />
-        <StatusBadge status="in_transit" />
-      </Row>
+      {!isNarrow && (
+        <Row gap={2}>
+          <StatusBadge status={order.status} />
+          <Icon name="chevron-right" size={16} color="textMuted" />
+          <StatusBadge status="in_transit" />
+        </Row>
+      )}
     </Row>
   );
 }

@@ -2,14 +2,17 @@ import {StyleSheet} from 'react-native';
 import {Card, Column, Gradient, Text} from '../../components';
 import {useTheme} from '../../theme';
 
-// Longer amounts do not fit a small phone at the display size.
-const MAX_DISPLAY_LENGTH = 10;
+const MAX_REGULAR_LENGTH = 10;
+const AMOUNT_VARIANTS = ['display', 'title1', 'title2'];
 
-/** The pale gradient card of the payment screen. */
-export function AmountPanel({style, children}) {
+/** True if the formatted `amount` needs more width than a small phone's layouts leave for it. */
+export const isLongAmount = amount => amount.length > MAX_REGULAR_LENGTH;
+
+/** The pale gradient card of the payment screen. With `isFlexible` it fills the remaining height. */
+export function AmountPanel({isFlexible, style, children}) {
   const {gradients} = useTheme();
   return (
-    <Card padding={0} style={styles.panel}>
+    <Card padding={0} style={[styles.panel, isFlexible && styles.flexible]}>
       <Gradient colors={gradients.amountPanel} />
       <Column style={style}>{children}</Column>
     </Card>
@@ -18,10 +21,10 @@ export function AmountPanel({style, children}) {
 
 /** A formatted amount, as large as fits. */
 export function LargeAmount({isCompact, children}) {
-  const isSmaller = isCompact || children.length > MAX_DISPLAY_LENGTH;
+  const sizeIndex = (isCompact ? 1 : 0) + (isLongAmount(children) ? 1 : 0);
   return (
     <Text
-      variant={isSmaller ? 'title1' : 'display'}
+      variant={AMOUNT_VARIANTS[sizeIndex]}
       align="center"
       numberOfLines={1}
       adjustsFontSizeToFit
@@ -33,5 +36,6 @@ export function LargeAmount({isCompact, children}) {
 
 const styles = StyleSheet.create({
   panel: {flexShrink: 0},
+  flexible: {flexGrow: 1, justifyContent: 'center'},
   amount: {flexShrink: 1},
 });

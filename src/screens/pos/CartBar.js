@@ -15,7 +15,9 @@ import {formatMoney, formatNumber} from '../../domain/money';
 import {getItemName} from '../../domain/orders';
 import {countUnits} from '../../domain/totals';
 import {useBusinessStore} from '../../hooks/stores';
+import {useIsNarrow} from '../../hooks/useIsNarrow';
 import {createThemedStyles, GUTTER, radii} from '../../theme';
+import {isLongAmount} from './AmountPanel';
 import {AnimatedCount} from './AnimatedCount';
 
 const MAX_WARNING_NAME_LENGTH = 40;
@@ -25,6 +27,7 @@ export const CartBar = observer(function CartBar() {
   const styles = useStyles();
   const navigation = useNavigation();
   const {cart} = useBusinessStore();
+  const isNarrow = useIsNarrow();
   if (cart.isEmpty && !cart.saveError) {
     return null;
   }
@@ -39,7 +42,7 @@ export const CartBar = observer(function CartBar() {
   return (
     <Column gap={8} style={styles.panel}>
       <ErrorNotice error={cart.saveError} />
-      {shortage && <ShortageNotice {...shortage} />}
+      {shortage && <ShortageNotice {...shortage} isBrief={isNarrow} />}
       {!cart.isEmpty && (
         <Touchable
           aria-label={label.join(', ')}
@@ -54,7 +57,7 @@ export const CartBar = observer(function CartBar() {
             color="onButton"
             numberOfLines={1}
             style={styles.title}>
-            {t('pos.sell.viewCart')}
+            {!(isNarrow && isLongAmount(total)) && t('pos.sell.viewCart')}
           </Text>
           <Row gap={2}>
             <Text variant="headline" weight="bold" color="onButton" isTabular>
@@ -68,25 +71,28 @@ export const CartBar = observer(function CartBar() {
   );
 });
 
-function ShortageNotice({item, qty, stock}) {
+/** `isBrief` omits the explanation, which would otherwise cover a small phone's products. */
+function ShortageNotice({item, qty, stock, isBrief}) {
   const {t} = useTranslation();
   const characters = [...getItemName(item)];
   const name =
     characters.slice(0, MAX_WARNING_NAME_LENGTH).join('') +
     (characters.length > MAX_WARNING_NAME_LENGTH ? '…' : '');
+  const warning = t(stock > 0 ? 'pos.shortage.low' : 'pos.shortage.soldOut', {
+    name,
+    stock: formatNumber(stock),
+  });
+  const explanation = t('pos.shortage.message', {
+    qty: formatNumber(qty),
+    stock: formatNumber(stock - qty),
+  });
   return (
     <Column aria-live="polite">
       <Notice
         tone="amber"
         icon="alert-outline"
-        title={t(stock > 0 ? 'pos.shortage.low' : 'pos.shortage.soldOut', {
-          name,
-          stock: formatNumber(stock),
-        })}
-        message={t('pos.shortage.message', {
-          qty: formatNumber(qty),
-          stock: formatNumber(stock - qty),
-        })}
+        title={!isBrief && warning}
+        message={isBrief ? warning : explanation}
       />
     </Column>
   );

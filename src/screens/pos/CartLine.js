@@ -12,24 +12,37 @@ import {
 import {formatMoney, formatNumber} from '../../domain/money';
 import {getItemName} from '../../domain/orders';
 import {useBusinessStore} from '../../hooks/stores';
+import {isLongAmount} from './AmountPanel';
+
+const PICTURE_SIZE = 56;
+export const TEXT_INSET = PICTURE_SIZE + 24;
 
 /** `shortageStock` is the variation's stock if the cart holds more than that, otherwise undefined. */
-export const CartLine = observer(function CartLine({item, shortageStock}) {
+export const CartLine = observer(function CartLine({
+  item,
+  hasPicture,
+  shortageStock,
+}) {
   const {t} = useTranslation();
   const {cart} = useBusinessStore();
   const unitPrice = t('pos.cart.each', {
     price: formatMoney(item.unitPrice, cart.currency),
   });
+  const total = formatMoney(item.unitPrice * item.qty, cart.currency);
   return (
     <Column gap={8} style={styles.line}>
       <Row gap={12}>
-        <ProductPicture
-          productId={item.productId}
-          name={item.nameSnapshot}
-          size={64}
-        />
+        {hasPicture && (
+          <ProductPicture
+            productId={item.productId}
+            name={item.nameSnapshot}
+            size={PICTURE_SIZE}
+          />
+        )}
         <Row isFlexible gap={6} style={styles.details}>
-          <Column gap={2} style={styles.texts}>
+          <Column
+            gap={2}
+            style={[styles.texts, isLongAmount(total) && styles.wideTexts]}>
             <Text weight="semibold" numberOfLines={2}>
               {item.nameSnapshot}
             </Text>
@@ -37,7 +50,7 @@ export const CartLine = observer(function CartLine({item, shortageStock}) {
               {[item.variationLabel, unitPrice].filter(Boolean).join(' · ')}
             </Text>
             <Text weight="semibold" isTabular>
-              {formatMoney(item.unitPrice * item.qty, cart.currency)}
+              {total}
             </Text>
           </Column>
           <Stepper
@@ -67,8 +80,9 @@ export const CartLine = observer(function CartLine({item, shortageStock}) {
 });
 
 const styles = StyleSheet.create({
-  line: {paddingHorizontal: 12, paddingVertical: 15},
+  line: {paddingHorizontal: 12, paddingVertical: 14},
   details: {flexWrap: 'wrap'},
-  texts: {flexGrow: 1, flexShrink: 1, flexBasis: 120},
+  texts: {flexGrow: 1, flexShrink: 1, flexBasis: 110},
+  wideTexts: {flexBasis: 170},
   warning: {flex: 1},
 });

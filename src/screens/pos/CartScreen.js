@@ -22,13 +22,15 @@ import {countUnits, findPricingError} from '../../domain/totals';
 import {useBusinessStore} from '../../hooks/stores';
 import {useAction} from '../../hooks/useAction';
 import {useConfirm} from '../../hooks/useConfirm';
-import {CartLine} from './CartLine';
+import {useIsNarrow} from '../../hooks/useIsNarrow';
+import {CartLine, TEXT_INSET} from './CartLine';
 import {DiscountCard} from './DiscountCard';
 
 export const CartScreen = observer(function CartScreen({navigation}) {
   const {t} = useTranslation();
   const {cart} = useBusinessStore();
   const confirm = useConfirm();
+  const isNarrow = useIsNarrow();
   // On a small phone, the keyboard and the totals together would cover the discount field.
   const isKeyboardVisible = useKeyboardState(state => state.isVisible);
   const clearing = useAction(async () => {
@@ -116,9 +118,10 @@ export const CartScreen = observer(function CartScreen({navigation}) {
       <Card padding={0}>
         {items.map((item, index) => (
           <Fragment key={item.id}>
-            {index > 0 && <Divider inset={88} />}
+            {index > 0 && <Divider inset={isNarrow ? 12 : TEXT_INSET} />}
             <CartLine
               item={item}
+              hasPicture={!isNarrow}
               shortageStock={
                 cart.shortages.find(shortage => shortage.item === item)?.stock
               }
@@ -136,7 +139,8 @@ export const CartScreen = observer(function CartScreen({navigation}) {
           }
           title={customer?.name ?? customer?.phone ?? t('pos.customer.add')}
           subtitle={customer?.name && customer.phone}
-          value={!customer && t('pos.customer.optional')}
+          isTitleStrong
+          value={!customer && !isNarrow && t('pos.customer.optional')}
           onPress={() => navigation.navigate('SaleCustomer')}
         />
       </Card>

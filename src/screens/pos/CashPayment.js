@@ -14,7 +14,7 @@ import {applyKeypadKey, listQuickAmounts} from '../../domain/cashEntry';
 import {formatMoney, parseAmount} from '../../domain/money';
 import {useServices} from '../../hooks/stores';
 import {createThemedStyles, MIN_TOUCH_SIZE, radii} from '../../theme';
-import {AmountPanel, LargeAmount} from './AmountPanel';
+import {AmountPanel, isLongAmount, LargeAmount} from './AmountPanel';
 import {Keypad} from './Keypad';
 
 /** `onChangeTendered` receives an amount, or null for the exact total. */
@@ -127,7 +127,10 @@ function ChangeRow({change, currency, isCompact}) {
       <Text weight="semibold" color={tone} style={styles.changeLabel}>
         {label}
       </Text>
-      <Text variant="title2" color={tone} isTabular>
+      <Text
+        variant={isLongAmount(amount) ? 'headline' : 'title2'}
+        color={tone}
+        isTabular>
         {amount}
       </Text>
     </Row>

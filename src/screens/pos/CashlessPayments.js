@@ -22,7 +22,7 @@ export function CardPayment({amount}) {
   const {t} = useTranslation();
   return (
     <>
-      <AmountPanel style={[styles.panel, styles.cardPanel]}>
+      <AmountPanel isFlexible style={[styles.panel, styles.cardPanel]}>
         <IconTile icon="credit-card-wireless-outline" size={88} isRound />
         <AmountDue instruction={t('pos.card.instruction')} amount={amount} />
       </AmountPanel>
@@ -42,7 +42,9 @@ export const QrPayment = observer(function QrPayment({amount, isCompact}) {
   const hasQr = Boolean(business.paymentQrUrl);
   return (
     <>
-      <AmountPanel style={[styles.panel, isCompact && styles.compactPanel]}>
+      <AmountPanel
+        isFlexible
+        style={[styles.panel, isCompact && styles.compactPanel]}>
         <AmountDue
           instruction={t('pos.qr.instruction')}
           amount={amount}
@@ -79,6 +81,6 @@ export const QrPayment = observer(function QrPayment({amount, isCompact}) {
 const styles = StyleSheet.create({
   panel: {alignItems: 'center', gap: 10, padding: 16, paddingTop: 22},
   compactPanel: {gap: 6, paddingTop: 8, paddingBottom: 8},
-  cardPanel: {gap: 20, paddingTop: 44, paddingBottom: 44},
+  cardPanel: {gap: 20, paddingBottom: 22},
   missingQr: {paddingTop: 16, paddingHorizontal: 12},
 });

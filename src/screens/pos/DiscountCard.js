@@ -25,7 +25,7 @@ export const DiscountCard = observer(function DiscountCard() {
     <Card padding={12} gap={12}>
       <Row gap={12} style={styles.heading}>
         <IconTile icon="sale-outline" tone="green" size={36} />
-        <Text style={styles.title} color="textStrong">
+        <Text weight="semibold" style={styles.title}>
           {t('common.totals.discount')}
         </Text>
         <SegmentedControl

@@ -8,6 +8,7 @@ import {formatMoney, formatNumber} from '../../domain/money';
 import {getPriceRange, getStockLevel} from '../../domain/products';
 import {useBusinessStore} from '../../hooks/stores';
 import {createThemedStyles, radii} from '../../theme';
+import {isLongAmount} from './AmountPanel';
 import {AnimatedCount} from './AnimatedCount';
 import {STOCK_COLORS} from './stockColors';
 
@@ -68,7 +69,11 @@ export const ProductTile = observer(function ProductTile({product, onSelect}) {
         <Text variant="small" weight="semibold" numberOfLines={2}>
           {product.name}
         </Text>
-        <Text variant="small" color="textMuted" isTabular>
+        <Text
+          variant={isLongAmount(price) ? 'micro' : 'small'}
+          color="textMuted"
+          numberOfLines={pricePrefix ? 2 : 1}
+          adjustsFontSizeToFit>
           <Text variant="micro" color="textMuted">
             {pricePrefix}
           </Text>
@@ -114,7 +119,7 @@ const useStyles = createThemedStyles(({colors, tones, shadows}) => ({
     boxShadow: `inset 0 0 0 1px ${tones.amber.text}`,
   },
   picture: {width: '100%', height: PICTURE_HEIGHT, borderRadius: radii.field},
-  texts: {paddingLeft: 4, paddingTop: 7, paddingBottom: 6},
+  texts: {paddingLeft: 4, paddingRight: 2, paddingTop: 7, paddingBottom: 6},
   badges: {
     position: 'absolute',
     top: 7,

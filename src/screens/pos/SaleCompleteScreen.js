@@ -57,6 +57,7 @@ export const SaleCompleteScreen = observer(function SaleCompleteScreen({
                 icon="share-variant-outline"
                 label={t('pos.complete.share')}
                 onPress={() => shareReceiptText(order)}
+                style={styles.receiptAction}
               />
               <Button
                 isFlexible
@@ -64,6 +65,7 @@ export const SaleCompleteScreen = observer(function SaleCompleteScreen({
                 icon="printer-outline"
                 label={t('pos.complete.print')}
                 onPress={() => shareReceiptPdf(order)}
+                style={styles.receiptAction}
               />
             </Row>
           )}
@@ -166,5 +168,6 @@ const useStyles = createThemedStyles(({colors}) => ({
     borderRadius: 34,
     backgroundColor: colors.success,
   },
+  receiptAction: {paddingHorizontal: 4},
   receiptActions: {alignItems: 'stretch'},
 }));

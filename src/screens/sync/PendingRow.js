@@ -3,6 +3,7 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 import {Badge, CardSegment, Divider, Text} from '../../components';
 import {useBusinessStore} from '../../hooks/stores';
+import {useIsNarrow} from '../../hooks/useIsNarrow';
 import {isPhotoEntry} from '../../services/sync/entryRequests';
 import {CARD_GAP} from '../../theme';
 import {EntrySummary} from './EntrySummary';
@@ -26,6 +27,7 @@ export const PendingRow = observer(function PendingRow({
 }) {
   const {t} = useTranslation();
   const {entriesByOrderId} = useBusinessStore().sync.outbox;
+  const isNarrow = useIsNarrow();
   const isBlocked = entriesByOrderId
     .get(entry.orderId)
     ?.some(otherEntry => isBlockedBy(entry, otherEntry));
@@ -38,7 +40,12 @@ export const PendingRow = observer(function PendingRow({
       <EntrySummary
         entry={entry}
         badge={
-          <Badge icon="cloud-upload-outline" label={t('common.pendingSync')} />
+          !isNarrow && (
+            <Badge
+              icon="cloud-upload-outline"
+              label={t('common.pendingSync')}
+            />
+          )
         }
         style={styles.summary}
       />
