@@ -1,5 +1,6 @@
 // Form field schemas. Each error code has its text under `validation` in the translations.
 import Joi from 'joi';
+import {normalizeTrackingNumber} from './couriers';
 import {MAX_CODE_LENGTH, MAX_LONG_TEXT_LENGTH, MAX_NAME_LENGTH} from './limits';
 import {parseAmount} from './money';
 
@@ -24,3 +25,9 @@ export const amountField = Joi.string()
 export function makeOptional(field, blankValue = null) {
   return field.empty('').default(blankValue);
 }
+
+/** The length is checked last, because upper-casing can lengthen text. */
+export const trackingNumberField = Joi.string()
+  .trim()
+  .custom(normalizeTrackingNumber)
+  .max(MAX_CODE_LENGTH);

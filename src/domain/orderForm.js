@@ -1,16 +1,13 @@
 // The order form's values hold amounts as typed text. `buildOrderSchema` converts them.
 import Joi from 'joi';
-import {
-  isSelfDelivery,
-  normalizeTrackingNumber,
-  SELF_DELIVERY_COURIERS,
-} from './couriers';
+import {isSelfDelivery, SELF_DELIVERY_COURIERS} from './couriers';
 import {
   amountField,
   codeField,
   longTextField,
   makeOptional,
   nameField,
+  trackingNumberField,
 } from './fields';
 import {MAX_LINE_COUNT} from './limits';
 import {formatAmountInput, parseAmount} from './money';
@@ -90,7 +87,7 @@ function allowStoredValue(field, storedValue) {
 /** `order` is the order being edited, or undefined for a new one. */
 export function buildOrderSchema(order) {
   const trackingField = allowStoredValue(
-    codeField.custom(normalizeTrackingNumber),
+    trackingNumberField,
     order?.shipment?.trackingNumber,
   );
   const pricingFields = {

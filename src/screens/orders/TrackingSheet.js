@@ -19,11 +19,10 @@ import {
 } from '../../components';
 import {
   isSelfDelivery,
-  normalizeTrackingNumber,
   SELF_DELIVERY_COURIERS,
   suggestCourier,
 } from '../../domain/couriers';
-import {codeField} from '../../domain/fields';
+import {trackingNumberField} from '../../domain/fields';
 import {formatMoney} from '../../domain/money';
 import {getOrderLabel} from '../../domain/orders';
 import {useRootStore} from '../../hooks/stores';
@@ -39,7 +38,7 @@ const shipmentSchema = Joi.object({
   trackingNumber: Joi.when('courier', {
     is: Joi.valid(...SELF_DELIVERY_COURIERS).required(),
     then: Joi.any().strip(),
-    otherwise: codeField.custom(normalizeTrackingNumber),
+    otherwise: trackingNumberField,
   }),
 });
 
