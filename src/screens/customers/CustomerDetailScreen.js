@@ -19,7 +19,7 @@ import {
 import {getOrderPhoneE164} from '../../domain/customers';
 import {useBusinessStore} from '../../hooks/stores';
 import {useRemoteResource} from '../../hooks/useRemoteResource';
-import {getCustomer} from '../../services/api/customers';
+import {getCustomer, listCustomerOrders} from '../../services/api/customers';
 import {CARD_GAP, GUTTER} from '../../theme';
 import {ContactCard} from './ContactCard';
 import {HistoryRow} from './HistoryRow';
@@ -42,8 +42,12 @@ export const CustomerDetailScreen = observer(function CustomerDetailScreen({
   );
   const pages = usePagedResource(
     useCallback(
-      cursor => orders.fetchPage({customerPhoneE164: phoneE164, cursor}),
-      [orders, phoneE164],
+      async cursor => {
+        const page = await listCustomerOrders(orders.client, id, {cursor});
+        orders.cache.merge(page.items);
+        return page;
+      },
+      [orders, id],
     ),
   );
   const refreshControl = useRefreshControl(() =>

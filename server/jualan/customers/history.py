@@ -1,0 +1,28 @@
+"""A customer's orders, addressed by the customer's id so that no URL holds a phone number."""
+
+from typing import Annotated
+from uuid import UUID
+
+from fastapi import APIRouter, Query
+
+from jualan.auth.dependencies import CurrentOwner
+from jualan.customers.queries import get_customer
+from jualan.database import open_read_session
+from jualan.orders.queries import list_orders
+from jualan.orders.schemas import MAX_PAGE_SIZE, OrderListQuery, OrderPage
+
+router = APIRouter(prefix="/customers", tags=["customers"])
+
+
+@router.get("/{customer_id}/orders")
+def list_customer_orders(
+    owner: CurrentOwner,
+    customer_id: UUID,
+    cursor: str | None = None,
+    limit: Annotated[int, Query(ge=1, le=MAX_PAGE_SIZE)] = 50,
+) -> OrderPage:
+    """Return the customer's orders, newest first."""
+    with open_read_session() as session:
+        customer = get_customer(session, owner.business_id, customer_id)
+        query = OrderListQuery(customer_phone_e164=customer.phone_e164, cursor=cursor, limit=limit)
+        return list_orders(session, owner.business_id, query)
