@@ -16,6 +16,9 @@ from jualan.schemas import Schema
 
 logger = logging.getLogger(__name__)
 
+# A body can hold many thousands of invalid values, and the response must not grow with them.
+MAX_REPORTED_FIELD_COUNT = 50
+
 
 class ErrorResponse(Schema):
     code: str
@@ -88,7 +91,7 @@ def register_error_handlers(app: FastAPI) -> None:
     async def handle_validation_error(_: Request, error: RequestValidationError) -> JSONResponse:
         fields = {
             ".".join(map(str, detail["loc"][1:] or detail["loc"])): detail["msg"]
-            for detail in error.errors()
+            for detail in error.errors()[:MAX_REPORTED_FIELD_COUNT]
         }
         message = "; ".join(f"{field_name}: {reason}" for field_name, reason in fields.items())
         body = ErrorResponse(code=InvalidFieldError.code, message=message, fields=fields)

@@ -33,6 +33,11 @@ class ImageTooLargeError(ApiError):
     status_code = 413
     code = "image_too_large"
 
+    def __init__(self) -> None:
+        super().__init__(
+            f"file exceeds {MAX_IMAGE_BYTES} bytes, or {MAX_IMAGE_SIDE} pixels in width or height."
+        )
+
 
 def rotate_upright(image: Image.Image) -> Image.Image:
     method = TRANSPOSE_BY_ORIENTATION.get(image.getexif().get(ExifTags.Base.Orientation, 1))
@@ -42,13 +47,15 @@ def rotate_upright(image: Image.Image) -> Image.Image:
 def read_image(upload: UploadFile) -> Image.Image:
     """Return the upload as an upright RGB image. The limits are checked before decoding."""
     if (upload.size or 0) > MAX_IMAGE_BYTES:
-        raise ImageTooLargeError(f"file exceeds {MAX_IMAGE_BYTES} bytes.")
+        raise ImageTooLargeError
     try:
         image = Image.open(upload.file, formats=["JPEG", "PNG", "WEBP"])
         if max(image.size) > MAX_IMAGE_SIDE:
-            raise ImageTooLargeError(f"file exceeds {MAX_IMAGE_SIDE} pixels in width or height.")
+            raise ImageTooLargeError
         upright_image = rotate_upright(image).convert("RGBA")
-    except (OSError, SyntaxError, ValueError, Image.DecompressionBombError) as error:
+    except Image.DecompressionBombError as error:
+        raise ImageTooLargeError from error
+    except (OSError, SyntaxError, ValueError) as error:
         raise InvalidImageError("file is not a JPEG, PNG or WebP image.") from error
     opaque_image = Image.new("RGB", upright_image.size, "white")
     opaque_image.paste(upright_image, mask=upright_image)

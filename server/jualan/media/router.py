@@ -17,5 +17,4 @@ def get_media(
     path = get_media_directory(member.business_id) / file_name
     if not path.is_file():
         raise NotFoundError(f"Media file {file_name} does not exist.")
-    # The app keeps its own copy, and no shared cache may keep one.
-    return FileResponse(path, headers={"Cache-Control": "no-store"})
+    return FileResponse(path)

@@ -1,8 +1,8 @@
-"""Refuses an oversized body. FastAPI reads a whole body before it authenticates the caller."""
+"""Refuses an oversized body or socket message, either of which is read before authentication."""
 
 from typing import Annotated
 
-from fastapi import Depends, HTTPException, Request
+from fastapi import Depends, HTTPException, Request, status
 from starlette.datastructures import Headers
 from starlette.types import ASGIApp, Message, Receive, Scope, Send
 
@@ -13,6 +13,8 @@ MAX_BODY_BYTES = MEBIBYTE
 # These leave room for the form around a file, so that the endpoint can name the file's own limit.
 MAX_IMAGE_FORM_BYTES = 2 * MEBIBYTE
 MAX_IMPORT_FORM_BYTES = 11 * MEBIBYTE
+# A client sends only its token. uvicorn buffers a message up to its own `--ws-max-size` first.
+MAX_SOCKET_MESSAGE_LENGTH = 4096
 
 
 class BodyTooLargeError(HTTPException):
@@ -29,11 +31,24 @@ def get_body_limit(path: str, headers: Headers) -> int:
     return MAX_IMAGE_FORM_BYTES if is_form else MAX_BODY_BYTES
 
 
+def limit_socket_messages(receive: Receive, send: Send) -> Receive:
+    async def receive_within_limit() -> Message:
+        message = await receive()
+        if len(message.get("text") or message.get("bytes") or "") <= MAX_SOCKET_MESSAGE_LENGTH:
+            return message
+        await send({"type": "websocket.close", "code": status.WS_1009_MESSAGE_TOO_BIG})
+        return {"type": "websocket.disconnect", "code": status.WS_1009_MESSAGE_TOO_BIG}
+
+    return receive_within_limit
+
+
 class BodyLimitMiddleware:
     def __init__(self, app: ASGIApp) -> None:
         self.app = app
 
     async def __call__(self, scope: Scope, receive: Receive, send: Send) -> None:
+        if scope["type"] == "websocket":
+            receive = limit_socket_messages(receive, send)
         if scope["type"] != "http":
             await self.app(scope, receive, send)
             return

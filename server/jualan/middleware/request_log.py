@@ -1,4 +1,4 @@
-"""Gives each request an id and one log line."""
+"""Gives each request an id, one log line and the default response headers."""
 
 import logging
 import time
@@ -10,6 +10,9 @@ from starlette.types import ASGIApp, Message, Receive, Scope, Send
 from jualan.logs import request_id
 
 logger = logging.getLogger("jualan.requests")
+
+# Without no-store, iOS writes responses to its URL cache on disk, where they outlast a sign-out.
+DEFAULT_HEADERS = {"Cache-Control": "no-store", "X-Content-Type-Options": "nosniff"}
 
 
 class RequestLogMiddleware:
@@ -27,15 +30,15 @@ class RequestLogMiddleware:
         started_at = time.perf_counter()
         status = 500
 
-        async def send_with_request_id(message: Message) -> None:
+        async def send_with_headers(message: Message) -> None:
             nonlocal status
             if message["type"] == "http.response.start":
                 status = message["status"]
-                MutableHeaders(scope=message)["X-Request-Id"] = current_id
+                MutableHeaders(scope=message).update(DEFAULT_HEADERS | {"X-Request-Id": current_id})
             await send(message)
 
         try:
-            await self.app(scope, receive, send_with_request_id)
+            await self.app(scope, receive, send_with_headers)
         finally:
             # The route's template, never the path or query, which can hold a name or a phone.
             fields = {

@@ -1,13 +1,14 @@
 from datetime import datetime
-from typing import Self
+from typing import Any, Self
 from uuid import UUID
 
-from pydantic import Field, model_validator
+from pydantic import Field, field_validator, model_validator
 
 from jualan.schemas import Code, LongText, OptionalCode, Schema
 from jualan.shipments.models import CourierErrorCode, CourierProvider, ShipmentStatus
 
 SELF_DELIVERY_COURIERS = ("pickup", "own_delivery")
+MAX_CREDENTIAL_COUNT = 20
 
 
 class ShipmentWrite(Schema):
@@ -40,6 +41,14 @@ class ShipmentPublic(Schema):
 
 class CourierCredentialsWrite(Schema):
     credentials: dict[Code, LongText] = Field(description="A value for each name in `fields`.")
+
+    # Pydantic checks a dict's `max_length` only after it has validated every entry.
+    @field_validator("credentials", mode="before")
+    @classmethod
+    def limit_credential_count(cls, credentials: Any) -> Any:
+        if isinstance(credentials, dict) and len(credentials) > MAX_CREDENTIAL_COUNT:
+            raise ValueError(f"must have at most {MAX_CREDENTIAL_COUNT} entries")
+        return credentials
 
 
 class CredentialFieldPublic(Schema):
