@@ -7,6 +7,7 @@ dependency commits after the response is sent, and deadlocks the thread pool und
 from collections.abc import Iterator
 from contextlib import contextmanager
 from functools import cache
+from typing import Any
 
 from sqlalchemy import Engine, make_url
 from sqlmodel import Session, create_engine
@@ -15,6 +16,13 @@ from jualan.config import get_settings
 
 POOL_SIZE = 10
 LOCK_TIMEOUT = "20s"
+# libpq's defaults take minutes to give up on an unreachable host, and hours to notice a lost one.
+CONNECTION_OPTIONS: dict[str, Any] = {
+    "connect_timeout": 10,
+    "keepalives_idle": 30,
+    "keepalives_interval": 10,
+    "keepalives_count": 3,
+}
 
 
 @cache
@@ -24,7 +32,10 @@ def get_engine() -> Engine:
         pool_size=POOL_SIZE,
         max_overflow=0,
         hide_parameters=True,
-        connect_args={"options": f"-c timezone=UTC -c lock_timeout={LOCK_TIMEOUT}"},
+        connect_args={
+            "options": f"-c timezone=UTC -c lock_timeout={LOCK_TIMEOUT}",
+            **CONNECTION_OPTIONS,
+        },
     )
 
 

@@ -44,6 +44,10 @@ def configure_logging() -> None:
     handler = logging.StreamHandler()
     handler.setFormatter(JsonFormatter())
     logging.basicConfig(level=get_settings().log_level, handlers=[handler])
+    logging.captureWarnings(True)
+    # At INFO, Celery logs three lines for each run of a task, some of which run every 3 seconds.
+    for logger_name in ("celery.app.trace", "celery.beat", "celery.worker.strategy"):
+        logging.getLogger(logger_name).setLevel(logging.WARNING)
     uvicorn_logger = logging.getLogger("uvicorn")
     uvicorn_logger.handlers.clear()
     uvicorn_logger.propagate = True

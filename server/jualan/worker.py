@@ -14,7 +14,12 @@ celery_app.conf.update(
     broker_url=get_settings().redis_url,
     broker_connection_max_retries=None,
     broker_connection_retry_on_startup=True,
+    # With emulation, kombu 5.7 ends a worker that holds prefetched messages when Redis disconnects.
+    # A lost message loses no work.
+    broker_transport_options={"ack_emulation": False},
     task_ignore_result=True,
+    # Unset, it logs a deprecation warning whenever Redis disconnects.
+    worker_cancel_long_running_tasks_on_connection_loss=True,
     include=[
         "jualan.account.tasks",
         "jualan.auth.tasks",

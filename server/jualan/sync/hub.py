@@ -10,6 +10,7 @@ from uuid import UUID
 import psycopg
 from pydantic import ValidationError
 
+from jualan.database import CONNECTION_OPTIONS, get_engine
 from jualan.sync.events import NOTIFY_CHANNEL, Event
 
 logger = logging.getLogger(__name__)
@@ -46,12 +47,17 @@ class EventHub:
         while True:
             try:
                 await self.forward_notifications(database_url)
-            except psycopg.OperationalError as error:
+            except psycopg.Error as error:
                 logger.warning("Event listener disconnected: %s", error)
+                # The pooled connections are probably dead too, and would fail the next request.
+                # Dropping them here spares every checkout the round trip of `pool_pre_ping`.
+                get_engine().dispose()
                 await asyncio.sleep(RECONNECT_DELAY_SECONDS)
 
     async def forward_notifications(self, database_url: str) -> None:
-        connection = await psycopg.AsyncConnection.connect(database_url, autocommit=True)
+        connection = await psycopg.AsyncConnection.connect(
+            database_url, autocommit=True, **CONNECTION_OPTIONS
+        )
         async with connection:
             await connection.execute(f"LISTEN {NOTIFY_CHANNEL}")
             # Events sent while the listener was disconnected are gone; a heartbeat covers them.
