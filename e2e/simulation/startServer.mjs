@@ -62,7 +62,8 @@ export default async function startServer() {
   try {
     execFileSync(PYTHON_PATH, ['-m', 'alembic', 'upgrade', 'head'], options);
     const port = await getPort();
-    const args = `-m uvicorn jualan.main:app --host 127.0.0.1 --port ${port} --log-level warning --timeout-keep-alive 60`;
+    // On a busy machine, the default health check of 5 seconds kills working workers.
+    const args = `-m uvicorn jualan.main:app --host 127.0.0.1 --port ${port} --log-level warning --timeout-keep-alive 60 --timeout-worker-healthcheck 120`;
     server = spawn(PYTHON_PATH, args.split(' '), options);
     exit = once(server, 'exit');
     process.env.SIMULATION_API_URL = `http://127.0.0.1:${port}`;
