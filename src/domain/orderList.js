@@ -1,4 +1,5 @@
 import {isUnpaid} from './orders';
+import {memoizeByRow} from './rows';
 import {getLocalDate} from './time';
 
 export const STATUS_TABS = [
@@ -39,15 +40,7 @@ export function countByTab(groups) {
   return counts;
 }
 
-// Rows are immutable, and the list is regrouped on every change.
-const localDatesByOrder = new WeakMap();
-
-function getOrderDate(order) {
-  if (!localDatesByOrder.has(order)) {
-    localDatesByOrder.set(order, getLocalDate(order.createdAt));
-  }
-  return localDatesByOrder.get(order);
-}
+const getOrderDate = memoizeByRow(order => getLocalDate(order.createdAt));
 
 /**
  * Returns the list's items: a heading for each local day, then its orders.

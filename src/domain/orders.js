@@ -1,4 +1,5 @@
 import {VOID_STATUSES} from './orderStatus';
+import {memoizeByRow} from './rows';
 
 const SHORT_REFERENCE_LENGTH = 8;
 
@@ -35,10 +36,15 @@ export function getStockHoldingItems(order) {
   return isHoldingStock ? order.items : [];
 }
 
-/** Sorts as `GET /orders` does. */
+export const getCreationTime = memoizeByRow(order =>
+  Date.parse(order.createdAt),
+);
+
+/** Compares as `GET /orders` sorts. */
+export function compareNewestFirst(a, b) {
+  return getCreationTime(b) - getCreationTime(a) || b.number - a.number;
+}
+
 export function sortNewestFirst(orders) {
-  return orders
-    .map(order => ({order, time: Date.parse(order.createdAt)}))
-    .sort((a, b) => b.time - a.time || b.order.number - a.order.number)
-    .map(({order}) => order);
+  return [...orders].sort(compareNewestFirst);
 }

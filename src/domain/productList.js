@@ -12,17 +12,19 @@ function getLowestStock(product, getStock) {
 }
 
 const SORT_KEY_GETTERS = {
-  name: () => 0,
   recent: product => -Date.parse(product.updatedAt),
   lowestStock: getLowestStock,
   lowestPrice: product => getPriceRange(product).min,
   highestPrice: product => -getPriceRange(product).min,
 };
 
-export const SORT_ORDERS = Object.keys(SORT_KEY_GETTERS);
+export const SORT_ORDERS = ['name', ...Object.keys(SORT_KEY_GETTERS)];
 
 /** `products` must be in name order, which breaks ties. */
 export function sortProducts(products, sortOrder, getStock) {
+  if (sortOrder === 'name') {
+    return products;
+  }
   const getKey = SORT_KEY_GETTERS[sortOrder];
   return products
     .map((product, index) => ({product, index, key: getKey(product, getStock)}))

@@ -1,4 +1,5 @@
 import {getNationalDigits, getPhoneQueryDigits} from './phones';
+import {memoizeByRow} from './rows';
 
 /** Removes case and accents. The server's `fold_text` gives the same result. */
 export function foldText(text) {
@@ -6,17 +7,6 @@ export function foldText(text) {
     .normalize('NFKD')
     .replace(/[\u0300-\u036f]/g, '')
     .toLowerCase();
-}
-
-/** Rows are immutable, so a value derived from one is computed once. */
-function memoizeByRow(derive) {
-  const values = new WeakMap();
-  return row => {
-    if (!values.has(row)) {
-      values.set(row, derive(row));
-    }
-    return values.get(row);
-  };
 }
 
 function foldTexts(texts) {
@@ -35,7 +25,7 @@ const getOrderSearchKeys = memoizeByRow(order => ({
 }));
 
 /** Starts with the folded name, so it also serves as the product's sort key. */
-export const getProductSearchText = memoizeByRow(product =>
+const getProductSearchText = memoizeByRow(product =>
   foldTexts([
     product.name,
     product.sku,
@@ -47,6 +37,12 @@ export const getProductSearchText = memoizeByRow(product =>
     ]),
   ]),
 );
+
+export function compareProductNames(a, b) {
+  const aText = getProductSearchText(a);
+  const bText = getProductSearchText(b);
+  return aText < bText ? -1 : Number(aText > bText);
+}
 
 /** Matches as `GET /orders?q=` does. */
 export function searchOrders(orders, query) {
@@ -66,10 +62,9 @@ export function searchOrders(orders, query) {
 /** Keeps the products whose name, SKUs, barcodes and options contain every word of `query`. */
 export function searchProducts(products, query) {
   const words = foldText(query).split(/\s+/).filter(Boolean);
-  if (words.length === 0) {
-    return products;
-  }
-  return products.filter(product =>
-    words.every(word => getProductSearchText(product).includes(word)),
+  return words.reduce(
+    (matches, word) =>
+      matches.filter(product => getProductSearchText(product).includes(word)),
+    products,
   );
 }

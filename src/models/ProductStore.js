@@ -1,13 +1,16 @@
-import {computed, makeObservable} from 'mobx';
+import {compareShallow, computed, makeObservable} from 'mobx';
 import {getStockHoldingItems, getStockVariationId} from '../domain/orders';
 import {getStockLevel} from '../domain/products';
-import {getProductSearchText} from '../domain/search';
+import {createIncrementalSorter} from '../domain/rows';
+import {compareProductNames} from '../domain/search';
 import * as productsApi from '../services/api/products';
 
 const LOW_STOCK_LEVELS = ['low', 'soldOut', 'negative'];
 
 /** The cached catalogue. Reading works offline; writing needs the server. */
 export class ProductStore {
+  sortByName = createIncrementalSorter(compareProductNames);
+
   constructor(businessStore) {
     this.client = businessStore.client;
     this.orders = businessStore.orders;
@@ -15,19 +18,16 @@ export class ProductStore {
     makeObservable(this, {
       list: computed,
       sellable: computed,
-      lowStock: computed,
+      lowStock: computed({equals: compareShallow}),
       pendingStockChanges: computed,
     });
   }
 
   /** Every product that is not deleted, by name. */
   get list() {
-    return this.cache
-      .listRows()
-      .filter(product => !product.isDeleted)
-      .map(product => ({product, key: getProductSearchText(product)}))
-      .sort((a, b) => (a.key < b.key ? -1 : Number(a.key > b.key)))
-      .map(({product}) => product);
+    return this.sortByName(
+      this.cache.listRows().filter(product => !product.isDeleted),
+    );
   }
 
   get sellable() {

@@ -1,6 +1,5 @@
-import {compareStructural, computed} from 'mobx';
 import {observer} from 'mobx-react-lite';
-import {useMemo} from 'react';
+import {useCallback} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {Pressable} from 'react-native-gesture-handler';
@@ -18,6 +17,7 @@ import {formatMoney} from '../../domain/money';
 import {getOrderLabel} from '../../domain/orders';
 import {getNextStatus, isMoveAllowed} from '../../domain/orderStatus';
 import {useBusinessStore, useServices} from '../../hooks/stores';
+import {useComputed} from '../../hooks/useComputed';
 import {useIsNarrow} from '../../hooks/useIsNarrow';
 import {formatTime} from '../../i18n/dates';
 import {createThemedStyles} from '../../theme';
@@ -62,19 +62,17 @@ export const OrderRow = observer(function OrderRow({
   handlersRef,
 }) {
   const {orders, sync} = useBusinessStore();
-  // Every outbox change rebuilds all pending orders; only a row whose values differ renders again.
-  const {order, changeTime, isSwiped} = useMemo(
-    () =>
-      computed(
-        () => ({
-          order: orders.get(orderId),
-          changeTime: sync.outbox.entriesByOrderId.get(orderId)?.[0].createdAt,
-          isSwiped: list.swipedOrderId === orderId,
-        }),
-        {equals: compareStructural},
-      ),
-    [list, orderId, orders, sync],
-  ).get();
+  // Every outbox change notifies every row; only a row whose values differ renders again.
+  const {order, changeTime, isSwiped} = useComputed(
+    useCallback(
+      () => ({
+        order: orders.get(orderId),
+        changeTime: sync.outbox.entriesByOrderId.get(orderId)?.[0].createdAt,
+        isSwiped: list.swipedOrderId === orderId,
+      }),
+      [list, orderId, orders, sync],
+    ),
+  );
   return (
     <CardSegment isFirst={isFirst} isLast={isLast}>
       {!isFirst && <Divider inset={list.selection.isActive ? 0 : TEXT_INSET} />}

@@ -1,12 +1,12 @@
-import {computed} from 'mobx';
 import {observer} from 'mobx-react-lite';
-import {useMemo} from 'react';
+import {useCallback} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {Column, ProductPicture, Text, Touchable} from '../../components';
 import {formatMoney, formatNumber} from '../../domain/money';
 import {getPriceRange, getStockLevel} from '../../domain/products';
 import {useBusinessStore} from '../../hooks/stores';
+import {useComputed} from '../../hooks/useComputed';
 import {createThemedStyles, radii} from '../../theme';
 import {isLongAmount} from './AmountPanel';
 import {AnimatedCount} from './AnimatedCount';
@@ -15,27 +15,27 @@ import {STOCK_COLORS} from './stockColors';
 export const TILE_MARGIN = 5;
 const PICTURE_HEIGHT = 108;
 
-/** Observes through per-product computed values, so that other lines of the cart cause no render. */
-function useCartState(productId) {
-  const {cart} = useBusinessStore();
-  const [qty, hasShortage] = useMemo(
-    () => [
-      computed(() => cart.quantitiesByProductId.get(productId) ?? 0),
-      computed(() =>
-        cart.shortages.some(({item}) => item.productId === productId),
-      ),
-    ],
-    [cart, productId],
+/** A change to another product's stock or cart line causes no render. */
+function useTileState(product) {
+  const {cart, products} = useBusinessStore();
+  return useComputed(
+    useCallback(
+      () => ({
+        qty: cart.quantitiesByProductId.get(product.id) ?? 0,
+        hasShortage: cart.shortages.some(
+          ({item}) => item.productId === product.id,
+        ),
+        stock: products.getTotalStock(product),
+      }),
+      [cart, product, products],
+    ),
   );
-  return {qty: qty.get(), hasShortage: hasShortage.get()};
 }
 
 export const ProductTile = observer(function ProductTile({product, onSelect}) {
   const {t} = useTranslation();
   const styles = useStyles();
-  const {products} = useBusinessStore();
-  const {qty, hasShortage} = useCartState(product.id);
-  const stock = products.getTotalStock(product);
+  const {qty, hasShortage, stock} = useTileState(product);
   const stockLevel = getStockLevel(stock, product.lowStockThreshold);
   const stockText =
     stockLevel in STOCK_COLORS &&

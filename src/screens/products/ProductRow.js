@@ -1,20 +1,35 @@
 import {observer} from 'mobx-react-lite';
+import {useCallback} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Badge, ProductPicture, StockLabel} from '../../components';
 import {formatMoney} from '../../domain/money';
 import {findShortage} from '../../domain/productList';
 import {getPriceRange, hasOptions} from '../../domain/products';
 import {useBusinessStore} from '../../hooks/stores';
+import {useComputed} from '../../hooks/useComputed';
 import {PriceAndStockRow} from './PriceAndStockRow';
 
-export const ProductRow = observer(function ProductRow({product, onPress}) {
-  const {t} = useTranslation();
+/** A change to another product's stock causes no render. */
+function useStock(product) {
   const {products} = useBusinessStore();
+  return useComputed(
+    useCallback(
+      () => ({
+        totalStock: products.getTotalStock(product),
+        // The total can look healthy while one variation has run out.
+        shortage:
+          hasOptions(product) &&
+          findShortage(product, variation => products.getStock(variation)),
+      }),
+      [product, products],
+    ),
+  );
+}
+
+export const ProductRow = observer(function ProductRow({product, onOpen}) {
+  const {t} = useTranslation();
+  const {totalStock, shortage} = useStock(product);
   const {min, max} = getPriceRange(product);
-  // The total can look healthy while one variation has run out.
-  const shortage =
-    hasOptions(product) &&
-    findShortage(product, variation => products.getStock(variation));
   const details = [
     !product.active && t('products.hidden'),
     hasOptions(product)
@@ -42,12 +57,12 @@ export const ProductRow = observer(function ProductRow({product, onPress}) {
           />
         ) : (
           <StockLabel
-            stock={products.getTotalStock(product)}
+            stock={totalStock}
             lowStockThreshold={product.lowStockThreshold}
           />
         )
       }
-      onPress={onPress}
+      onPress={() => onOpen(product)}
     />
   );
 });

@@ -1,6 +1,6 @@
 import {FlashList} from '@shopify/flash-list';
 import {observer} from 'mobx-react-lite';
-import {useState} from 'react';
+import {useCallback, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 import {
@@ -60,9 +60,10 @@ export const ProductsScreen = observer(function ProductsScreen({
   );
   const hasProducts = products.list.length > 0;
 
-  function openProduct(product) {
-    navigation.navigate('ProductDetail', {productId: product.id});
-  }
+  const openProduct = useCallback(
+    product => navigation.navigate('ProductDetail', {productId: product.id}),
+    [navigation],
+  );
 
   function handleScan(code) {
     const match = findByCode(products.list, code);
@@ -151,7 +152,7 @@ export const ProductsScreen = observer(function ProductsScreen({
             isFirst={index === 0}
             isLast={index === visibleProducts.length - 1}>
             {index > 0 && <Divider inset={DIVIDER_INSET} />}
-            <ProductRow product={item} onPress={() => openProduct(item)} />
+            <ProductRow product={item} onOpen={openProduct} />
           </CardSegment>
         )}
         ListEmptyComponent={
