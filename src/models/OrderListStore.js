@@ -13,6 +13,7 @@ import {
   getOrderGroup,
   matchesChips,
 } from '../domain/orderList';
+import {getCreationTime} from '../domain/orders';
 import {CLOSED_STATUSES, OPEN_STATUSES} from '../domain/orderStatus';
 import {searchOrders} from '../domain/search';
 import {CACHED_CLOSED_ORDER_COUNT} from '../services/sync/ChangeFeed';
@@ -126,10 +127,10 @@ export class OrderListStore {
     if (!this.hasMore || this.query || !this.sync.isOnline) {
       return orders;
     }
-    const oldestTime = Date.parse(
-      (this.pager.lastOrder ?? this.cacheBoundary).createdAt,
+    const oldestTime = getCreationTime(
+      this.pager.lastOrder ?? this.cacheBoundary,
     );
-    return orders.filter(({createdAt}) => Date.parse(createdAt) >= oldestTime);
+    return orders.filter(order => getCreationTime(order) >= oldestTime);
   }
 
   get items() {

@@ -1,9 +1,14 @@
-import {computed, makeObservable} from 'mobx';
+import {compareShallow, computed, computedStruct, makeObservable} from 'mobx';
 import {v4 as generateId} from 'uuid';
 import {CodedError} from '../domain/errors';
-import {getStockVariationId, sortNewestFirst} from '../domain/orders';
+import {
+  compareNewestFirst,
+  getStockVariationId,
+  sortNewestFirst,
+} from '../domain/orders';
 import {CLOSED_STATUSES, isMoveAllowed} from '../domain/orderStatus';
 import {applyPendingChanges} from '../domain/pendingChanges';
+import {createIncrementalSorter} from '../domain/rows';
 import {findPricingError} from '../domain/totals';
 import * as ordersApi from '../services/api/orders';
 import {CACHED_CLOSED_ORDER_COUNT} from '../services/sync/ChangeFeed';
@@ -23,6 +28,10 @@ function validatePricing(pricing) {
  * Every write resolves once it is in the outbox; none waits for the network.
  */
 export class OrderStore {
+  sortOrders = createIncrementalSorter(compareNewestFirst);
+  /** `{inputs, order}` by the order's first outbox entry. */
+  predictions = new WeakMap();
+
   constructor(businessStore) {
     this.businessStore = businessStore;
     this.client = businessStore.client;
@@ -33,7 +42,7 @@ export class OrderStore {
     makeObservable(this, {
       pendingOrdersById: computed,
       list: computed,
-      openCounts: computed,
+      openCounts: computedStruct,
     });
   }
 
@@ -41,16 +50,23 @@ export class OrderStore {
   get pendingOrdersById() {
     const ordersById = new Map();
     for (const [orderId, entries] of this.sync.outbox.entriesByOrderId) {
-      const order = applyPendingChanges(
-        this.cache.get(orderId),
-        entries,
-        this.businessStore.user,
-      );
+      const order = this.predictOrder(this.cache.get(orderId), entries);
       if (order) {
         ordersById.set(orderId, order);
       }
     }
     return ordersById;
+  }
+
+  /** Returns the same object while the inputs are the same, so one sent entry rebuilds one order. */
+  predictOrder(serverOrder, entries) {
+    const {user} = this.businessStore;
+    const inputs = [serverOrder, user, ...entries];
+    if (!compareShallow(this.predictions.get(entries[0])?.inputs, inputs)) {
+      const order = applyPendingChanges(serverOrder, entries, user);
+      this.predictions.set(entries[0], {inputs, order});
+    }
+    return this.predictions.get(entries[0]).order;
   }
 
   /** Every order on the phone, newest first. */
@@ -59,7 +75,7 @@ export class OrderStore {
     const syncedOrders = this.cache
       .listRows()
       .filter(({id}) => !pendingOrders.has(id));
-    return sortNewestFirst([...pendingOrders.values(), ...syncedOrders]);
+    return this.sortOrders([...pendingOrders.values(), ...syncedOrders]);
   }
 
   /** These are exact, because every open order is cached. */

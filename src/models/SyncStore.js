@@ -8,8 +8,10 @@ import {RowCache} from '../services/sync/RowCache';
 export const UNDO_DURATION_MS = 5000;
 // An entry normally leaves within this time, and a notice about it would only shift the screen.
 export const SLOW_SYNC_MS = UNDO_DURATION_MS + 3000;
-// Events that arrive within this time cause one request.
-const EVENT_COALESCING_MS = 300;
+// Events cause one request once none has arrived for this time,
+const EVENT_DEBOUNCE_MS = 300;
+// or at this interval while they keep arriving.
+const MAX_EVENT_DELAY_MS = 3000;
 
 /** Connects the outbox, the caches, the change feed and the socket, and decides when each runs. */
 export class SyncStore {
@@ -30,7 +32,7 @@ export class SyncStore {
       outbox: this.outbox,
       orderCache: this.orderCache,
       onEntryConfirmed: entry => {
-        this.feed.task.schedule(EVENT_COALESCING_MS);
+        this.schedulePull();
         return this.deleteEntryFiles([entry]);
       },
     });
@@ -119,6 +121,7 @@ export class SyncStore {
 
   async stop() {
     this.disposers.splice(0).forEach(dispose => dispose());
+    clearTimeout(this.debounceTimer);
     this.holdTimers.forEach(clearTimeout);
     this.holdTimers.clear();
     this.socket.disconnect();
@@ -140,8 +143,15 @@ export class SyncStore {
 
   handleSocketMessage(message) {
     if (message.type !== 'heartbeat' || message.revision !== this.revision) {
-      this.feed.task.schedule(EVENT_COALESCING_MS);
+      this.schedulePull();
     }
+  }
+
+  schedulePull() {
+    const {task} = this.feed;
+    task.schedule(MAX_EVENT_DELAY_MS);
+    clearTimeout(this.debounceTimer);
+    this.debounceTimer = setTimeout(() => task.requestRun(), EVENT_DEBOUNCE_MS);
   }
 
   /** Stores `changes` in the outbox and starts sending them without waiting for the network. */

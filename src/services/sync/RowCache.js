@@ -1,4 +1,4 @@
-import {action, makeObservable, observable} from 'mobx';
+import {action, createAtom, makeObservable, observable} from 'mobx';
 
 // One key per row makes start-up slow, and one key for all rows exceeds Android's value limit.
 const SHARD_COUNT = 64;
@@ -14,6 +14,9 @@ export class RowCache {
     this.storage = storage;
     this.name = name;
     this.rowsById = observable.map(undefined, {deep: false});
+    // The same rows, unobserved: iterating `rowsById` would subscribe to thousands of entries.
+    this.shards = SHARD_INDEXES.map(() => new Map());
+    this.listAtom = createAtom(name);
     this.unsavedShardIndexes = new Set();
     this.staleIds = new Set();
     this.isClosed = false;
@@ -26,7 +29,12 @@ export class RowCache {
   }
 
   listRows() {
-    return [...this.rowsById.values()];
+    this.listAtom.reportObserved();
+    return [].concat(...SHARD_INDEXES.map(index => this.listShardRows(index)));
+  }
+
+  listShardRows(index) {
+    return [...this.shards[index].values()];
   }
 
   /** Resolves with whether every shard could be read. */
@@ -45,7 +53,7 @@ export class RowCache {
       const isStale = this.staleIds.delete(row.id);
       if (isStale || row.revision > (this.get(row.id)?.revision ?? -1)) {
         this.rowsById.set(row.id, row);
-        this.unsavedShardIndexes.add(getShardIndex(row.id));
+        this.markShardChanged(row.id).set(row.id, row);
       }
     }
   }
@@ -53,8 +61,16 @@ export class RowCache {
   remove(ids) {
     for (const id of ids) {
       this.rowsById.delete(id);
-      this.unsavedShardIndexes.add(getShardIndex(id));
+      this.markShardChanged(id).delete(id);
     }
+  }
+
+  /** Returns the shard of `id`. Call it in an action, so that observers run after the change. */
+  markShardChanged(id) {
+    const index = getShardIndex(id);
+    this.unsavedShardIndexes.add(index);
+    this.listAtom.reportChanged();
+    return this.shards[index];
   }
 
   /** Starts a reload. A stale row stays visible, but a row of any revision replaces it. */
@@ -87,13 +103,9 @@ export class RowCache {
     if (shardIndexes.size === 0 || this.isClosed) {
       return;
     }
-    const rowsByShard = new Map([...shardIndexes].map(index => [index, []]));
-    this.rowsById.forEach((row, id) =>
-      rowsByShard.get(getShardIndex(id))?.push(row),
-    );
-    const shards = [...rowsByShard].map(([index, rows]) => [
+    const shards = [...shardIndexes].map(index => [
       this.getShardKey(index),
-      rows,
+      this.listShardRows(index),
     ]);
     this.unsavedShardIndexes = new Set();
     try {
