@@ -38,10 +38,14 @@ const getProductSearchText = memoizeByRow(product =>
   ]),
 );
 
+const compareTexts = (a, b) => (a < b ? -1 : Number(a > b));
+
+/** The id breaks ties, so that a sale never swaps two products of one name. */
 export function compareProductNames(a, b) {
-  const aText = getProductSearchText(a);
-  const bText = getProductSearchText(b);
-  return aText < bText ? -1 : Number(aText > bText);
+  return (
+    compareTexts(getProductSearchText(a), getProductSearchText(b)) ||
+    compareTexts(a.id, b.id)
+  );
 }
 
 /** Matches as `GET /orders?q=` does. */

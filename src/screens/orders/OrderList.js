@@ -5,6 +5,7 @@ import {useCallback, useEffect, useRef, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {SectionTitle, useRefreshControl} from '../../components';
+import {LIST_DRAW_DISTANCE} from '../../components/listDrawDistance';
 import {getLocalDate} from '../../domain/time';
 import {useBusinessStore, useToday} from '../../hooks/stores';
 import {formatDateTime, formatDayHeading, formatTime} from '../../i18n/dates';
@@ -60,6 +61,7 @@ export const OrderList = observer(function OrderList({list, handlersRef}) {
       renderItem={renderItem}
       keyExtractor={getItemKey}
       getItemType={getItemType}
+      drawDistance={LIST_DRAW_DISTANCE}
       // A new order must appear at the top, but must not move the rows of a user who has scrolled.
       maintainVisibleContentPosition={{disabled: !isScrolled}}
       onScroll={({nativeEvent}) =>

@@ -12,6 +12,7 @@ import {
   SkeletonBlock,
   useRefreshControl,
 } from '../../components';
+import {LIST_DRAW_DISTANCE} from '../../components/listDrawDistance';
 import {searchProducts} from '../../domain/search';
 import {useBusinessStore} from '../../hooks/stores';
 import {GUTTER, radii} from '../../theme';
@@ -60,6 +61,7 @@ export const ProductGrid = observer(function ProductGrid({
       data={matches}
       renderItem={renderTile}
       keyExtractor={getProductId}
+      drawDistance={LIST_DRAW_DISTANCE}
       numColumns={columnCount}
       maintainVisibleContentPosition={NO_SCROLL_ANCHORING}
       keyboardShouldPersistTaps="handled"

@@ -1,21 +1,17 @@
-import {FlashList} from '@shopify/flash-list';
 import {observer} from 'mobx-react-lite';
 import {useCallback, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 import {
   AddButton,
-  CardSegment,
   Chip,
   ChipRow,
   Column,
-  Divider,
   Header,
   IconButton,
   Screen,
   SearchField,
   SyncBanner,
-  useRefreshControl,
 } from '../../components';
 import {formatNumber} from '../../domain/money';
 import {hasSoldOutVariation, sortProducts} from '../../domain/productList';
@@ -24,24 +20,19 @@ import {searchProducts} from '../../domain/search';
 import {useBusinessStore} from '../../hooks/stores';
 import {GUTTER} from '../../theme';
 import {EmptyProductList} from './EmptyProductList';
-import {ProductRow} from './ProductRow';
+import {ProductList} from './ProductList';
 import {SortSheet} from './SortSheet';
-
-const DIVIDER_INSET = 76;
-// Anchoring would keep the previous first row in view after a sort or an insertion above it.
-const NO_SCROLL_ANCHOR = {disabled: true};
 
 export const ProductsScreen = observer(function ProductsScreen({
   navigation,
   route,
 }) {
   const {t} = useTranslation();
-  const {products, sync, isOwner} = useBusinessStore();
+  const {products, isOwner} = useBusinessStore();
   const [query, setQuery] = useState('');
   const [unknownCode, setUnknownCode] = useState(null);
   const [sortOrder, setSortOrder] = useState('name');
   const [isSortOpen, setIsSortOpen] = useState(false);
-  const refreshControl = useRefreshControl(() => sync.refresh());
 
   const filter = route.params?.filter ?? 'all';
   const setFilter = name => navigation.setParams({filter: name});
@@ -137,25 +128,12 @@ export const ProductsScreen = observer(function ProductsScreen({
           ))}
         </ChipRow>
       )}
-      <FlashList
+      <ProductList
         // A new key returns the list to its first row.
         key={`${filter}/${sortOrder}`}
-        data={visibleProducts}
-        keyExtractor={product => product.id}
-        maintainVisibleContentPosition={NO_SCROLL_ANCHOR}
-        keyboardShouldPersistTaps="handled"
-        keyboardDismissMode="on-drag"
-        refreshControl={refreshControl}
-        contentContainerStyle={styles.list}
-        renderItem={({item, index}) => (
-          <CardSegment
-            isFirst={index === 0}
-            isLast={index === visibleProducts.length - 1}>
-            {index > 0 && <Divider inset={DIVIDER_INSET} />}
-            <ProductRow product={item} onOpen={openProduct} />
-          </CardSegment>
-        )}
-        ListEmptyComponent={
+        products={visibleProducts}
+        onOpen={openProduct}
+        emptyState={
           <EmptyProductList
             filter={filter}
             query={query.trim()}
@@ -177,5 +155,4 @@ export const ProductsScreen = observer(function ProductsScreen({
 
 const styles = StyleSheet.create({
   controls: {paddingHorizontal: GUTTER, paddingTop: 4, paddingBottom: 6},
-  list: {paddingHorizontal: GUTTER, paddingTop: 6, paddingBottom: GUTTER},
 });
