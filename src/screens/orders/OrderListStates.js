@@ -85,7 +85,8 @@ export const ListFooter = observer(function ListFooter({list}) {
     return null;
   }
   if (isOnline && !list.pager.error) {
-    return list.items.length > 0 ? (
+    // The footer is always mounted, and a skeleton animates even when it is off the screen.
+    return list.pager.isLoading && list.items.length > 0 ? (
       <View style={styles.footer}>
         <ListSkeleton rowCount={1} />
       </View>
