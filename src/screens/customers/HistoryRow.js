@@ -33,7 +33,7 @@ export function HistoryRow({order, onPress}) {
           <Text weight="semibold" numberOfLines={1}>
             {getOrderLabel(order)}
           </Text>
-          <Text variant="small" color="textMuted" numberOfLines={1}>
+          <Text variant="small" color="textMuted" numberOfLines={2}>
             {day} · {source}
           </Text>
         </Column>

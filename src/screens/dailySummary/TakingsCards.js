@@ -146,7 +146,7 @@ function TakingsRow({left, label, countText, amountText, isStacked}) {
           {label}
         </Text>
         {countText && (
-          <Text variant="small" color="textMuted">
+          <Text variant="small" color="textMuted" style={styles.count}>
             {countText}
           </Text>
         )}
@@ -169,5 +169,6 @@ const styles = StyleSheet.create({
     gap: 8,
   },
   label: {flexShrink: 1},
+  count: {flexShrink: 0},
   amount: {minWidth: 84},
 });

@@ -22,15 +22,11 @@ function buildFormValues({openingFloat, countedCash}) {
   };
 }
 
-/**
- * Returns `{openSheet(fieldName), sheet}`; the sheet opens with that field focused.
- * The form outlives the sheet, so dismissing it keeps the typed text.
- */
+/** Returns `{openSheet, sheet}`. The form outlives the sheet, so dismissing it keeps the typed text. */
 export function useCashDrawerSheet({date, currency, drawer, onSummaryChange}) {
   const {t} = useTranslation();
   const {client} = useBusinessStore();
-  // Null while the sheet is closed.
-  const [initialFieldName, setInitialFieldName] = useState(null);
+  const [isOpen, setIsOpen] = useState(false);
   const {control, handleSubmit, reset, setFocus, formState} = useValidatedForm(
     drawerSchema,
     buildFormValues(drawer),
@@ -38,9 +34,9 @@ export function useCashDrawerSheet({date, currency, drawer, onSummaryChange}) {
   const {dirtyFields} = formState;
   const saving = useAction(handleSubmit(saveDrawer), {onError: null});
 
-  function openSheet(fieldName) {
+  function openSheet() {
     reset(buildFormValues(drawer), {keepDirtyValues: true});
-    setInitialFieldName(fieldName);
+    setIsOpen(true);
   }
 
   async function saveDrawer(values) {
@@ -50,7 +46,7 @@ export function useCashDrawerSheet({date, currency, drawer, onSummaryChange}) {
     );
     onSummaryChange(await updateCashDrawer(client, {date, currency}, request));
     reset(buildFormValues(values));
-    setInitialFieldName(null);
+    setIsOpen(false);
   }
 
   const amountProps = {
@@ -59,11 +55,11 @@ export function useCashDrawerSheet({date, currency, drawer, onSummaryChange}) {
     inputMode: 'decimal',
     selectTextOnFocus: true,
   };
-  const sheet = initialFieldName && (
+  const sheet = isOpen && (
     <Sheet
       title={t('dashboard.dailySummary.drawer.title')}
       subtitle={formatDate(date, 'EEEE, d MMMM yyyy')}
-      onClose={() => setInitialFieldName(null)}
+      onClose={() => setIsOpen(false)}
       footer={
         <Button
           label={t('common.save')}
@@ -75,7 +71,6 @@ export function useCashDrawerSheet({date, currency, drawer, onSummaryChange}) {
       <FormField
         {...amountProps}
         name="openingFloat"
-        autoFocus={initialFieldName === 'openingFloat'}
         label={t('dashboard.dailySummary.drawer.openingFloat')}
         hint={t('dashboard.dailySummary.drawer.floatHint')}
         placeholder="0.00"
@@ -85,7 +80,6 @@ export function useCashDrawerSheet({date, currency, drawer, onSummaryChange}) {
       <FormField
         {...amountProps}
         name="countedCash"
-        autoFocus={initialFieldName === 'countedCash'}
         label={t('dashboard.dailySummary.drawer.countedCash')}
         hint={t('dashboard.dailySummary.drawer.countedHint')}
         enterKeyHint="done"

@@ -102,7 +102,7 @@ const ProductForm = observer(function ProductForm({product, barcode, onClose}) {
           />
         </>
       }>
-      <OfflineNotice />
+      {!saving.error && <OfflineNotice />}
       <Card padding={12} gap={8}>
         <PictureField product={product} value={picture} onChange={setPicture} />
         <FormField

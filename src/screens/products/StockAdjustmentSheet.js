@@ -128,7 +128,6 @@ export const StockAdjustmentSheet = observer(function StockAdjustmentSheet({
             control={control}
             name="quantity"
             label={t(`products.stock.quantity.${values.mode}`)}
-            autoFocus
             inputMode="numeric"
             onSubmitEditing={() => saving.run()}
           />

@@ -34,7 +34,6 @@ export function NameSheet({onClose}) {
         control={form.control}
         name="name"
         label={t('auth.signUp.name')}
-        autoFocus
         autoCapitalize="words"
         autoComplete="name"
         enterKeyHint="done"
