@@ -48,7 +48,7 @@ export function CardDivider() {
 const styles = StyleSheet.create({
   header: {padding: PADDING},
   summary: {flexWrap: 'wrap'},
-  texts: {flexGrow: 1, flexShrink: 1, flexBasis: 120},
+  texts: {flexGrow: 1, flexShrink: 1},
   section: {paddingHorizontal: PADDING, paddingBottom: PADDING},
   divider: {paddingHorizontal: PADDING},
 });
