@@ -4,6 +4,7 @@ import {FakeSocket} from '../FakeSocket';
 import {createDeviceStandIns} from '../standIns/deviceStandIns';
 import {FakeSignal} from '../standIns/FakeSignal';
 import {MemoryFiles} from '../standIns/MemoryFiles';
+import {createMemoryKeychain} from '../standIns/memoryKeychain';
 import {MemoryStorage} from '../standIns/MemoryStorage';
 
 export const PICKED_PHOTO = {
@@ -23,19 +24,6 @@ afterEach(() => {
   runningRoots.forEach(root => root.stop());
   runningRoots.clear();
 });
-
-function createMemoryKeychain() {
-  let savedToken = null;
-  return {
-    getToken: async () => savedToken,
-    saveToken: async token => {
-      savedToken = token;
-    },
-    clearToken: async () => {
-      savedToken = null;
-    },
-  };
-}
 
 /** A phone made of stand-ins, talking to `server`. Its storage survives `start` being called again. */
 export function createTestPhone(server = new FakeServer()) {
