@@ -25,5 +25,11 @@ def list_customer_orders(
     """Return the customer's orders, newest first."""
     with open_read_session() as session:
         customer = get_customer(session, owner.business_id, customer_id)
-        query = OrderListQuery(customer_phone_e164=customer.phone_e164, cursor=cursor, limit=limit)
+        query = OrderListQuery(
+            customer_phone_e164=customer.phone_e164,
+            is_unpaid=False,
+            starting_after=None,
+            cursor=cursor,
+            limit=limit,
+        )
         return build_json_response(list_orders(session, owner.business_id, query))
