@@ -33,7 +33,8 @@ def get_engine() -> Engine:
         max_overflow=0,
         hide_parameters=True,
         connect_args={
-            "options": f"-c timezone=UTC -c lock_timeout={LOCK_TIMEOUT}",
+            # JIT compilation takes longer than any of these statements.
+            "options": f"-c timezone=UTC -c jit=off -c lock_timeout={LOCK_TIMEOUT}",
             **CONNECTION_OPTIONS,
         },
     )

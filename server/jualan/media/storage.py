@@ -20,6 +20,14 @@ def get_media_directory(business_id: UUID) -> Path:
     return get_settings().media_directory / str(business_id)
 
 
+def sync_directory(directory: Path) -> None:
+    descriptor = os.open(directory, os.O_RDONLY)
+    try:
+        os.fsync(descriptor)
+    finally:
+        os.close(descriptor)
+
+
 def store_media(business_id: UUID, content: bytes, extension: str) -> str:
     """Write `content` to disk and return its address. Call it before committing the address."""
     path = get_media_directory(business_id) / f"{uuid4().hex}.{extension}"
@@ -29,6 +37,7 @@ def store_media(business_id: UUID, content: bytes, extension: str) -> str:
         file.flush()
         # The phone deletes its copy after the response, so the file must survive a power failure.
         os.fsync(file.fileno())
+    sync_directory(path.parent)
     return f"/media/{path.name}"
 
 
