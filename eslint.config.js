@@ -97,6 +97,11 @@ module.exports = [
           selector: 'Literal[regex.flags=/v/]',
           message: 'Hermes does not support the regular expression flag v.',
         },
+        {
+          selector:
+            'JSXElement[openingElement.name.name!="Text"] > JSXExpressionContainer > Literal[value=" "]',
+          message: 'A string outside <Text> is an error on a phone.',
+        },
       ],
     },
   },

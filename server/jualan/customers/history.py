@@ -26,10 +26,11 @@ def list_customer_orders(
     with open_read_session() as session:
         customer = get_customer(session, owner.business_id, customer_id)
         query = OrderListQuery(
-            customer_phone_e164=customer.phone_e164,
             is_unpaid=False,
             starting_after=None,
             cursor=cursor,
             limit=limit,
         )
-        return build_json_response(list_orders(session, owner.business_id, query))
+        return build_json_response(
+            list_orders(session, owner.business_id, query, customer.phone_e164)
+        )

@@ -21,11 +21,11 @@ def select_list_columns(orders: FromClause) -> list[ColumnElement[Any]]:
     return [select_order_document(orders).label("document"), orders.c.created_at, orders.c.number]
 
 
-def list_orders(session: Session, business_id: UUID, query: OrderListQuery) -> str:
-    """Return the JSON of an `OrderPage`."""
-    parameters = build_parameters(
-        business_id, query, statuses=query.status, phone_e164=query.customer_phone_e164
-    )
+def list_orders(
+    session: Session, business_id: UUID, query: OrderListQuery, phone_e164: str | None = None
+) -> str:
+    """Return the JSON of an `OrderPage`, limited to one customer if `phone_e164` is given."""
+    parameters = build_parameters(business_id, query, statuses=query.status, phone_e164=phone_e164)
     upper_bounds = []
     if query.cursor:
         cursor = OrderCursor.decode(query.cursor)

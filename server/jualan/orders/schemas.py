@@ -102,7 +102,6 @@ class OrderFilter(OrderCriteria):
 
 class OrderListQuery(OrderCriteria):
     status: list[OrderStatus] = []
-    customer_phone_e164: OptionalCode = None
     cursor: str | None = None
     starting_after: UUID | None = Field(
         None, description="Only orders older than this order, which need not match the filter."

@@ -4,7 +4,6 @@ from tests.support.factories import (
     create_order,
     create_sale,
     generate_id,
-    list_orders,
     move_order,
     read_json,
 )
@@ -110,6 +109,6 @@ def test_phone_e164_selects_the_order_history(owner):
     order = create_order(owner, customerPhone=PHONE)
     create_order(owner)
 
-    history = list_orders(owner, customerPhoneE164=get_only_customer(owner)["phoneE164"])
+    history = owner.get(f"/customers/{get_only_customer(owner)['id']}/orders").json()["items"]
 
     assert [entry["id"] for entry in history] == [order["id"]]
