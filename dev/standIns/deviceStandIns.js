@@ -47,7 +47,7 @@ export function createDeviceStandIns() {
     share: {
       shareText: recordCall('shareText'),
       shareFile: recordCall('shareFile'),
- deleteSharedFiles: recordCall('deleteSharedFiles'),
+      deleteSharedFiles: recordCall('deleteSharedFiles'),
     },
     splash: {hide() {}},
   };

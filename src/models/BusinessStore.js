@@ -92,13 +92,20 @@ export class BusinessStore {
 
   async clearCache() {
     this.stop();
-    await Promise.all([this.cacheStorage.clear(), this.media.clear(), this.deleteExportedFiles()]);
+    await Promise.all([
+      this.cacheStorage.clear(),
+      this.media.clear(),
+      this.deleteExportedFiles(),
+    ]);
   }
 
   /** Exports and receipts hold customer details. A file that cannot be deleted is tried next time. */
   async deleteExportedFiles() {
     const {files, share} = this.root.services;
-    await Promise.allSettled([files.deleteDirectory(EXPORT_DIRECTORY), share.deleteSharedFiles()]);
+    await Promise.allSettled([
+      files.deleteDirectory(EXPORT_DIRECTORY),
+      share.deleteSharedFiles(),
+    ]);
   }
 
   setProfile({user, member, business}) {
