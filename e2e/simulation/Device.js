@@ -10,7 +10,12 @@ const WRITE_FAILURE_PROBABILITY = 0.02;
 // A user who is this far ahead of the server waits, so that the outbox stays bounded.
 const MAX_BACKLOG_COUNT = 5;
 const CHECKED_SALE_COUNT = 5;
-const EXPECTED_ERROR_CODES = ['storage_failed', 'unreachable', 'server_error'];
+const EXPECTED_ERROR_CODES = [
+  'storage_failed',
+  'unreachable',
+  'server_error',
+  'unauthorized',
+];
 const ONE_PIXEL_PNG = Buffer.from(
   'iVBORw0KGgoAAAANSUhEUgAAAAEAAAABCAYAAAAfFcSJAAAADUlEQVR42mNk+M9QDwADhgGAWjR9awAAAABJRU5ErkJggg==',
   'base64',

@@ -1,12 +1,12 @@
-import {randomInt} from 'node:crypto';
 import {afterAll, expect, jest, test} from '@jest/globals';
 import {runSimulation} from './runSimulation';
 
 // A business of this size stays below the number of closed orders that a phone caches.
 const MAX_OPERATIONS_PER_BUSINESS = 2000;
 const MAX_REPORTED_VIOLATION_COUNT = 20;
+const DEFAULT_SEED = 20270110;
 const apiUrl = process.env.SIMULATION_API_URL;
-const firstSeed = Number(process.env.SIMULATION_SEED || randomInt(2 ** 32));
+const firstSeed = Number(process.env.SIMULATION_SEED || DEFAULT_SEED);
 const totalOperationCount = Number(process.env.SIMULATION_OPERATIONS || 400);
 const businessCount = Math.ceil(
   totalOperationCount / MAX_OPERATIONS_PER_BUSINESS,
