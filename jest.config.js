@@ -1,3 +1,5 @@
+const {availableParallelism} = require('node:os');
+
 const TRANSFORMED_PACKAGES = [
   '@bam.tech',
   '@date-fns',
@@ -27,6 +29,8 @@ const PLATFORM_TEST_PATTERNS = [
 ];
 
 module.exports = {
+  // With one worker Jest runs in its own process, and then waits for any timer left by a library.
+  maxWorkers: Math.max(2, availableParallelism() - 1),
   // The first test of a file also pays for transforming the app.
   testTimeout: 120_000,
   projects: [
