@@ -11,7 +11,6 @@ from tests.support.access import (
     accept_invite,
     create_invite,
     expect_socket_closure,
-    get_error,
     is_signed_in,
     sign_in,
 )
@@ -22,6 +21,7 @@ from tests.support.factories import (
     create_product,
     create_sale,
     generate_id,
+    get_error,
     list_orders,
     move_order,
     read_json,

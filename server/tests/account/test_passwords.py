@@ -10,13 +10,12 @@ from tests.support.access import (
     add_session,
     advance_clock,
     expect_socket_closure,
-    get_error,
     is_signed_in,
     reset_password,
     sign_in,
 )
 from tests.support.accounts import PASSWORD
-from tests.support.factories import read_json
+from tests.support.factories import get_error, read_json
 from tests.support.mail import deliver_mail, request_reset, request_reset_code
 
 INVALID_CODE_ERROR = (422, "invalid_reset_code")

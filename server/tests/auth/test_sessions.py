@@ -17,13 +17,12 @@ from tests.support.access import (
     add_session,
     advance_clock,
     expect_socket_closure,
-    get_error,
     is_signed_in,
     reset_password,
     sign_in,
 )
 from tests.support.accounts import PASSWORD
-from tests.support.factories import read_json
+from tests.support.factories import get_error, read_json
 from tests.support.mail import request_reset_code
 
 EMAIL = "aina@example.com"

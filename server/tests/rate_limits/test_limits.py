@@ -14,12 +14,11 @@ from tests.support.access import (
     accept_invite,
     advance_clock,
     create_invite,
-    get_error,
     reset_password,
     sign_in,
 )
 from tests.support.accounts import PASSWORD, create_account
-from tests.support.factories import generate_id
+from tests.support.factories import generate_id, get_error
 from tests.support.mail import deliver_mail, extract_code, get_body, request_reset
 from tests.support.processes import run_api_server
 

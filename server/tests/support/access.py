@@ -42,10 +42,6 @@ def accept_invite(account, code):
     return account.post("/invites/accept", json={"code": code})
 
 
-def get_error(response):
-    return response.status_code, response.json()["code"]
-
-
 def advance_clock(duration):
     return time_machine.travel(get_current_time() + duration)
 

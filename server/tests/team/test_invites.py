@@ -5,9 +5,9 @@ import httpx
 import pytest
 
 from jualan.team.invites import INVITE_LIFETIME, MAX_ACTIVE_INVITE_COUNT
-from tests.support.access import accept_invite, advance_clock, create_invite, get_error
+from tests.support.access import accept_invite, advance_clock, create_invite
 from tests.support.accounts import create_account
-from tests.support.factories import generate_id, read_json
+from tests.support.factories import generate_id, get_error, read_json
 from tests.support.mail import deliver_mail, extract_code, get_body
 
 EMAIL = "hafiz@example.com"

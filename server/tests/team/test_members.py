@@ -5,11 +5,10 @@ from tests.support.access import (
     add_session,
     create_invite,
     expect_socket_closure,
-    get_error,
     is_signed_in,
 )
 from tests.support.accounts import create_account
-from tests.support.factories import generate_id, read_json
+from tests.support.factories import generate_id, get_error, read_json
 
 
 def get_member(account):
