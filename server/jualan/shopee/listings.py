@@ -4,13 +4,14 @@ from collections.abc import Iterable, Sequence
 from uuid import UUID
 
 from sqlalchemy import ColumnElement
-from sqlmodel import and_, col, func, select
+from sqlmodel import and_, col, select
 
 from jualan.businesses.transaction import BusinessTransaction
 from jualan.errors import ApiError, InvalidFieldError, NotFoundError
 from jualan.orders.channel_import import link_channel_lines
 from jualan.products.models import Product, Variation
 from jualan.products.service import load_product
+from jualan.products.sku_matching import SkuMatch, match_skus
 from jualan.schemas import MAX_NAME_LENGTH
 from jualan.shopee.models import ShopeeListing
 from jualan.shopee.payloads import Item, OrderLine
@@ -66,37 +67,39 @@ def load_variations(
     return {variation.id: variation for variation in variations}
 
 
-def load_sku_candidates(
+def select_variation(
+    listing: ShopeeListing, match: SkuMatch, variations: Sequence[Variation]
+) -> Variation | None:
+    """Return the match's variation. For a product with options, the listing's label selects it."""
+    if match.variation_id:
+        return next(row for row in variations if row.id == match.variation_id)
+    key = (match.product_id, (listing.variation_label or "").lower())
+    candidates = [row for row in variations if (row.product_id, row.label.lower()) == key]
+    return candidates[0] if len(candidates) == 1 else None
+
+
+def find_variations_by_sku(
     transaction: BusinessTransaction, listings: Sequence[ShopeeListing]
-) -> Sequence[tuple[Variation, str | None]]:
-    """Return each variation that shares a SKU with a listing, with its product's SKU."""
-    skus = {sku.lower() for row in listings for sku in (row.model_sku, row.item_sku) if sku}
-    if not skus:
-        return []
-    return transaction.session.exec(
-        select(Variation, col(Product.sku)).where(
-            build_active_variation_condition(transaction.business.id),
-            func.lower(Variation.sku).in_(skus) | func.lower(Product.sku).in_(skus),
+) -> dict[str, Variation]:
+    """Return, by listing id, the one variation that the model's SKU, or else the item's, names."""
+    session, business_id = transaction.session, transaction.business.id
+    skus = (sku for listing in listings for sku in (listing.model_sku, listing.item_sku))
+    matches = match_skus(session, business_id, skus)
+    if not matches:
+        return {}
+    variations = session.exec(
+        select(Variation).where(
+            build_active_variation_condition(business_id),
+            col(Variation.product_id).in_({match.product_id for match in matches.values()}),
         )
     ).all()
-
-
-def find_variation_by_sku(
-    listing: ShopeeListing, candidates: Sequence[tuple[Variation, str | None]]
-) -> Variation | None:
-    """Return the one variation that the model's SKU, or else the item's, identifies."""
-    # A product's own SKU identifies its default variation, or the one with the listing's label.
-    labels = ("", (listing.variation_label or "").lower())
-    for sku in filter(None, (listing.model_sku, listing.item_sku)):
-        matches = [
-            variation
-            for variation, product_sku in candidates
-            if (variation.sku or "").lower() == sku.lower()
-            or ((product_sku or "").lower() == sku.lower() and variation.label.lower() in labels)
-        ]
-        if matches:
-            return matches[0] if len(matches) == 1 else None
-    return None
+    variations_by_listing_id: dict[str, Variation] = {}
+    for listing in listings:
+        for sku in (listing.model_sku, listing.item_sku):
+            match = matches.get(sku or "")
+            if match and (variation := select_variation(listing, match, variations)):
+                variations_by_listing_id.setdefault(listing.id, variation)
+    return variations_by_listing_id
 
 
 def save_listings(
@@ -130,11 +133,9 @@ def match_listings(
     listings = save_listings(transaction, reported_listings)
     variations = load_variations(transaction, (listing.variation_id for listing in listings))
     unmatched_listings = [listing for listing in listings if listing.variation_id not in variations]
-    candidates = load_sku_candidates(transaction, unmatched_listings)
-    for listing in unmatched_listings:
-        if variation := find_variation_by_sku(listing, candidates):
-            variations[variation.id] = variation
-            set_link(transaction, listing.id, variation)
+    for listing_id, variation in find_variations_by_sku(transaction, unmatched_listings).items():
+        variations[variation.id] = variation
+        set_link(transaction, listing_id, variation)
     return {
         listing.id: variations[listing.variation_id]
         for listing in listings

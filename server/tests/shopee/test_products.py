@@ -3,12 +3,9 @@ from datetime import timedelta
 from dev.simulators.shopee.catalogue import Listing
 from tests.support.factories import create_product, generate_id, get_stock, read_json
 from tests.support.shopee import get_status
+from tests.support.spreadsheets import list_products
 
 TOTE_LISTING_ID = "shopee-24100001-88100011"
-
-
-def list_products(owner):
-    return read_json(owner.get("/products"))["items"]
 
 
 def find_product(owner, name):
@@ -108,6 +105,18 @@ def test_item_sku_and_label_match_a_variation(shop):
     assert get_stock(shop.owner, product, variation_index=1) == 4
 
 
+def test_model_sku_takes_precedence_over_item_sku(shop, tote_bag):
+    create_product(shop.owner, sku="BTK", variations=build_variations("Indigo"))
+
+    assert shop.get_order(shop.place_order())["items"][0]["productId"] == tote_bag["id"]
+
+
+def test_item_sku_without_a_matching_label_is_not_matched(shop):
+    create_product(shop.owner, sku="BTK", variations=build_variations("Maroon"))
+
+    assert shop.get_order(shop.place_order())["items"][0]["productId"] is None
+
+
 def test_ambiguous_sku_is_not_matched(shop, tote_bag):
     create_product(shop.owner, sku=tote_bag["sku"])
     assert shop.get_order(shop.place_order())["items"][0]["productId"] is None
@@ -129,7 +138,7 @@ def test_unmatched_listing_is_listed(shop):
     ]
 
 
-def test_link_moves_stock_once_for_existing_and_future_lines(shop):
+def test_link_moves_stock_once_for_existing_lines(shop):
     product = create_product(shop.owner, stock=10)
     order_sn = shop.place_order()
     shop.update_order(shop.place_order(), "status", status="CANCELLED")
@@ -140,7 +149,15 @@ def test_link_moves_stock_once_for_existing_and_future_lines(shop):
 
     assert shop.get_order(order_sn)["items"][0]["productId"] == product["id"]
     assert get_stock(shop.owner, product) == 9
+
+
+def test_link_applies_to_later_orders(shop):
+    product = create_product(shop.owner, stock=10)
     shop.place_order()
+    link_listing(shop.owner, product).raise_for_status()
+
+    shop.place_order()
+
     assert get_stock(shop.owner, product) == 8
     assert list_unmatched(shop.owner) == []
 
