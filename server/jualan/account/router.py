@@ -1,5 +1,6 @@
 import shutil
 from contextlib import suppress
+from http import HTTPStatus
 
 from fastapi import APIRouter
 
@@ -27,7 +28,7 @@ from jualan.sync.events import publish_access_change
 router = APIRouter(tags=["account"])
 
 
-@router.post("/auth/forgot-password", status_code=204)
+@router.post("/auth/forgot-password", status_code=HTTPStatus.NO_CONTENT)
 def request_password_reset(request: ForgotPasswordRequest, address: ClientAddress) -> None:
     """Mail a reset code. The response is the same whether or not the email has an account."""
     with begin_transaction() as session:
@@ -62,7 +63,7 @@ def update_account(caller: CurrentUser, request: AccountUpdate) -> UserPublic:
     return UserPublic.model_validate(user)
 
 
-@router.post("/account/password", status_code=204)
+@router.post("/account/password", status_code=HTTPStatus.NO_CONTENT)
 def change_password(caller: CurrentUser, request: ChangePasswordRequest) -> None:
     """Set a new password and end the user's other sessions."""
     verified_user = verify_current_password(caller, request.current_password)
@@ -81,7 +82,7 @@ def get_deletion_summary(caller: CurrentUser) -> DeletionSummary:
         return DeletionSummary(business=deletion.summarize_business(session, caller.business_id))
 
 
-@router.post("/account/deletion", status_code=204)
+@router.post("/account/deletion", status_code=HTTPStatus.NO_CONTENT)
 def delete_account(caller: CurrentUser, request: DeleteAccountRequest) -> None:
     """Delete the account and, for an owner, the business with all its data and media."""
     verified_user = verify_current_password(caller, request.password)

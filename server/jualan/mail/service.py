@@ -11,7 +11,7 @@ from jualan.mail.models import OutgoingMail
 from jualan.periods import get_current_time
 
 FIRST_RETRY_DELAY = timedelta(minutes=1)
-MAX_RETRY_DOUBLING_COUNT = 4
+MAX_BACKOFF_EXPONENT = 4
 
 
 def queue_mail(session: Session, user_id: UUID, message: Message, expires_at: datetime) -> UUID:
@@ -37,8 +37,8 @@ def claim_due_mail(session: Session) -> OutgoingMail | None:
         .with_for_update(skip_locked=True)
     ).first()
     if mail:
-        doubling_count = min(mail.attempt_count, MAX_RETRY_DOUBLING_COUNT)
-        mail.next_attempt_at = now + FIRST_RETRY_DELAY * 2**doubling_count
+        backoff_exponent = min(mail.attempt_count, MAX_BACKOFF_EXPONENT)
+        mail.next_attempt_at = now + FIRST_RETRY_DELAY * 2**backoff_exponent
         mail.attempt_count += 1
     return mail
 

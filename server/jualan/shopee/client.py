@@ -67,12 +67,14 @@ class ShopClient:
 
     def fetch_tracking_number(self, detail: payloads.OrderDetail) -> str:
         return self.fetch_payload(
-            "logistics/get_tracking_number", payloads.TrackingNumber, **identify_package(detail)
+            "logistics/get_tracking_number",
+            payloads.TrackingNumber,
+            **build_package_parameters(detail),
         ).tracking_number
 
     def fetch_tracking_info(self, detail: payloads.OrderDetail) -> payloads.TrackingInfo:
         return self.fetch_payload(
-            "logistics/get_tracking_info", payloads.TrackingInfo, **identify_package(detail)
+            "logistics/get_tracking_info", payloads.TrackingInfo, **build_package_parameters(detail)
         )
 
     def fetch_return_pages(
@@ -116,7 +118,7 @@ class ShopClient:
         return self.fetch_payload("product/get_model_list", payloads.ModelList, item_id=item_id)
 
 
-def identify_package(detail: payloads.OrderDetail) -> dict[str, str]:
+def build_package_parameters(detail: payloads.OrderDetail) -> dict[str, str]:
     """Return the parameters for the order's first package. A split order requires its number."""
     parameters = {"order_sn": detail.order_sn}
     if len(detail.package_list) > 1:

@@ -12,10 +12,9 @@ from sqlmodel import select
 from jualan.businesses.transaction import BusinessTransaction, begin_business_transaction
 from jualan.money import COUNTRY_BY_CURRENCY
 from jualan.orders.channel_import import CHANNEL_ACTOR, import_channel_order
-from jualan.orders.records import OrderRecord, load_order
+from jualan.orders.records import load_order
 from jualan.orders.status import complete_delivered_order
-from jualan.shipments.schemas import TrackingEvent
-from jualan.shipments.timeline import Timeline, save_timeline
+from jualan.shipments.timeline import save_changed_timeline
 from jualan.shopee import order_queue
 from jualan.shopee.client import ShopClient
 from jualan.shopee.listings import build_listing, match_listings
@@ -35,7 +34,7 @@ logger = logging.getLogger(__name__)
 
 TRACKING_NUMBER_INTERVAL = timedelta(minutes=5)
 TIMELINE_INTERVAL = timedelta(minutes=30)
-MOVING_ORDER_STATUSES = {"PROCESSED", "RETRY_SHIP", "SHIPPED"}
+RECHECKED_ORDER_STATUSES = {"PROCESSED", "RETRY_SHIP", "SHIPPED"}
 
 
 @contextmanager
@@ -63,23 +62,9 @@ def fetch_supplements(client: ShopClient, report: OrderReport) -> None:
 
 def get_recheck_delay(report: OrderReport) -> timedelta | None:
     """A parcel's progress does not change its order's `update_time`, so no poll would find it."""
-    if report.detail.order_status not in MOVING_ORDER_STATUSES:
+    if report.detail.order_status not in RECHECKED_ORDER_STATUSES:
         return None
     return TIMELINE_INTERVAL if report.tracking_number else TRACKING_NUMBER_INTERVAL
-
-
-def save_changed_timeline(
-    transaction: BusinessTransaction, record: OrderRecord, timeline: Timeline
-) -> None:
-    shipment = record.shipment
-    if shipment is None:
-        return
-    stored_events = [TrackingEvent.model_validate(event) for event in shipment.events]
-    has_new_event = any(event not in stored_events for event in timeline.events)
-    if has_new_event or timeline.status not in (None, shipment.status):
-        save_timeline(transaction, record, timeline)
-    else:
-        shipment.last_checked_at = transaction.now
 
 
 def save_order(transaction: BusinessTransaction, report: OrderReport) -> None:

@@ -93,13 +93,14 @@ def build_contact(detail: OrderDetail) -> OrderContact:
 
 def build_lines(detail: OrderDetail, checkout: Checkout) -> list[ChannelLine]:
     """Return the lines less cancelled units. An order with no units left keeps all its lines."""
-    has_units_left = any(
+    has_remaining_units = any(
         line.model_quantity_purchased > line.cancelled_qty for line in detail.item_list
     )
     lines = []
     for line in detail.item_list:
         listing_id = format_listing_id(line.item_id, line.model_id)
-        quantity = line.model_quantity_purchased - (line.cancelled_qty if has_units_left else 0)
+        cancelled_quantity = line.cancelled_qty if has_remaining_units else 0
+        quantity = line.model_quantity_purchased - cancelled_quantity
         unit_price = line.model_discounted_price or checkout.bundle_unit_prices.get(listing_id, 0)
         if quantity > 0:
             lines.append(

@@ -49,8 +49,8 @@ def find_partner() -> Partner | None:
         push_key=(settings.shopee_push_key or settings.shopee_partner_key).get_secret_value(),
         api_url=settings.shopee_api_url.rstrip("/"),
         authorization_url=settings.shopee_authorization_url,
-        callback_url=public_url.rstrip("/") + CALLBACK_PATH,
-        push_url=public_url.rstrip("/") + PUSH_PATH,
+        callback_url=public_url + CALLBACK_PATH,
+        push_url=public_url + PUSH_PATH,
     )
 
 

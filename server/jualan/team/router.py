@@ -1,3 +1,4 @@
+from http import HTTPStatus
 from uuid import UUID
 
 from fastapi import APIRouter
@@ -34,7 +35,7 @@ def list_invites(owner: CurrentOwner) -> InviteList:
         return InviteList(items=invites.list_invites(session, owner.business_id))
 
 
-@router.delete("/invites/{invite_id}", status_code=204)
+@router.delete("/invites/{invite_id}", status_code=HTTPStatus.NO_CONTENT)
 def revoke_invite(owner: CurrentOwner, invite_id: UUID) -> None:
     with begin_business_transaction(owner.business_id, owner.actor) as transaction:
         invites.revoke_invite(transaction, invite_id)
@@ -64,7 +65,7 @@ def list_members(owner: CurrentOwner) -> TeamMemberList:
         return TeamMemberList(items=members.list_members(session, owner.business_id))
 
 
-@router.delete("/members/{member_id}", status_code=204)
+@router.delete("/members/{member_id}", status_code=HTTPStatus.NO_CONTENT)
 def remove_member(owner: CurrentOwner, member_id: UUID) -> None:
     with begin_business_transaction(owner.business_id, owner.actor) as transaction:
         members.remove_member(transaction, member_id)

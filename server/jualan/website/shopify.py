@@ -138,8 +138,8 @@ def map_status(order: ShopifyOrder, fulfillment: Fulfillment | None) -> OrderSta
         return "returned" if is_fulfilled else "cancelled"
     if not is_fulfilled:
         return "new"
-    is_moving = fulfillment is not None and fulfillment.shipment_status != "delivered"
-    return "in_transit" if is_moving else "completed"
+    is_in_transit = fulfillment is not None and fulfillment.shipment_status != "delivered"
+    return "in_transit" if is_in_transit else "completed"
 
 
 def parse_order(body: bytes) -> ParsedOrder | None:
