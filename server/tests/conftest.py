@@ -2,22 +2,26 @@
 
 import os
 import secrets
-from pathlib import Path
+from datetime import timedelta
 
 import pytest
+import time_machine
 from alembic import command
-from alembic.config import Config
 from fastapi.testclient import TestClient
+from hypothesis import settings
 from sqlalchemy import text
 from sqlmodel import SQLModel
 
 from jualan.database import get_engine
 from jualan.main import app
+from jualan.migrate import build_alembic_config
+from jualan.periods import get_current_time, get_day_start_time, get_local_date
 from tests.support.accounts import create_owner, create_staff
 from tests.support.databases import create_temporary_database
 from tests.support.processes import run_api_server
 
-ALEMBIC_CONFIG_PATH = Path(__file__).parents[1] / "alembic.ini"
+# Fixed examples and no deadline. `--hypothesis-profile=default` draws new examples.
+settings.load_profile("ci")
 
 
 @pytest.fixture(scope="session", autouse=True)
@@ -27,7 +31,7 @@ def database_url(tmp_path_factory):
         os.environ["LOG_LEVEL"] = "WARNING"
         os.environ["SECRET_KEY"] = secrets.token_hex(32)
         os.environ["MEDIA_DIRECTORY"] = str(tmp_path_factory.mktemp("media"))
-        command.upgrade(Config(ALEMBIC_CONFIG_PATH), "head")
+        command.upgrade(build_alembic_config(), "head")
         yield url
         get_engine().dispose()
 
@@ -38,6 +42,14 @@ def _delete_rows(database_url):
     tables = reversed(SQLModel.metadata.sorted_tables)
     with get_engine().begin() as connection:
         connection.execute(text(";".join(f'DELETE FROM "{table.name}"' for table in tables)))
+
+
+@pytest.fixture
+def clock():
+    """This process's clock, running from local noon, so that a test never crosses midnight."""
+    noon = get_day_start_time(get_local_date(get_current_time())) + timedelta(hours=12)
+    with time_machine.travel(noon.timestamp()) as traveller:
+        yield traveller
 
 
 @pytest.fixture(scope="session")

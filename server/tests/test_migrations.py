@@ -1,4 +1,3 @@
-import httpx
 import psycopg
 import pytest
 from alembic.autogenerate import compare_metadata
@@ -13,7 +12,7 @@ from tests.snapshots.create import (
     SNAPSHOT_TIME,
 )
 from tests.support.access import sign_in
-from tests.support.accounts import Account
+from tests.support.accounts import Account, create_http_client
 from tests.support.databases import create_temporary_database
 from tests.support.factories import (
     build_item,
@@ -58,7 +57,7 @@ def upgraded_owner(request):
         upgrade_database(database_url, "head")
         with (
             run_api_server(DATABASE_URL=database_url, SECRET_KEY=SNAPSHOT_SECRET_KEY) as api_url,
-            httpx.Client(base_url=api_url, trust_env=False, timeout=60) as client,
+            create_http_client(api_url) as client,
         ):
             session = read_json(sign_in(client, OWNER_EMAIL))
             yield Account(client, session["token"], session["user"]["id"], OWNER_EMAIL)

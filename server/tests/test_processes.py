@@ -1,36 +1,13 @@
 """Behaviour that spans real API workers, Redis and the Celery worker."""
 
-import json
-from contextlib import ExitStack, contextmanager
-from dataclasses import replace
+from contextlib import ExitStack
 
-import httpx
-from websockets.sync.client import connect
-
+from tests.support.accounts import connect_account
 from tests.support.factories import create_sale
 from tests.support.mail import request_reset, run_smtp_server
 from tests.support.processes import find_free_port, run_api_server, wait_until
+from tests.support.sockets import open_socket, receive_message
 from tests.support.workers import run_redis, run_worker
-
-RECEIVE_TIMEOUT_SECONDS = 60
-
-
-@contextmanager
-def connect_account(account, api_url):
-    with httpx.Client(base_url=api_url, trust_env=False, timeout=60) as http_client:
-        yield replace(account, client=http_client)
-
-
-@contextmanager
-def open_socket(account, api_url):
-    url = f"{api_url.replace('http', 'ws', 1)}/ws"
-    with connect(url, additional_headers=account.headers, proxy=None) as socket:
-        assert receive_message(socket)["type"] == "heartbeat"
-        yield socket
-
-
-def receive_message(socket):
-    return json.loads(socket.recv(RECEIVE_TIMEOUT_SECONDS))
 
 
 def test_event_from_one_worker_reaches_socket_on_another(owner, staff, api_url):

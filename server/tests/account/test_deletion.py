@@ -1,12 +1,8 @@
-from io import BytesIO
-
 import pytest
-from PIL import Image
 from sqlmodel import SQLModel, select
 
 from jualan.database import open_read_session
 from jualan.media.storage import get_media_directory
-from jualan.periods import get_current_time
 from tests.support.access import (
     accept_invite,
     create_invite,
@@ -20,12 +16,12 @@ from tests.support.factories import (
     create_order,
     create_product,
     create_sale,
-    generate_id,
     get_error,
     list_orders,
     move_order,
     read_json,
 )
+from tests.support.images import post_proof
 from tests.support.mail import deliver_mail
 
 
@@ -38,11 +34,7 @@ def create_business_data(owner):
     move_order(owner, order, "pending", "in_transit")
     create_sale(owner)
     create_invite(owner, email="priya@example.com")
-    photo = BytesIO()
-    Image.new("RGB", (8, 8)).save(photo, "JPEG")
-    form = {"id": generate_id(), "takenAt": get_current_time().isoformat()}
-    files = {"file": photo.getvalue()}
-    read_json(owner.post(f"/orders/{order['id']}/proofs", data=form, files=files))
+    read_json(post_proof(owner, order))
 
 
 def list_tables_with_rows(business_id):

@@ -2,10 +2,10 @@ import pytest
 
 from tests.support.factories import (
     build_item,
-    build_status_change,
     create_order,
     create_sale,
-    generate_id,
+    pay_order,
+    post_status_change,
     read_json,
 )
 
@@ -17,19 +17,17 @@ def get_noon(day):
     return f"{day}T12:00:00+08:00"
 
 
-def sell(account, price, **overrides):
+def create_sale_of(account, price, **overrides):
     items = [build_item(unitPrice=price)]
     return create_sale(account, **{"items": items, "createdAt": get_noon(MONDAY), **overrides})
 
 
 def void_order(owner, order, status, day):
-    change = build_status_change(order["status"], status, updatedAt=get_noon(day))
-    read_json(owner.post(f"/orders/{order['id']}/status", json=change))
+    read_json(post_status_change(owner, order, order["status"], status, updatedAt=get_noon(day)))
 
 
 def pay_cash(account, order, day):
-    payment = {"id": generate_id(), "paymentMethod": "cash", "paidAt": get_noon(day)}
-    read_json(account.post(f"/orders/{order['id']}/payments", json=payment))
+    pay_order(account, order, paymentMethod="cash", paidAt=get_noon(day))
 
 
 def list_summaries(owner, day=MONDAY):
@@ -46,9 +44,9 @@ def save_drawer(account, day=MONDAY, currency="MYR", **body):
 
 def test_expected_cash_is_the_float_plus_cash_sales_net_of_change(owner):
     save_drawer(owner, openingFloat=10000)
-    sell(owner, 5200, amountTendered=10000)
-    sell(owner, 1800, amountTendered=2000)
-    sell(owner, 2700, paymentMethod="qr")
+    create_sale_of(owner, 5200, amountTendered=10000)
+    create_sale_of(owner, 1800, amountTendered=2000)
+    create_sale_of(owner, 2700, paymentMethod="qr")
 
     summary = get_summary(owner)
 
@@ -59,6 +57,7 @@ def test_expected_cash_is_the_float_plus_cash_sales_net_of_change(owner):
     ] == [("cash", 7000, 2), ("qr", 2700, 1)]
 
 
+@pytest.mark.usefixtures("clock")
 def test_date_defaults_to_today(owner):
     create_sale(owner)
 
@@ -66,14 +65,14 @@ def test_date_defaults_to_today(owner):
 
 
 def test_rounded_cash_sale_counts_its_rounded_total(owner):
-    sell(owner, 2673, isCashRounded=True)
+    create_sale_of(owner, 2673, isCashRounded=True)
 
     assert get_summary(owner)["cashDrawer"]["expectedCash"] == 2675
 
 
 def test_takings_belong_to_the_member_who_took_the_payment(owner, staff):
-    sell(owner, 1000)
-    sell(staff, 500, paymentMethod="card")
+    create_sale_of(owner, 1000)
+    create_sale_of(staff, 500, paymentMethod="card")
     pay_cash(staff, create_order(owner, createdAt=get_noon(MONDAY)), MONDAY)
 
     members = get_summary(owner)["members"]
@@ -85,7 +84,7 @@ def test_takings_belong_to_the_member_who_took_the_payment(owner, staff):
 
 
 def test_currencies_have_separate_takings_and_drawers(owner):
-    sell(owner, 6400, country="SG")
+    create_sale_of(owner, 6400, country="SG")
     save_drawer(owner, currency="BND", openingFloat=500)
 
     assert [
@@ -95,8 +94,8 @@ def test_currencies_have_separate_takings_and_drawers(owner):
 
 
 def test_day_ends_at_local_midnight(owner):
-    sell(owner, 100, createdAt=f"{MONDAY}T15:59:59Z")
-    sell(owner, 200, createdAt=f"{MONDAY}T16:00:00Z")
+    create_sale_of(owner, 100, createdAt=f"{MONDAY}T15:59:59Z")
+    create_sale_of(owner, 200, createdAt=f"{MONDAY}T16:00:00Z")
 
     assert [get_summary(owner, day)["takings"] for day in (MONDAY, TUESDAY)] == [100, 200]
 
@@ -109,7 +108,7 @@ def test_cash_counts_on_the_day_it_was_paid(owner):
 
 @pytest.mark.parametrize(("source", "status"), [("instore", "returned"), ("manual", "cancelled")])
 def test_voided_cash_order_is_refunded_that_day_and_the_past_is_unchanged(owner, source, status):
-    order = sell(owner, 5200, source=source, amountTendered=10000)
+    order = create_sale_of(owner, 5200, source=source, amountTendered=10000)
     save_drawer(owner, TUESDAY, openingFloat=10000)
     monday_summary = get_summary(owner)
 
@@ -122,7 +121,7 @@ def test_voided_cash_order_is_refunded_that_day_and_the_past_is_unchanged(owner,
 
 
 def test_card_refund_takes_no_cash_from_the_drawer(owner):
-    void_order(owner, sell(owner, 5200, paymentMethod="card"), "returned", TUESDAY)
+    void_order(owner, create_sale_of(owner, 5200, paymentMethod="card"), "returned", TUESDAY)
 
     summary = get_summary(owner, TUESDAY)
 
@@ -190,7 +189,7 @@ def test_staff_are_refused(staff):
 
 
 def test_another_business_is_excluded(owner, other_owner):
-    sell(other_owner, 5200)
+    create_sale_of(other_owner, 5200)
     save_drawer(other_owner, openingFloat=100)
 
     assert get_summary(owner)["cashDrawer"]["expectedCash"] == 0

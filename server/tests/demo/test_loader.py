@@ -11,6 +11,7 @@ from tests.support.accounts import Account
 from tests.support.factories import get_analytics, read_json
 
 
+@pytest.mark.usefixtures("clock")
 def test_demo_loads_once_and_fills_the_first_screens(client):
     order_count = load_demo(get_current_time())
     second_order_count = load_demo(get_current_time())

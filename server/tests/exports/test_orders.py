@@ -1,10 +1,14 @@
 from decimal import Decimal
 
+import pytest
+
 from jualan.database import get_engine
 from jualan.exports import orders
 from jualan.periods import get_current_time, get_local_date
 from tests.support.factories import build_item, create_order, get_analytics, move_order
 from tests.support.spreadsheets import read_csv
+
+pytestmark = pytest.mark.usefixtures("clock")
 
 
 def export_orders(account, start_date=None, end_date=None):
@@ -38,8 +42,8 @@ def test_each_line_has_a_row(owner):
 
 
 def test_range_includes_both_local_dates(owner):
-    for moment in ("01-31T15:59:59", "01-31T16:00:00", "02-28T15:59:59", "02-28T16:00:00"):
-        create_order(owner, createdAt=f"2025-{moment}Z")
+    for time in ("01-31T15:59:59", "01-31T16:00:00", "02-28T15:59:59", "02-28T16:00:00"):
+        create_order(owner, createdAt=f"2025-{time}Z")
     rows = read_csv(export_orders(owner, "2025-02-01", "2025-02-28"))
     assert [row["Date"] for row in rows] == ["2025-02-01 00:00:00", "2025-02-28 23:59:59"]
 

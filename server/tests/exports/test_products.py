@@ -50,7 +50,7 @@ def test_export_recreates_the_catalogue_in_another_business(owner, other_owner):
     assert list_comparable_products(other_owner) == list_comparable_products(owner)
 
 
-@settings(deadline=None, max_examples=30, suppress_health_check=list(HealthCheck))
+@settings(max_examples=30, suppress_health_check=list(HealthCheck))
 @given(TEXTS, TEXTS, TEXTS)
 def test_any_text_imports_back_unchanged(client, name, label, sku):
     owner = create_owner(client)

@@ -1,13 +1,12 @@
 from concurrent.futures import ThreadPoolExecutor
-from dataclasses import replace
 
-import httpx
 import pytest
 from sqlmodel import select
 
 from jualan.database import open_read_session
 from jualan.imports import service
 from jualan.products.models import StockMovement
+from tests.support.accounts import connect_account
 from tests.support.factories import (
     build_item,
     create_product,
@@ -46,9 +45,15 @@ def test_import_creates_products_and_variations(owner):
     assert list_catalogue_rows(owner) == CATALOGUE_ROWS
 
 
-def test_preview_reports_the_counts_of_the_import_and_saves_nothing(owner):
-    preview = preview_file(owner, CATALOGUE)
+def test_preview_saves_nothing(owner):
+    preview_file(owner, CATALOGUE)
+
     assert list_products(owner) == []
+
+
+def test_preview_reports_the_rows_and_counts_of_the_import(owner):
+    preview = preview_file(owner, CATALOGUE)
+
     assert [row["price"] for row in preview["sampleRows"]] == [2500, 2700, 435]
     assert preview["counts"]["products"] == {"new": 2, "updated": 0, "unchanged": 0}
     assert preview["counts"] == import_file(owner, CATALOGUE)
@@ -112,10 +117,9 @@ def test_repeated_id_returns_the_first_result_and_keeps_later_sales(owner):
 
 
 def test_concurrent_imports_create_each_product_once(owner, api_url):
-    with httpx.Client(base_url=api_url, trust_env=False, timeout=60) as client:
-        remote_owner = replace(owner, client=client)
-        with ThreadPoolExecutor(4) as executor:
-            list(executor.map(import_file, [remote_owner] * 4, [CATALOGUE] * 4))
+    with connect_account(owner, api_url) as remote_owner, ThreadPoolExecutor(4) as executor:
+        list(executor.map(import_file, [remote_owner] * 4, [CATALOGUE] * 4))
+
     assert list_catalogue_rows(owner) == CATALOGUE_ROWS
 
 

@@ -23,8 +23,7 @@ from tests.support.mail import (
     request_reset,
     run_smtp_server,
 )
-from tests.support.processes import find_free_port, run_process, wait_until
-from tests.support.workers import is_listening
+from tests.support.processes import find_free_port, is_listening, run_process, wait_until
 
 MALAY_RESET_SUBJECT = "Tetapkan semula kata laluan Jualan anda"
 

@@ -1,5 +1,7 @@
 from datetime import timedelta
 
+import pytest
+
 from jualan.periods import get_current_time
 from tests.support.factories import (
     build_item,
@@ -26,6 +28,7 @@ def test_units_are_reported_per_variation(owner):
     ]
 
 
+@pytest.mark.usefixtures("clock")
 def test_report_covers_the_last_14_days(owner):
     product = create_product(owner)
     for age, quantity in ((0, 1), (13, 2), (14, 4)):

@@ -6,8 +6,8 @@ from PIL import ExifTags, Image, ImageOps
 
 from jualan.media.images import MAX_IMAGE_BYTES, MAX_IMAGE_SIDE
 from jualan.media.storage import get_media_directory
-from tests.support.factories import create_order, generate_id, get_error, get_order, read_json
-from tests.support.images import build_files, build_image, download_image
+from tests.support.factories import create_order, get_error, get_order, read_json
+from tests.support.images import build_image, download_image, post_proof
 
 ROTATE_CLOCKWISE = 6
 
@@ -15,11 +15,6 @@ ROTATE_CLOCKWISE = 6
 @pytest.fixture
 def order(owner):
     return create_order(owner)
-
-
-def post_proof(account, order, content=None, **overrides):
-    form = {"id": generate_id(), "takenAt": "2025-03-01T10:00:00+08:00", **overrides}
-    return account.post(f"/orders/{order['id']}/proofs", data=form, files=build_files(content))
 
 
 def upload_and_download(account, order, content):

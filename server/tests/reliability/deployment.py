@@ -1,6 +1,5 @@
 """Every process of a deployment, on free ports, sharing nothing with the machine's services."""
 
-import json
 import os
 import secrets
 import sys
@@ -10,19 +9,16 @@ from uuid import uuid4
 
 import httpx
 from celery import Celery
-from websockets.sync.client import connect
 
 from jualan.website.tasks import BATCH_SIZE
-from tests.support.accounts import PASSWORD, Account
+from tests.support.accounts import PASSWORD, Account, create_http_client
 from tests.support.clusters import run_cluster
 from tests.support.factories import read_json
 from tests.support.migrations import upgrade_database
-from tests.support.processes import find_free_port, is_healthy, wait_until
+from tests.support.processes import find_free_port, is_healthy, is_listening, wait_until
 from tests.support.services import Service
-from tests.support.workers import is_listening
 
 GUIDE_PATH = Path(__file__).parents[3] / "docs" / "deployment.md"
-RESPONSE_TIMEOUT_SECONDS = 90
 
 
 class Deployment:
@@ -31,15 +27,10 @@ class Deployment:
         self.directory = directory
         self.media_directory = directory / "media"
         self.api_port, redis_port = find_free_port(), find_free_port()
-        api_url = f"http://127.0.0.1:{self.api_port}"
+        self.api_url = api_url = f"http://127.0.0.1:{self.api_port}"
         self.redis_url = f"redis://127.0.0.1:{redis_port}/0"
-        self.client = httpx.Client(
-            base_url=api_url,
-            trust_env=False,
-            timeout=RESPONSE_TIMEOUT_SECONDS,
-            # A connection kept from before a restart would fail the next request.
-            limits=httpx.Limits(max_keepalive_connections=0),
-        )
+        # A connection kept from before a restart would fail the next request.
+        self.client = create_http_client(api_url, limits=httpx.Limits(max_keepalive_connections=0))
         self.environment = os.environ | {
             "DATABASE_URL": postgres.url,
             "REDIS_URL": self.redis_url,
@@ -75,14 +66,6 @@ class Deployment:
         read_json(owner.post("/businesses", json=business))
         return owner
 
-    @contextmanager
-    def open_socket(self, account):
-        url = f"ws://127.0.0.1:{self.api_port}/ws"
-        options = {"proxy": None, "open_timeout": RESPONSE_TIMEOUT_SECONDS}
-        with connect(url, additional_headers=account.headers, **options) as socket:
-            assert receive_message(socket)["type"] == "heartbeat"
-            yield socket
-
     def queue_delivery_import(self):
         """Queue the task that the scheduler would queue within 30 seconds."""
         task_name = "jualan.website.tasks.import_unprocessed_deliveries"
@@ -103,10 +86,6 @@ class Deployment:
         for _ in range(0, self.count_stored_deliveries(), BATCH_SIZE):
             self.queue_delivery_import()
         wait_until(lambda: self.count_stored_deliveries() == 0)
-
-
-def receive_message(socket):
-    return json.loads(socket.recv(RESPONSE_TIMEOUT_SECONDS))
 
 
 @contextmanager

@@ -8,11 +8,11 @@ import psycopg
 import pytest
 from redis import Redis
 
-from tests.reliability.deployment import receive_message
 from tests.reliability.workload import Workload
 from tests.support.factories import create_sale, list_orders
 from tests.support.mail import request_reset, run_smtp_server
 from tests.support.processes import wait_until
+from tests.support.sockets import open_socket, receive_message
 from tests.website.support import (
     build_custom_order,
     build_shopify_order,
@@ -103,7 +103,7 @@ def test_events_resume_after_postgres_crash(deployment, owner):
     deployment.postgres.start()
     deployment.postgres.wait_for_listener()
 
-    with deployment.open_socket(owner) as socket:
+    with open_socket(owner, deployment.api_url) as socket:
         sale = create_sale(owner)
         messages = (receive_message(socket) for _ in range(2))
 

@@ -7,10 +7,9 @@ import psycopg
 import pytest
 from websockets import CloseCode, ConnectionClosed
 
-from tests.reliability.deployment import receive_message
 from tests.support.factories import create_sale
-from tests.support.processes import wait_until
-from tests.support.workers import is_listening
+from tests.support.processes import is_listening, wait_until
+from tests.support.sockets import open_socket, receive_message
 
 
 def test_request_in_flight_completes(deployment, owner):
@@ -29,7 +28,7 @@ def test_request_in_flight_completes(deployment, owner):
 
 
 def test_open_socket_is_closed_and_does_not_block_exit(deployment, owner):
-    with deployment.open_socket(owner) as socket:
+    with open_socket(owner, deployment.api_url) as socket:
         deployment.api.process.terminate()
 
         assert deployment.api.wait_for_exit() == -signal.SIGTERM

@@ -14,7 +14,6 @@ from threading import Event
 
 import httpx
 
-from jualan.periods import get_current_time
 from tests.support.factories import (
     build_item,
     build_order,
@@ -24,7 +23,7 @@ from tests.support.factories import (
     get_stock,
     read_json,
 )
-from tests.support.images import build_files
+from tests.support.images import post_proof
 from tests.support.processes import wait_until
 from tests.website.support import build_custom_order, build_woocommerce_order, connect_website
 
@@ -32,11 +31,6 @@ CLIENTS_PER_WRITE_KIND = 2
 RETRY_DELAY_SECONDS = 0.1
 OPENING_STOCK = 100_000
 UNITS_PER_ORDER = 2
-
-
-def upload_proof(account, order_id, proof_id):
-    form = {"id": proof_id, "takenAt": get_current_time().isoformat()}
-    return account.post(f"/orders/{order_id}/proofs", data=form, files=build_files())
 
 
 def list_all_orders(owner):
@@ -81,11 +75,11 @@ class Workload:
         sale = build_order(source="instore", paymentMethod="qr", items=items, customerName=name)
         self.send_until_acknowledged(lambda: self.owner.post("/orders", json=sale))
         self.customer_names.append(name)
-        return sale["id"]
+        return sale
 
     def send_sale_with_proof(self):
-        order_id, proof_id = self.send_sale(), generate_id()
-        self.send_until_acknowledged(lambda: upload_proof(self.owner, order_id, proof_id))
+        sale, proof_id = self.send_sale(), generate_id()
+        self.send_until_acknowledged(lambda: post_proof(self.owner, sale, id=proof_id))
         self.proof_ids.append(proof_id)
 
     def send_website_order(self):

@@ -17,11 +17,9 @@ from tests.support.factories import (
     build_item,
     create_order,
     create_product,
-    format_past_time,
-    generate_id,
     read_json,
 )
-from tests.support.images import build_files
+from tests.support.images import build_files, post_proof
 from tests.website.support import connect_website, get_channel
 
 # Every name in the business holds this, so a response that leaks one can be recognised.
@@ -48,8 +46,7 @@ def populate_business(owner):
     items = [build_item(product), build_item()]
     order = create_order(owner, items=items, customerName=MARKER, customerPhone="012-345 6789")
     [customer] = read_json(owner.get("/customers"))["items"]
-    form = {"id": generate_id(), "takenAt": format_past_time(minutes=1)}
-    proof = read_json(owner.post(f"/orders/{order['id']}/proofs", data=form, files=build_files()))
+    proof = read_json(post_proof(owner, order))
     read_json(save_credentials(owner, "jnt"))
     for platform in ("woocommerce", "shopify", "custom"):
         website = connect_website(owner, platform)

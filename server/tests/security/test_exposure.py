@@ -3,16 +3,15 @@
 import json
 import sys
 
-import httpx
 import pytest
-from websockets.sync.client import connect
 
 from dev.simulators.couriers import CREDENTIALS
 from tests.security.business import MARKER, SHOPEE_TOKENS, dump_business
 from tests.support.access import create_invite, sign_in
-from tests.support.accounts import PASSWORD, Account
+from tests.support.accounts import PASSWORD, Account, create_http_client
 from tests.support.factories import build_order, create_order, read_json
 from tests.support.processes import find_free_port, is_healthy, run_process, wait_until
+from tests.support.sockets import connect_socket
 from tests.website.support import build_custom_order, connect_website
 
 
@@ -24,7 +23,7 @@ def test_server_output_holds_no_secret_or_customer_detail(owner, capfd):
 
     with (
         run_process(arguments, LOG_LEVEL="DEBUG"),
-        httpx.Client(base_url=url, timeout=90, trust_env=False) as client,
+        create_http_client(url) as client,
     ):
         wait_until(lambda: is_healthy(url))
         token = read_json(sign_in(client, owner.email))["token"]
@@ -34,7 +33,7 @@ def test_server_output_holds_no_secret_or_customer_detail(owner, capfd):
         account.get("/orders", params={"q": phone})
         website = connect_website(account, "custom")
         website.post(build_custom_order(customerName=MARKER))
-        with connect(f"ws://127.0.0.1:{port}/ws", proxy=None) as socket:
+        with connect_socket(url) as socket:
             socket.send(json.dumps({"token": token}))
             socket.recv()
 

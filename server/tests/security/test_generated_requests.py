@@ -21,8 +21,8 @@ from tests.security.routes import build_bodies, build_request, sort_routes
 from tests.support.accounts import create_owner
 from tests.support.factories import read_json
 from tests.support.images import build_files, build_image
+from tests.support.mutations import BOUNDARY_VALUES, mutate_payload
 from tests.support.processes import SERVER_DIRECTORY
-from tests.website.test_payload_properties import BOUNDARY_VALUES, mutate_payload
 
 EXAMPLE_COUNT = int(os.environ.get("FUZZ_EXAMPLE_COUNT", "8"))
 SCHEMA = schemathesis.openapi.from_path(SERVER_DIRECTORY / "openapi.json")

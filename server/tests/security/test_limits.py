@@ -5,12 +5,9 @@ import resource
 import struct
 import sys
 import zlib
-from dataclasses import replace
 
-import httpx
 import pytest
 from websockets.exceptions import ConnectionClosed
-from websockets.sync.client import connect
 
 from jualan.errors import MAX_REPORTED_FIELD_COUNT
 from jualan.imports.table import MAX_FILE_BYTES, MAX_ROW_COUNT
@@ -19,9 +16,11 @@ from jualan.middleware.body_limit import MAX_BODY_BYTES, MAX_SOCKET_MESSAGE_LENG
 from jualan.money import MAX_AMOUNT
 from jualan.orders.schemas import MAX_LINE_COUNT, MAX_QUANTITY
 from jualan.schemas import MAX_LONG_TEXT_LENGTH
+from tests.support.accounts import connect_account
 from tests.support.factories import build_item, build_order, generate_id, get_error
 from tests.support.images import build_files, build_image
 from tests.support.processes import find_free_port, is_healthy, run_process, wait_until
+from tests.support.sockets import connect_socket, receive_message
 
 MAX_ADDRESS_SPACE_BYTES = 512 * MEBIBYTE
 MAX_REQUESTS_PER_MINUTE = 200
@@ -46,8 +45,8 @@ def capped_url(database_url):
 
 @pytest.fixture
 def capped_owner(owner, capped_url):
-    with httpx.Client(base_url=capped_url, timeout=90, trust_env=False) as client:
-        yield replace(owner, client=client)
+    with connect_account(owner, capped_url) as account:
+        yield account
     assert is_healthy(capped_url)
 
 
@@ -162,13 +161,12 @@ def test_requests_past_the_rate_are_refused(capped_owner):
 def test_socket_message_past_the_limit_closes_it(
     capped_owner, capped_url, is_authenticated, length
 ):
-    url = f"{capped_url.replace('http', 'ws')}/ws"
     headers = capped_owner.headers if is_authenticated else {}
 
-    with connect(url, additional_headers=headers, proxy=None) as socket:
+    with connect_socket(capped_url, headers) as socket:
         socket.send(" " * length)
         with pytest.raises(ConnectionClosed) as closure:
             # The first message can be the heartbeat.
-            [socket.recv(timeout=90) for _ in range(2)]
+            [receive_message(socket) for _ in range(2)]
 
     assert closure.value.rcvd.code == 1009

@@ -38,6 +38,7 @@ SALES = {
 
 
 @pytest.mark.parametrize("case_name", SALES)
+@pytest.mark.usefixtures("clock")
 def test_sale_at_a_limit_is_accepted_repeatedly(owner, case_name):
     for _ in range(2):
         create_sale(owner, **SALES[case_name])

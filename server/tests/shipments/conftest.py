@@ -1,10 +1,8 @@
 import pytest
-import time_machine
 from fastapi import FastAPI
 from fastapi.testclient import TestClient
 
 from dev.simulators.couriers import create_app, get_environment
-from jualan.periods import get_current_time
 from jualan.shipments.settings import get_courier_settings
 
 
@@ -32,9 +30,3 @@ def request_paths(simulator):
 
     simulator.event_hooks["request"].append(record_path)
     return paths
-
-
-@pytest.fixture
-def clock():
-    with time_machine.travel(get_current_time()) as traveller:
-        yield traveller

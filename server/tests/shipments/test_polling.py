@@ -18,7 +18,13 @@ from tests.shipments.support import (
     ship_order,
     ship_tracked_order,
 )
-from tests.support.factories import create_order, generate_id, get_order, move_order, read_json
+from tests.support.factories import (
+    create_order,
+    get_order,
+    move_order,
+    post_edit,
+    read_json,
+)
 
 
 def poll_after(simulator, clock, **duration):
@@ -141,9 +147,7 @@ def test_result_for_replaced_tracking_number_is_discarded(owner, simulator):
     add_events(simulator, "delivered")
     claim = claim_due_shipment()
     shipment = {"courier": "jnt", "trackingNumber": "630000000002"}
-    edit = {"id": generate_id(), "baseEditId": None, "shipment": shipment}
-    read_json(owner.post(f"/orders/{order['id']}/edits", json=edit))
-
+    read_json(post_edit(owner, order, shipment=shipment))
     poll_shipment(simulator, claim)
 
     order = get_order(owner, order)

@@ -5,13 +5,11 @@ from datetime import timedelta
 import httpx
 import pytest
 import respx
-import time_machine
 from fastapi import FastAPI
 from fastapi.testclient import TestClient
 
 from dev.simulators.shopee import create_app, get_environment
 from jualan.config import get_settings
-from jualan.periods import get_current_time
 from jualan.shopee.settings import find_partner
 from jualan.shopee.tasks import resume_product_imports, sync_due_shops
 from tests.support.factories import create_product
@@ -33,12 +31,6 @@ def _reset_partner():
     find_partner.cache_clear()
     yield
     find_partner.cache_clear()
-
-
-@pytest.fixture
-def clock():
-    with time_machine.travel(get_current_time()) as traveller:
-        yield traveller
 
 
 @pytest.fixture

@@ -1,6 +1,6 @@
 import pytest
 
-from jualan.shopee.client import identify_package
+from jualan.shopee.client import build_package_parameters
 from jualan.shopee.payloads import OrderDetail, TrackingInfo
 from jualan.shopee.tracking import build_timeline, get_courier_code
 
@@ -30,7 +30,7 @@ def test_carrier_name_maps_to_a_courier_code(carrier, currency, expected_code):
 
 def test_split_order_names_its_first_package():
     detail = build_detail(package_list=[{"package_number": "P1"}, {"package_number": "P2"}])
-    assert identify_package(detail) == {"order_sn": "270110AB", "package_number": "P1"}
+    assert build_package_parameters(detail) == {"order_sn": "270110AB", "package_number": "P1"}
 
 
 def test_parcel_returned_to_the_sender_is_not_delivered():

@@ -27,7 +27,7 @@ from tests.support.access import create_invite
 from tests.support.accounts import PASSWORD_HASH, Account, create_staff
 from tests.support.clusters import find_binary_directory
 from tests.support.databases import create_temporary_database
-from tests.support.images import build_files
+from tests.support.images import post_proof
 from tests.support.mail import request_reset
 from tests.support.migrations import upgrade_database
 from tests.support.spreadsheets import import_file
@@ -62,8 +62,7 @@ def create_orders(owner):
     )
     factories.pay_order(owner, order)
     factories.move_order(owner, order, "pending", "in_transit")
-    form = {"id": factories.generate_id(), "takenAt": SNAPSHOT_TIME.isoformat()}
-    owner.post(f"/orders/{order['id']}/proofs", data=form, files=build_files())
+    post_proof(owner, order)
     website = connect_website(owner, "custom")
     website.post(build_custom_order())
     website.post(build_custom_order(externalRef="13", items=[]))

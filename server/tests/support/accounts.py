@@ -1,9 +1,11 @@
 """Signed-in users, created without the sign-up endpoint, whose password hashing is slow."""
 
-from dataclasses import dataclass
+from contextlib import contextmanager
+from dataclasses import dataclass, replace
 from functools import partialmethod
 from uuid import UUID, uuid4
 
+import httpx
 from fastapi.testclient import TestClient
 
 from jualan.auth.passwords import password_context
@@ -14,6 +16,7 @@ from jualan.periods import get_current_time
 
 PASSWORD = "correct horse battery"
 PASSWORD_HASH = password_context.handler().using(rounds=4).hash(PASSWORD)
+RESPONSE_TIMEOUT_SECONDS = 90
 
 
 @dataclass
@@ -68,3 +71,16 @@ def create_staff(client, owner):
             )
         )
     return account
+
+
+def create_http_client(api_url, **options):
+    return httpx.Client(
+        base_url=api_url, trust_env=False, timeout=RESPONSE_TIMEOUT_SECONDS, **options
+    )
+
+
+@contextmanager
+def connect_account(account, api_url):
+    """Yield a copy of `account` that sends its requests to the server process at `api_url`."""
+    with create_http_client(api_url) as client:
+        yield replace(account, client=client)

@@ -40,7 +40,7 @@ def build_mail_environment(port):
 def run_smtp_server():
     """Yield the inbox of an SMTP server, which this process and its new children send to."""
     inbox = Inbox()
-    controller = Controller(inbox, hostname="127.0.0.1", port=find_free_port())
+    controller = Controller(inbox, hostname="127.0.0.1", port=find_free_port(), ready_timeout=60)
     controller.start()
     try:
         with patch.dict(os.environ, build_mail_environment(controller.port)):

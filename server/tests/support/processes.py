@@ -26,6 +26,11 @@ def wait_until(get_result, timeout_seconds=90):
     return result
 
 
+def is_listening(port):
+    with socket.socket() as client_socket:
+        return client_socket.connect_ex(("127.0.0.1", port)) == 0
+
+
 def is_healthy(api_url):
     try:
         return httpx.get(f"{api_url}/health", trust_env=False).is_success

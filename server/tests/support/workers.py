@@ -1,16 +1,10 @@
 """Redis and Celery processes that belong to one test."""
 
-import socket
 import sys
 from contextlib import contextmanager
 from tempfile import TemporaryDirectory
 
-from tests.support.processes import find_free_port, run_process, wait_until
-
-
-def is_listening(port):
-    with socket.socket() as client_socket:
-        return client_socket.connect_ex(("127.0.0.1", port)) == 0
+from tests.support.processes import find_free_port, is_listening, run_process, wait_until
 
 
 @contextmanager

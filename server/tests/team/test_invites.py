@@ -1,12 +1,11 @@
 from concurrent.futures import ThreadPoolExecutor
 from dataclasses import replace
 
-import httpx
 import pytest
 
 from jualan.team.invites import INVITE_LIFETIME, MAX_ACTIVE_INVITE_COUNT
 from tests.support.access import accept_invite, advance_clock, create_invite
-from tests.support.accounts import create_account
+from tests.support.accounts import create_account, create_http_client
 from tests.support.factories import generate_id, get_error, read_json
 from tests.support.mail import deliver_mail, extract_code, get_body
 
@@ -18,12 +17,19 @@ def invitee(client):
     return create_account(client, "Hafiz")
 
 
+@pytest.fixture
+def revoked_invite(owner):
+    invite = create_invite(owner, email=EMAIL)
+    owner.delete(f"/invites/{invite['id']}").raise_for_status()
+    return invite
+
+
 def list_invites(owner):
     return read_json(owner.get("/invites"))["items"]
 
 
 def accept_concurrently(api_url, attempts):
-    with httpx.Client(base_url=api_url, trust_env=False, timeout=60) as http_client:
+    with create_http_client(api_url) as http_client:
         accounts = [replace(account, client=http_client) for account, _ in attempts]
         with ThreadPoolExecutor(len(attempts)) as executor:
             responses = executor.map(accept_invite, accounts, [code for _, code in attempts])
@@ -92,13 +98,17 @@ def test_expired_code_is_refused(owner, invitee):
         assert get_error(accept_invite(invitee, code)) == (410, "invite_expired")
 
 
-def test_revoked_invite_is_refused_unlisted_and_not_mailed(owner, invitee):
-    invite = create_invite(owner, email=EMAIL)
+def test_revoked_invite_is_refused(revoked_invite, invitee):
+    assert get_error(accept_invite(invitee, revoked_invite["code"])) == (410, "invite_revoked")
 
-    owner.delete(f"/invites/{invite['id']}").raise_for_status()
 
-    assert get_error(accept_invite(invitee, invite["code"])) == (410, "invite_revoked")
+@pytest.mark.usefixtures("revoked_invite")
+def test_revoked_invite_is_not_listed(owner):
     assert list_invites(owner) == []
+
+
+@pytest.mark.usefixtures("revoked_invite")
+def test_revoked_invite_is_not_mailed():
     assert deliver_mail() == []
 
 
