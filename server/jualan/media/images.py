@@ -44,6 +44,17 @@ def rotate_upright(image: Image.Image) -> Image.Image:
     return image if method is None else image.transpose(method)
 
 
+def remove_transparency(image: Image.Image) -> Image.Image:
+    """Return only the pixels, in RGB and over white."""
+    opaque_image = Image.new("RGB", image.size, "white")
+    if image.has_transparency_data:
+        image = image.convert("RGBA")
+        opaque_image.paste(image, mask=image)
+    else:
+        opaque_image.paste(image)
+    return opaque_image
+
+
 def read_image(upload: UploadFile) -> Image.Image:
     """Return the upload as an upright RGB image. The limits are checked before decoding."""
     if (upload.size or 0) > MAX_IMAGE_BYTES:
@@ -52,14 +63,11 @@ def read_image(upload: UploadFile) -> Image.Image:
         image = Image.open(upload.file, formats=["JPEG", "PNG", "WEBP"])
         if max(image.size) > MAX_IMAGE_SIDE:
             raise ImageTooLargeError
-        upright_image = rotate_upright(image).convert("RGBA")
+        return remove_transparency(rotate_upright(image))
     except Image.DecompressionBombError as error:
         raise ImageTooLargeError from error
     except (OSError, SyntaxError, ValueError) as error:
         raise InvalidImageError("file is not a JPEG, PNG or WebP image.") from error
-    opaque_image = Image.new("RGB", upright_image.size, "white")
-    opaque_image.paste(upright_image, mask=upright_image)
-    return opaque_image
 
 
 def encode_photo(image: Image.Image) -> bytes:
@@ -70,7 +78,7 @@ def encode_photo(image: Image.Image) -> bytes:
 
 def encode_thumbnail(image: Image.Image) -> bytes:
     thumbnail = image.copy()
-    thumbnail.thumbnail((THUMBNAIL_SIDE, THUMBNAIL_SIDE))
+    thumbnail.thumbnail((THUMBNAIL_SIDE, THUMBNAIL_SIDE), reducing_gap=1)
     return encode_photo(thumbnail)
 
 
