@@ -14,10 +14,12 @@ from sqlmodel import Session, create_engine
 
 from jualan.config import get_settings
 
-POOL_SIZE = 10
+POOL_SIZE = 7
 LOCK_TIMEOUT = "20s"
-# libpq's defaults take minutes to give up on an unreachable host, and hours to notice a lost one.
 CONNECTION_OPTIONS: dict[str, Any] = {
+    # JIT compilation takes longer than any of these statements.
+    "options": f"-c timezone=UTC -c jit=off -c lock_timeout={LOCK_TIMEOUT}",
+    # libpq's defaults take minutes to give up on an unreachable host, hours to notice a lost one.
     "connect_timeout": 10,
     "keepalives_idle": 30,
     "keepalives_interval": 10,
@@ -32,11 +34,7 @@ def get_engine() -> Engine:
         pool_size=POOL_SIZE,
         max_overflow=0,
         hide_parameters=True,
-        connect_args={
-            # JIT compilation takes longer than any of these statements.
-            "options": f"-c timezone=UTC -c jit=off -c lock_timeout={LOCK_TIMEOUT}",
-            **CONNECTION_OPTIONS,
-        },
+        connect_args=CONNECTION_OPTIONS,
     )
 
 

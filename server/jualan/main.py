@@ -27,6 +27,7 @@ from jualan.orders.router import router as orders_router
 from jualan.product_reports.router import router as product_reports_router
 from jualan.products.router import router as products_router
 from jualan.proofs.router import router as proofs_router
+from jualan.reads import read_pool
 from jualan.shipments.router import router as shipments_router
 from jualan.shopee.router import router as shopee_router
 from jualan.sync.hub import event_hub
@@ -38,9 +39,10 @@ from jualan.website.router import router as website_router
 @asynccontextmanager
 async def run_lifespan(_: FastAPI) -> AsyncIterator[None]:
     configure_logging()
-    listener_task = asyncio.create_task(event_hub.listen(get_settings().database_url))
-    yield
-    listener_task.cancel()
+    async with read_pool.open():
+        listener_task = asyncio.create_task(event_hub.listen(get_settings().database_url))
+        yield
+        listener_task.cancel()
 
 
 app = FastAPI(
@@ -52,6 +54,8 @@ app = FastAPI(
     # The interactive pages load their scripts from a third-party host.
     docs_url=None,
     redoc_url=None,
+    # Nothing consumes it, and it costs time on every request.
+    telemetry={"tracing": False, "metrics": False, "logs": False},
 )
 register_error_handlers(app)
 # The last one added runs first.

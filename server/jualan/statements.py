@@ -1,9 +1,12 @@
 """Building blocks for statements on hot paths."""
 
+from collections.abc import Mapping
+from functools import lru_cache
 from typing import Any
 
 from pydantic import BaseModel
 from sqlalchemy import (
+    ClauseElement,
     ColumnElement,
     DateTime,
     Engine,
@@ -16,7 +19,11 @@ from sqlalchemy import (
     select,
 )
 from sqlalchemy.engine.default import DefaultExecutionContext
+from sqlalchemy.sql.compiler import SQLCompiler
 
+from jualan.database import get_engine
+
+MAX_COMPILED_STATEMENT_COUNT = 256
 # The execution option for a statement whose best plan depends on its parameters. PostgreSQL can
 # settle on one generic plan for a prepared statement, costed for an average business and an average
 # search term, which then scans a large business's whole history.
@@ -24,12 +31,30 @@ UNPREPARED: dict[str, Any] = {"is_prepared": False}
 TIME_FORMAT: ColumnElement[str] = literal_column("""'YYYY-MM-DD"T"HH24:MI:SS.US"Z"'""")
 
 
+@lru_cache(maxsize=MAX_COMPILED_STATEMENT_COUNT)
+def compile_statement(statement: ClauseElement) -> SQLCompiler:
+    dialect = get_engine().dialect
+    return dialect.statement_compiler(dialect, statement)
+
+
+def render_statement(
+    statement: ClauseElement, parameters: Mapping[str, Any]
+) -> tuple[str, Mapping[str, Any]]:
+    """Return SQL and parameters for psycopg. Build `statement` once: it is cached by identity."""
+    query = compile_statement(statement).construct_expanded_state(parameters)
+    return query.statement, query.parameters
+
+
+def is_prepared(execution_options: Mapping[str, Any]) -> bool:
+    return bool(execution_options.get("is_prepared", True))
+
+
 @event.listens_for(Engine, "do_execute")
 def execute_unprepared(
     cursor: Any, statement: str, parameters: Any, context: DefaultExecutionContext
 ) -> bool:
     """Return True if the statement has the `UNPREPARED` option and was executed here."""
-    if context.execution_options.get("is_prepared", True):
+    if is_prepared(context.execution_options):
         return False
     cursor.execute(statement, parameters, prepare=False)
     return True

@@ -3,12 +3,11 @@ from contextlib import contextmanager
 from dataclasses import replace
 
 import pytest
-from fastapi.testclient import TestClient
 from sqlalchemy import text
 from sqlmodel import create_engine
 
 from jualan.database import get_engine
-from jualan.main import app
+from tests.support.clients import copy_client
 from tests.support.databases import SERVER_URL
 from tests.support.factories import (
     build_item,
@@ -47,7 +46,7 @@ def post_order_content(account, content):
 def test_failed_commit_is_answered_500_and_can_be_retried(owner):
     product = create_product(owner, stock=5)
     order = build_order(items=[build_item(product)])
-    account = replace(owner, client=TestClient(app, raise_server_exceptions=False))
+    account = replace(owner, client=copy_client(owner.client, raise_server_exceptions=False))
 
     with fail_order_commits():
         response = account.post("/orders", json=order)

@@ -1,12 +1,12 @@
 """A list runs the same number of statements whatever its number of rows."""
 
-from contextlib import contextmanager
+from unittest.mock import patch
 
 import pytest
-from sqlalchemy import event
-from sqlalchemy.engine import Engine
+from psycopg import Cursor
 
 from jualan.periods import get_current_time, get_local_date
+from jualan.reads import read_pool
 from tests.support.accounts import create_staff
 from tests.support.factories import (
     adjust_stock,
@@ -42,24 +42,14 @@ LIST_PATHS = [
 ]
 
 
-@contextmanager
-def record_statements():
-    statements = []
-
-    def record_statement(_connection, _cursor, statement, *_):
-        statements.append(statement)
-
-    event.listen(Engine, "before_cursor_execute", record_statement)
-    try:
-        yield statements
-    finally:
-        event.remove(Engine, "before_cursor_execute", record_statement)
-
-
 def count_statements(owner, path):
-    with record_statements() as statements:
+    """Count the statements of both pools."""
+    with (
+        patch.object(Cursor, "execute", autospec=True, side_effect=Cursor.execute) as execute,
+        patch.object(read_pool, "fetch_rows", wraps=read_pool.fetch_rows) as fetch_rows,
+    ):
         owner.get(path).raise_for_status()
-    return len(statements)
+    return execute.call_count + fetch_rows.call_count
 
 
 def add_row_to_each_list(owner, product, index):

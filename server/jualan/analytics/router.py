@@ -3,7 +3,6 @@ from fastapi import APIRouter
 from jualan.analytics import service
 from jualan.analytics.schemas import Analytics
 from jualan.auth.dependencies import CurrentOwner
-from jualan.database import open_read_session
 from jualan.money import Currency
 from jualan.periods import LocalDate, Period
 
@@ -11,12 +10,11 @@ router = APIRouter(prefix="/analytics", tags=["analytics"])
 
 
 @router.get("")
-def get_analytics(
+async def get_analytics(
     owner: CurrentOwner,
     period: Period,
     date: LocalDate | None = None,
     currency: Currency | None = None,
 ) -> Analytics:
     """Report the period that contains `date` (default today) in `currency` (default own)."""
-    with open_read_session() as session:
-        return service.get_analytics(session, owner.business_id, period, date, currency)
+    return await service.fetch_analytics(owner.business_id, period, date, currency)

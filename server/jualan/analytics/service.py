@@ -1,22 +1,23 @@
 from collections import defaultdict
 from collections.abc import Sequence
 from datetime import date, datetime, timedelta
-from typing import Any, get_args
+from typing import get_args
 from uuid import UUID
 
-from sqlalchemy import Select, exists, func, select
-from sqlmodel import Session, col
+from sqlalchemy import bindparam, exists, select
+from sqlmodel import col
 
-from jualan.analytics.models import OrderCounter, ProductSales
+from jualan.analytics.models import OrderCounter
 from jualan.analytics.sales import SalesRow, fetch_hourly_sales, fetch_rollup_sales
 from jualan.analytics.schemas import (
     Analytics,
     CurrencyTotals,
     RevenueBucket,
     SourceSales,
-    TopProduct,
 )
+from jualan.analytics.top_products import fetch_top_products
 from jualan.businesses.models import Business
+from jualan.businesses.queries import BusinessNotFoundError
 from jualan.money import CURRENCY_BY_COUNTRY, Currency, calculate_average
 from jualan.periods import (
     Period,
@@ -27,9 +28,12 @@ from jualan.periods import (
     get_period_start,
     get_previous_period_start,
 )
-from jualan.products.models import Product
+from jualan.reads import read_pool
 
-TOP_PRODUCT_COUNT = 5
+SELECT_BUSINESS_FACTS = select(
+    col(Business.default_country),
+    exists().where(col(OrderCounter.business_id) == Business.id).label("has_orders"),
+).where(col(Business.id) == bindparam("business_id"))
 
 
 def sum_totals(sales: Sequence[SalesRow], currency: Currency) -> CurrencyTotals:
@@ -82,21 +86,17 @@ def sum_sources(sales: Sequence[SalesRow]) -> list[SourceSales]:
     return sorted(sources, key=lambda source: (-source.revenue, source.source))
 
 
-def fetch_period_sales(
-    session: Session, business_id: UUID, period: Period, start_date: date
-) -> list[SalesRow]:
+async def fetch_period_sales(business_id: UUID, period: Period, start_date: date) -> list[SalesRow]:
     end_date = get_next_period_start(period, start_date)
     if period == "day":
-        return fetch_hourly_sales(
-            session, business_id, get_day_start_time(start_date), get_day_start_time(end_date)
+        return await fetch_hourly_sales(
+            business_id, get_day_start_time(start_date), get_day_start_time(end_date)
         )
-    return fetch_rollup_sales(
-        session, business_id, start_date, end_date, is_monthly=period == "year"
-    )
+    return await fetch_rollup_sales(business_id, start_date, end_date, is_monthly=period == "year")
 
 
-def fetch_comparison_sales(
-    session: Session, business_id: UUID, period: Period, start_date: date, now: datetime
+async def fetch_comparison_sales(
+    business_id: UUID, period: Period, start_date: date, now: datetime
 ) -> list[SalesRow]:
     """Return the previous period's sales; if this one is in progress, only its elapsed part."""
     previous_start_date = get_previous_period_start(period, start_date)
@@ -107,62 +107,27 @@ def fetch_comparison_sales(
 
     last_date = get_local_date(end_at)
     last_day_start_at = get_day_start_time(last_date)
-    sales = fetch_rollup_sales(
-        session, business_id, previous_start_date, last_date, is_monthly=True
-    )
+    sales = await fetch_rollup_sales(business_id, previous_start_date, last_date, is_monthly=True)
     if end_at > last_day_start_at:
-        sales += fetch_hourly_sales(session, business_id, last_day_start_at, end_at)
+        sales += await fetch_hourly_sales(business_id, last_day_start_at, end_at)
     return sales
 
 
-def fetch_top_products(
-    session: Session, business_id: UUID, period: Period, start_date: date, currency: Currency
-) -> list[TopProduct]:
-    unit_count = func.sum(ProductSales.unit_count)
-    revenue = func.sum(ProductSales.revenue).filter(col(ProductSales.currency) == currency)
-    statement: Select[Any] = (
-        select(
-            col(Product.id).label("product_id"),
-            col(Product.name),
-            unit_count.label("unit_count"),
-            func.coalesce(revenue, 0).label("revenue"),
-        )
-        .where(
-            col(Product.business_id) == business_id,
-            col(Product.id) == ProductSales.product_id,
-            col(ProductSales.business_id) == business_id,
-            col(ProductSales.period) == period,
-            col(ProductSales.period_start) == start_date,
-        )
-        .group_by(col(Product.id), col(Product.name))
-        .having(unit_count > 0)
-        .order_by(unit_count.desc(), col(Product.name))
-        .limit(TOP_PRODUCT_COUNT)
-    )
-    return [TopProduct.model_validate(row) for row in session.connection().execute(statement)]
-
-
-def get_analytics(
-    session: Session, business_id: UUID, period: Period, day: date | None, currency: Currency | None
+async def fetch_analytics(
+    business_id: UUID, period: Period, day: date | None, currency: Currency | None
 ) -> Analytics:
     now = get_current_time()
     start_date = get_period_start(period, day or get_local_date(now))
-    default_country, has_orders = (
-        session.connection()
-        .execute(
-            select(
-                col(Business.default_country),
-                exists().where(col(OrderCounter.business_id) == business_id),
-            ).where(col(Business.id) == business_id)
-        )
-        .one()
-    )
+    businesses = await read_pool.fetch_rows(SELECT_BUSINESS_FACTS, {"business_id": business_id})
+    if not businesses:
+        raise BusinessNotFoundError(business_id)
+    [(default_country, has_orders)] = businesses
     currency = currency or CURRENCY_BY_COUNTRY[default_country]
 
-    sales = fetch_period_sales(session, business_id, period, start_date)
+    sales = await fetch_period_sales(business_id, period, start_date)
     headline_sales = [row for row in sales if row.currency == currency]
     other_totals = [sum_totals(sales, other) for other in get_args(Currency) if other != currency]
-    comparison_sales = fetch_comparison_sales(session, business_id, period, start_date, now)
+    comparison_sales = await fetch_comparison_sales(business_id, period, start_date, now)
     return Analytics(
         period=period,
         start_date=start_date,
@@ -170,7 +135,7 @@ def get_analytics(
         totals=[sum_totals(sales, currency), *(row for row in other_totals if row.order_count)],
         previous=sum_totals(comparison_sales, currency),
         buckets=sum_buckets(headline_sales, period, start_date),
-        top_products=fetch_top_products(session, business_id, period, start_date, currency),
+        top_products=await fetch_top_products(business_id, period, start_date, currency),
         sources=sum_sources(headline_sales),
         has_orders=has_orders,
     )

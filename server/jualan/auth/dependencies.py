@@ -1,6 +1,6 @@
 """Who is calling. An endpoint states the access it needs through its parameter's type."""
 
-from collections.abc import Callable
+from collections.abc import Awaitable, Callable
 from dataclasses import dataclass
 from typing import Annotated
 from uuid import UUID
@@ -16,9 +16,9 @@ from jualan.auth.models import AuthSession, User
 from jualan.auth.tokens import decode_token
 from jualan.businesses.models import Member, Role
 from jualan.businesses.transaction import Actor
-from jualan.database import get_autocommit_engine
 from jualan.errors import ForbiddenError, UnauthorizedError
 from jualan.periods import get_current_time
+from jualan.reads import read_pool
 
 SELECT_CALLER = (
     select(User.id, User.name, Member.business_id, col(Member.role))
@@ -52,25 +52,25 @@ class MemberCaller(Caller):
         return Actor("member", self.user_id, self.name)
 
 
-def authenticate_token(token: str) -> Caller:
+async def authenticate_token(token: str) -> Caller:
     session_id = decode_token(token)
     parameters = {"session_id": session_id, "now": get_current_time()}
-    with get_autocommit_engine().connect() as connection:
-        row = connection.execute(SELECT_CALLER, parameters).first()
-    if row is None:
+    rows = await read_pool.fetch_rows(SELECT_CALLER, parameters)
+    if not rows:
         raise UnauthorizedError("The session has expired or was revoked.")
+    [row] = rows
     return MemberCaller(session_id, *row) if row.business_id else Caller(session_id, *row)
 
 
-def authenticate_member(token: str) -> MemberCaller:
-    caller = authenticate_token(token)
+async def authenticate_member(token: str) -> MemberCaller:
+    caller = await authenticate_token(token)
     if not isinstance(caller, MemberCaller):
         raise NoBusinessError("The user is not a member of a business.")
     return caller
 
 
-def authenticate_owner(token: str) -> MemberCaller:
-    member = authenticate_member(token)
+async def authenticate_owner(token: str) -> MemberCaller:
+    member = await authenticate_member(token)
     if member.role != "owner":
         raise ForbiddenError("This action requires the owner role.")
     return member
@@ -82,14 +82,14 @@ class BearerAuthentication(SecurityBase):
     model = HTTPBearer()
     scheme_name = "HTTPBearer"
 
-    def __init__(self, authenticate: Callable[[str], Caller]) -> None:
+    def __init__(self, authenticate: Callable[[str], Awaitable[Caller]]) -> None:
         self.authenticate = authenticate
 
-    def __call__(self, request: Request) -> Caller:
+    async def __call__(self, request: Request) -> Caller:
         scheme, token = get_authorization_scheme_param(request.headers.get("authorization"))
         if scheme.lower() != "bearer" or not token:
             raise UnauthorizedError("The Authorization header must hold a bearer token.")
-        return self.authenticate(token)
+        return await self.authenticate(token)
 
 
 CurrentUser = Annotated[Caller, Depends(BearerAuthentication(authenticate_token))]

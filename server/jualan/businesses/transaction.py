@@ -1,6 +1,6 @@
 """The business lock, under which every write to a business's data happens."""
 
-from collections.abc import Iterator
+from collections.abc import Callable, Iterator
 from contextlib import contextmanager
 from dataclasses import dataclass, field
 from datetime import datetime
@@ -11,8 +11,8 @@ from sqlalchemy import bindparam
 from sqlmodel import Session, col, select, update
 
 from jualan.businesses.models import Business
+from jualan.businesses.queries import BusinessNotFoundError
 from jualan.database import begin_transaction
-from jualan.errors import NotFoundError
 from jualan.periods import get_current_time
 from jualan.sync.events import Event, EventType, publish_events
 from jualan.tables import get_table
@@ -41,6 +41,7 @@ class BusinessTransaction:
     actor: Actor
     now: datetime
     events: list[Event] = field(default_factory=list)
+    before_commit: set[Callable[["BusinessTransaction"], None]] = field(default_factory=set)
 
     def add_event(self, event_type: EventType, row_id: UUID) -> None:
         """Queue an event for the business's sockets. It is sent only after the commit."""
@@ -57,7 +58,9 @@ def begin_business_transaction(business_id: UUID, actor: Actor) -> Iterator[Busi
     with begin_transaction() as session:
         business = session.scalar(LOCK_BUSINESS, {"business_id": business_id})
         if business is None:
-            raise NotFoundError(f"Business {business_id} does not exist.")
+            raise BusinessNotFoundError(business_id)
         transaction = BusinessTransaction(session, business, actor, get_current_time())
         yield transaction
+        for callback in transaction.before_commit:
+            callback(transaction)
     publish_events(transaction.events)

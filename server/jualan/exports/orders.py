@@ -12,10 +12,11 @@ from jualan.database import open_read_session
 from jualan.exports.spreadsheet import Cell, convert_to_major_units, encode_csv, escape_text
 from jualan.money import Currency
 from jualan.orders.models import Order
-from jualan.orders.queries import fetch_orders, select_orders
+from jualan.orders.queries import SELECT_ORDERS
 from jualan.orders.schemas import OrderPublic
 from jualan.orders.transitions import VOID_STATUSES
 from jualan.periods import LOCAL_TIME_ZONE, get_day_start_time
+from jualan.statements import UNPREPARED
 
 PAGE_SIZE = 500
 CURRENCIES = get_args(Currency)
@@ -50,13 +51,15 @@ def fetch_order_pages(
     last_key = (get_day_start_time(start_date), 0)
     while True:
         statement = (
-            select_orders(business_id)
-            .where(tuple_(created_at, number) > last_key, created_at < end_at)
+            SELECT_ORDERS.where(tuple_(created_at, number) > last_key, created_at < end_at)
             .order_by(created_at, number)
             .limit(PAGE_SIZE)
         )
         with open_read_session() as session:
-            orders = fetch_orders(session, statement)
+            documents = session.connection().scalars(
+                statement, {"business_id": business_id}, execution_options=UNPREPARED
+            )
+            orders = [OrderPublic.model_validate_json(document) for document in documents]
         yield orders
         if len(orders) < PAGE_SIZE:
             return

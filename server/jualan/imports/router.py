@@ -4,6 +4,7 @@ from fastapi import APIRouter, File
 from fastapi.responses import StreamingResponse
 
 from jualan.auth.dependencies import CurrentOwner
+from jualan.businesses.queries import load_business
 from jualan.businesses.transaction import begin_business_transaction
 from jualan.database import open_read_session
 from jualan.exports.products import TEMPLATE_HEADER
@@ -14,7 +15,6 @@ from jualan.imports.errors import FileTooLargeError
 from jualan.imports.parsing import ParsedFile, parse_file
 from jualan.imports.schemas import ImportCreate, ImportPreview, ImportResult, ImportUpload
 from jualan.imports.table import MAX_FILE_BYTES
-from jualan.sync.changes import load_business
 
 TEMPLATE_ROWS: list[list[Cell]] = [
     ["Tote Bag", "Red", "TOTE-RED", None, "25.00", None, 10, 3, "Yes"],

@@ -7,6 +7,7 @@ from typing import Any, Literal
 from uuid import UUID, uuid4
 
 from pydantic import Field
+from sqlalchemy import bindparam
 from sqlmodel import col, select
 
 from jualan.businesses.transaction import Actor, BusinessTransaction
@@ -28,6 +29,11 @@ from jualan.shipments.service import build_shipment, get_parcel_key, replace_shi
 
 CHANNEL_ACTOR = Actor("channel")
 LINE_FIELDS = set(OrderItemWrite.model_fields) - {"id"}
+SELECT_CHANNEL_ORDER_ID = select(Order.id).where(
+    Order.business_id == bindparam("business_id"),
+    Order.source == bindparam("source"),
+    Order.external_ref == bindparam("external_ref"),
+)
 
 
 class ChannelLine(OrderItemWrite):
@@ -71,13 +77,8 @@ def build_order_request(order_id: UUID, channel_order: ChannelOrder) -> OrderCre
 def find_channel_order_id(
     transaction: BusinessTransaction, source: str, external_ref: str
 ) -> UUID | None:
-    return transaction.session.exec(
-        select(Order.id).where(
-            Order.business_id == transaction.business.id,
-            Order.source == source,
-            Order.external_ref == external_ref,
-        )
-    ).first()
+    key = {"business_id": transaction.business.id, "source": source, "external_ref": external_ref}
+    return transaction.session.exec(SELECT_CHANNEL_ORDER_ID, params=key).first()
 
 
 def import_channel_order(transaction: BusinessTransaction, channel_order: ChannelOrder) -> UUID:

@@ -3,13 +3,14 @@ from typing import Any
 from uuid import UUID
 
 from sqlalchemy import ColumnElement, FromClause, bindparam, select
-from sqlmodel import Session, col
+from sqlmodel import col
 
 from jualan.analytics.models import OrderCounter
 from jualan.businesses.models import Business
-from jualan.errors import NotFoundError
-from jualan.orders.filters import build_parameters, fetch_matches, match_unpaid
+from jualan.businesses.queries import BusinessNotFoundError, fetch_business
+from jualan.orders.filters import fetch_matches, match_unpaid
 from jualan.orders.schemas import OrderCountBreakdown, OrderCounts, OrderFilter, OrderGroupCount
+from jualan.reads import read_pool
 from jualan.tables import get_table
 
 MAX_SEARCH_COUNT = 1000
@@ -25,12 +26,10 @@ SELECT_STORED_COUNTS = SELECT_REVISION.add_columns(
 ).select_from(get_table(Business).outerjoin(get_table(OrderCounter)))
 
 
-def fetch_stored_counts(
-    session: Session, business_id: UUID, order_filter: OrderFilter
-) -> OrderCountBreakdown:
-    rows = session.connection().execute(SELECT_STORED_COUNTS, {"business_id": business_id}).all()
+async def fetch_stored_counts(business_id: UUID, order_filter: OrderFilter) -> OrderCountBreakdown:
+    rows = await read_pool.fetch_rows(SELECT_STORED_COUNTS, {"business_id": business_id})
     if not rows:
-        raise NotFoundError(f"Business {business_id} does not exist.")
+        raise BusinessNotFoundError(business_id)
     groups = [
         OrderGroupCount(status=status, source=source, is_unpaid=is_unpaid, order_count=order_count)
         for _, status, source, is_unpaid, order_count in rows
@@ -43,28 +42,25 @@ def fetch_stored_counts(
 
 def select_group_columns(orders: FromClause) -> list[ColumnElement[Any]]:
     revision = SELECT_REVISION.scalar_subquery().label("revision")
-    return [revision, orders.c.status, orders.c.source, match_unpaid(orders)]
+    return [revision, orders.c.status, orders.c.source, match_unpaid(orders).label("is_unpaid")]
 
 
-def fetch_search_counts(
-    session: Session, business_id: UUID, order_filter: OrderFilter
-) -> OrderCountBreakdown:
-    parameters = build_parameters(business_id, order_filter)
+async def fetch_search_counts(business_id: UUID, order_filter: OrderFilter) -> OrderCountBreakdown:
     # A match carries the revision of its own snapshot. Without a match, this earlier one stands.
-    revision = session.connection().scalar(SELECT_REVISION, {"business_id": business_id})
-    if revision is None:
-        raise NotFoundError(f"Business {business_id} does not exist.")
-    rows = fetch_matches(session, select_group_columns, parameters, MAX_SEARCH_COUNT + 1)
+    revision = (await fetch_business(business_id)).revision
+    rows = await fetch_matches(
+        select_group_columns, business_id, order_filter, MAX_SEARCH_COUNT + 1
+    )
     groups = [
         OrderGroupCount(status=status, source=source, is_unpaid=is_unpaid, order_count=order_count)
-        for (_, status, source, is_unpaid), order_count in Counter(map(tuple, rows)).items()
+        for (_, status, source, is_unpaid), order_count in Counter(rows).items()
     ]
     return OrderCountBreakdown(revision=rows[0].revision if rows else revision, groups=groups)
 
 
-def count_orders(session: Session, business_id: UUID, order_filter: OrderFilter) -> OrderCounts:
+async def count_orders(business_id: UUID, order_filter: OrderFilter) -> OrderCounts:
     fetch_counts = fetch_search_counts if order_filter.q else fetch_stored_counts
-    breakdown = fetch_counts(session, business_id, order_filter)
+    breakdown = await fetch_counts(business_id, order_filter)
     counts: Counter[str] = Counter()
     for group in breakdown.groups:
         counts[group.status] += group.order_count

@@ -8,26 +8,16 @@ from functools import cache
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import (
-    BigInteger,
-    ColumnElement,
-    FromClause,
-    Row,
-    Select,
-    bindparam,
-    or_,
-    select,
-    tuple_,
-)
-from sqlmodel import Session, col
+from sqlalchemy import BigInteger, ColumnElement, FromClause, Select, bindparam, select, tuple_
+from sqlmodel import col
 
 from jualan.orders.models import Order
 from jualan.orders.schemas import OrderCriteria
+from jualan.orders.search_conditions import build_search_parameters, match_search
 from jualan.orders.transitions import VOID_STATUSES
-from jualan.phones import get_phone_query_digits
+from jualan.reads import read_pool
 from jualan.statements import UNPREPARED
 from jualan.tables import get_table
-from jualan.text import fold_text
 
 # A search first scans this many of the newest orders per requested row, up to the maximum.
 SCANNED_ORDERS_PER_ROW = 100
@@ -54,12 +44,6 @@ CONDITIONS: dict[str, ColumnElement[bool]] = {
     "before_time": tuple_(col(Order.created_at), col(Order.number))
     < tuple_(bindparam("before_time"), bindparam("before_number", type_=BigInteger)),
 }
-SEARCH_COLUMN_NAMES = {"text_pattern": "search_text", "phone_pattern": "phone_digits"}
-
-
-def build_substring_pattern(text: str) -> str:
-    escaped_text = text.replace("\\", r"\\").replace("%", r"\%").replace("_", r"\_")
-    return f"%{escaped_text}%"
 
 
 def build_parameters(business_id: UUID, criteria: OrderCriteria, **others: Any) -> Parameters:
@@ -71,9 +55,7 @@ def build_parameters(business_id: UUID, criteria: OrderCriteria, **others: Any) 
         **others,
     }
     if criteria.q:
-        parameters["text_pattern"] = build_substring_pattern(fold_text(criteria.q))
-        if digits := get_phone_query_digits(criteria.q):
-            parameters["phone_pattern"] = build_substring_pattern(digits)
+        parameters |= build_search_parameters(criteria.q)
     return {name: value for name, value in parameters.items() if value}
 
 
@@ -86,40 +68,36 @@ def limit_to_newest(statement: Select[Any], orders: FromClause, limit_name: str)
 def select_matches(select_columns: ColumnSelector, parameter_names: frozenset[str]) -> Select[Any]:
     orders: FromClause = get_table(Order)
     conditions = [condition for name, condition in CONDITIONS.items() if name in parameter_names]
-    if "scan_limit" in parameter_names:
+    is_scan = "scan_limit" in parameter_names
+    if is_scan:
         orders = limit_to_newest(select(orders).where(*conditions), orders, "scan_limit").subquery()
         conditions = []
-    search_conditions = [
-        orders.c[column_name].like(bindparam(name))
-        for name, column_name in SEARCH_COLUMN_NAMES.items()
-        if name in parameter_names
-    ]
-    if search_conditions:
-        conditions.append(or_(*search_conditions))
+    conditions += match_search(orders, parameter_names, is_indexed=not is_scan)
     statement = select(*select_columns(orders)).select_from(orders).where(*conditions)
     return limit_to_newest(statement, orders, "limit").execution_options(**UNPREPARED)
 
 
-def execute_matches(
-    session: Session, select_columns: ColumnSelector, parameters: Parameters
-) -> Sequence[Row[Any]]:
+async def execute_matches(select_columns: ColumnSelector, parameters: Parameters) -> list[Any]:
     statement = select_matches(select_columns, frozenset(parameters))
-    return session.connection().execute(statement, parameters).all()
+    return await read_pool.fetch_rows(statement, parameters)
 
 
-def fetch_matches(
-    session: Session, select_columns: ColumnSelector, parameters: Parameters, limit: int
-) -> Sequence[Row[Any]]:
-    """Return the newest `limit` matches.
+async def fetch_matches(
+    select_columns: ColumnSelector,
+    business_id: UUID,
+    criteria: OrderCriteria,
+    limit: int,
+    **others: Any,
+) -> list[Any]:
+    """Return the newest `limit` matches of `criteria` and of the `CONDITIONS` named in `others`.
 
-    The trigram index returns every match of a term, unordered, and cannot serve a term under three
-    characters. A common term fills `limit` from the newest orders, whatever the history's size.
+    A search index returns every match of a term, unordered. A common term instead fills `limit`
+    from the newest orders, whatever the history's size.
     """
-    parameters = parameters | {"limit": limit}
-    pattern = parameters.get("text_pattern")
-    if pattern and sum(map(str.isdigit, pattern)) < MIN_IDENTIFIER_DIGIT_COUNT:
+    parameters = build_parameters(business_id, criteria, limit=limit, **others)
+    if criteria.q and sum(map(str.isdigit, criteria.q)) < MIN_IDENTIFIER_DIGIT_COUNT:
         scan_limit = min(limit * SCANNED_ORDERS_PER_ROW, MAX_SCANNED_ORDER_COUNT)
-        rows = execute_matches(session, select_columns, parameters | {"scan_limit": scan_limit})
+        rows = await execute_matches(select_columns, parameters | {"scan_limit": scan_limit})
         if len(rows) == limit:
             return rows
-    return execute_matches(session, select_columns, parameters)
+    return await execute_matches(select_columns, parameters)

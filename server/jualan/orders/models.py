@@ -61,6 +61,13 @@ class Order(BusinessRow, table=True):
         ),
         build_trigram_index("search_text"),
         build_trigram_index("phone_digits"),
+        # The function returns each run of six digits, and of one or two other characters.
+        Index(
+            "ix_sales_order_search_keys",
+            text("get_search_keys(VARIADIC ARRAY[search_text::text, phone_digits::text])"),
+            postgresql_using="gin",
+            postgresql_with=GIN_STORAGE_PARAMETERS,
+        ),
     )
 
     id: UUID = Field(primary_key=True)
@@ -150,6 +157,18 @@ class StatusEvent(BusinessRow, table=True):
     by_name: str | None
     at: datetime
     position: int
+
+
+class OrderDocument(BusinessRow, table=True):
+    """The JSON of an order at `revision`; see `documents.py`."""
+
+    __tablename__ = "order_document"
+    __table_args__ = (build_parent_constraint("order_id", "sales_order"),)
+
+    order_id: UUID = Field(primary_key=True)
+    revision: int = Field(sa_type=BigInteger)
+    format_checksum: int = Field(sa_type=BigInteger)
+    content: str
 
 
 class OrderChange(BusinessRow, table=True):

@@ -1,78 +1,62 @@
-"""Loads orders. PostgreSQL encodes each order and its children as the JSON of `OrderPublic`.
+"""Loads orders as JSON. One statement loads a whole order, so it always sees a consistent one."""
 
-One statement loads a whole order, so it always sees a consistent one.
-"""
-
-from typing import Any
+from collections.abc import Sequence
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, FromClause, Select, Text, bindparam, cast, select
-from sqlmodel import Session, SQLModel, col
+from pydantic_core import to_json
+from sqlalchemy import JSON, Text, Uuid, bindparam, cast, func, select
+from sqlmodel import Session, col
 
 from jualan.errors import NotFoundError
-from jualan.orders.models import Order, OrderItem, StatusEvent
-from jualan.orders.schemas import OrderItemPublic, OrderPublic, StatusEventPublic
-from jualan.proofs.models import DeliveryProof
-from jualan.proofs.schemas import ProofPublic
-from jualan.schemas import Schema
-from jualan.shipments.models import Shipment
-from jualan.shipments.schemas import ShipmentPublic
-from jualan.statements import UNPREPARED, select_json_array, select_json_object
+from jualan.orders.documents import ENCODED_DOCUMENT, select_stored_document
+from jualan.orders.models import Order
+from jualan.orders.schemas import OrderPublic
+from jualan.reads import read_pool
 from jualan.tables import get_table
 
-
-def select_children(orders: FromClause, model: type[SQLModel], schema: type[Schema]) -> Select[Any]:
-    table = get_table(model)
-    return (
-        select(select_json_object(schema, table))
-        .select_from(table)
-        .where(table.c.business_id == orders.c.business_id, table.c.order_id == orders.c.id)
-        .correlate(orders)
-    )
-
-
-def select_order_document(orders: FromClause) -> ColumnElement[str]:
-    """Return the JSON text of a row of `orders`, which is the order table or a subquery of it."""
-    items = select_children(orders, OrderItem, OrderItemPublic)
-    status_events = select_children(orders, StatusEvent, StatusEventPublic)
-    proofs = select_children(orders, DeliveryProof, ProofPublic).where(
-        ~col(DeliveryProof.is_deleted)
-    )
-    document = select_json_object(
-        OrderPublic,
-        orders,
-        number=cast(orders.c.number, Text),
-        items=select_json_array(items.order_by(col(OrderItem.position))),
-        status_events=select_json_array(status_events.order_by(col(StatusEvent.position))),
-        proofs=select_json_array(proofs.order_by(col(DeliveryProof.taken_at))),
-        shipment=select_children(orders, Shipment, ShipmentPublic).scalar_subquery(),
-    )
-    return cast(document, Text)
-
-
-SELECT_ORDERS = select(select_order_document(get_table(Order))).select_from(get_table(Order))
-SELECT_ORDER = SELECT_ORDERS.where(
-    col(Order.business_id) == bindparam("business_id"), col(Order.id) == bindparam("order_id")
+DOCUMENT = func.coalesce(select_stored_document(get_table(Order)), ENCODED_DOCUMENT)
+SELECT_ORDERS = (
+    select(DOCUMENT.label("document"))
+    .select_from(Order)
+    .where(col(Order.business_id) == bindparam("business_id"))
 )
+SELECT_ORDER = SELECT_ORDERS.where(col(Order.id) == bindparam("order_id"))
+# PostgreSQL cannot count the ids in a JSON array, so it keeps one plan for any number of them.
+ORDER_IDS = (
+    func.json_array_elements_text(cast(bindparam("order_ids", type_=Text), JSON))
+    .table_valued("value")
+    .alias("listed_id")
+)
+SELECT_LISTED_ORDER = SELECT_ORDERS.where(col(Order.id) == cast(ORDER_IDS.c.value, Uuid))
+SELECT_LISTED_ORDERS = select(SELECT_LISTED_ORDER.label("document")).select_from(ORDER_IDS)
 
 
-def select_orders(business_id: UUID) -> Select[Any]:
-    return SELECT_ORDERS.where(col(Order.business_id) == business_id)
+class OrderNotFoundError(NotFoundError):
+    def __init__(self, order_id: UUID) -> None:
+        super().__init__(f"Order {order_id} does not exist.")
 
 
-def fetch_orders(session: Session, statement: Select[Any]) -> list[OrderPublic]:
-    documents = session.connection().scalars(statement, execution_options=UNPREPARED)
-    return [OrderPublic.model_validate_json(document) for document in documents]
+async def fetch_order_documents(business_id: UUID, order_ids: Sequence[UUID]) -> list[str]:
+    """Return the JSON of the orders that exist, in the order of `order_ids`."""
+    if not order_ids:
+        return []
+    parameters = {"business_id": business_id, "order_ids": to_json(order_ids).decode()}
+    rows = await read_pool.fetch_rows(SELECT_LISTED_ORDERS, parameters)
+    return [row.document for row in rows if row.document]
 
 
-def get_order_document(session: Session, business_id: UUID, order_id: UUID) -> str:
+async def fetch_order_document(business_id: UUID, order_id: UUID) -> str:
+    documents = await fetch_order_documents(business_id, [order_id])
+    if not documents:
+        raise OrderNotFoundError(order_id)
+    return documents[0]
+
+
+def get_order(session: Session, business_id: UUID, order_id: UUID) -> OrderPublic:
+    """Return the order as `session` sees it, with its uncommitted changes."""
     session.flush()
     parameters = {"business_id": business_id, "order_id": order_id}
     document: str | None = session.connection().scalar(SELECT_ORDER, parameters)
     if document is None:
-        raise NotFoundError(f"Order {order_id} does not exist.")
-    return document
-
-
-def get_order(session: Session, business_id: UUID, order_id: UUID) -> OrderPublic:
-    return OrderPublic.model_validate_json(get_order_document(session, business_id, order_id))
+        raise OrderNotFoundError(order_id)
+    return OrderPublic.model_validate_json(document)

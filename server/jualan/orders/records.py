@@ -6,17 +6,28 @@ from contextlib import contextmanager
 from dataclasses import dataclass
 from uuid import UUID
 
+from sqlalchemy import bindparam
 from sqlmodel import select
 
 from jualan.analytics.rollups import RollupChanges
 from jualan.businesses.transaction import BusinessTransaction
 from jualan.customers.rollups import update_customers
-from jualan.errors import NotFoundError
+from jualan.orders.documents import store_changed_documents
 from jualan.orders.models import Order, OrderChange, OrderItem
+from jualan.orders.queries import OrderNotFoundError
 from jualan.orders.schemas import OrderItemWrite
 from jualan.phones import format_e164, get_national_digits
 from jualan.shipments.models import Shipment
 from jualan.text import fold_text
+
+SELECT_ORDER_WITH_SHIPMENT = (
+    select(Order, Shipment)
+    .outerjoin(Shipment)
+    .where(Order.business_id == bindparam("business_id"), Order.id == bindparam("order_id"))
+)
+SELECT_ITEMS = select(OrderItem).where(
+    OrderItem.business_id == bindparam("business_id"), OrderItem.order_id == bindparam("order_id")
+)
 
 
 @dataclass
@@ -35,16 +46,15 @@ class OrderRecord:
 
 
 def load_order(transaction: BusinessTransaction, order_id: UUID) -> OrderRecord:
-    session, business_id = transaction.session, transaction.business.id
-    order = session.get(Order, (business_id, order_id))
-    if order is None:
-        raise NotFoundError(f"Order {order_id} does not exist.")
-    items = session.exec(
-        select(OrderItem).where(
-            OrderItem.business_id == business_id, OrderItem.order_id == order_id
-        )
-    ).all()
-    return OrderRecord(order, items, session.get(Shipment, (business_id, order_id)))
+    session, key = (
+        transaction.session,
+        {"business_id": transaction.business.id, "order_id": order_id},
+    )
+    row = session.exec(SELECT_ORDER_WITH_SHIPMENT, params=key).first()
+    if row is None:
+        raise OrderNotFoundError(order_id)
+    order, shipment = row
+    return OrderRecord(order, session.exec(SELECT_ITEMS, params=key).all(), shipment)
 
 
 def build_items(order: Order, requests: Sequence[OrderItemWrite]) -> list[OrderItem]:
@@ -70,9 +80,10 @@ def update_search_columns(record: OrderRecord) -> None:
 
 
 def stamp_order(transaction: BusinessTransaction, order: Order) -> None:
-    """Put the order in the change feed."""
+    """Put the order in the change feed and store its document. Call it for every change."""
     order.revision = transaction.business.revision
     order.updated_at = transaction.now
+    transaction.before_commit.add(store_changed_documents)
 
 
 @contextmanager

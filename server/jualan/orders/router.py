@@ -1,11 +1,10 @@
-from typing import Annotated
 from uuid import UUID
 
-from fastapi import APIRouter, Query, Response
+from fastapi import APIRouter, Request, Response
+from fastapi.concurrency import run_in_threadpool
 
-from jualan.auth.dependencies import CurrentMember
+from jualan.auth.dependencies import CurrentMember, MemberCaller
 from jualan.businesses.transaction import begin_business_transaction
-from jualan.database import open_read_session
 from jualan.orders import counts, creation, editing, listing, payments, queries, status
 from jualan.orders.schemas import (
     OrderCounts,
@@ -19,37 +18,38 @@ from jualan.orders.schemas import (
     StatusChange,
     StatusChangeResult,
 )
+from jualan.query_strings import describe_query, parse_query
 from jualan.responses import build_json_response
 
 router = APIRouter(prefix="/orders", tags=["orders"])
 
 
-@router.get("", response_model=OrderPage)
-def list_orders(member: CurrentMember, query: Annotated[OrderListQuery, Query()]) -> Response:
-    with open_read_session() as session:
-        return build_json_response(listing.list_orders(session, member.business_id, query))
+@router.get("", response_model=OrderPage, openapi_extra=describe_query(OrderListQuery))
+async def list_orders(member: CurrentMember, request: Request) -> Response:
+    query = parse_query(OrderListQuery, request)
+    return build_json_response(await listing.list_orders(member.business_id, query))
 
 
-@router.get("/counts")
-def count_orders(member: CurrentMember, query: Annotated[OrderFilter, Query()]) -> OrderCounts:
-    with open_read_session() as session:
-        return counts.count_orders(session, member.business_id, query)
+@router.get("/counts", openapi_extra=describe_query(OrderFilter))
+async def count_orders(member: CurrentMember, request: Request) -> OrderCounts:
+    return await counts.count_orders(member.business_id, parse_query(OrderFilter, request))
 
 
 @router.get("/{order_id}", response_model=OrderPublic)
-def get_order(member: CurrentMember, order_id: UUID) -> Response:
-    with open_read_session() as session:
-        return build_json_response(
-            queries.get_order_document(session, member.business_id, order_id)
-        )
+async def get_order(member: CurrentMember, order_id: UUID) -> Response:
+    return build_json_response(await queries.fetch_order_document(member.business_id, order_id))
+
+
+def commit_order(member: MemberCaller, request: OrderCreate) -> None:
+    with begin_business_transaction(member.business_id, member.actor) as transaction:
+        creation.create_order(transaction, request)
 
 
 @router.post("", response_model=OrderPublic)
-def create_order(member: CurrentMember, request: OrderCreate) -> Response:
-    with begin_business_transaction(member.business_id, member.actor) as transaction:
-        creation.create_order(transaction, request)
+async def create_order(member: CurrentMember, request: OrderCreate) -> Response:
+    await run_in_threadpool(commit_order, member, request)
     # Read after the commit, so that the next sale does not wait for it.
-    return get_order(member, request.id)
+    return await get_order(member, request.id)
 
 
 @router.post("/{order_id}/status")

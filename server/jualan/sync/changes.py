@@ -1,25 +1,28 @@
 """The change feed: products and orders in the order of (revision, kind, id)."""
 
 from datetime import datetime
-from typing import Annotated, Any, Literal
+from typing import Annotated, Any, Literal, NamedTuple
 from uuid import UUID
 
 from pydantic import Field
-from sqlalchemy import Select, tuple_
-from sqlmodel import Session, col
+from sqlalchemy import BigInteger, Select, bindparam, tuple_
+from sqlmodel import col
 
-from jualan.businesses.models import Business
+from jualan.businesses.queries import fetch_business
 from jualan.businesses.schemas import BusinessPublic
 from jualan.cursors import Cursor
-from jualan.errors import ApiError, NotFoundError
+from jualan.errors import ApiError
 from jualan.orders.models import Order
-from jualan.orders.queries import fetch_orders, select_orders
+from jualan.orders.queries import SELECT_ORDERS
 from jualan.orders.schemas import OrderPublic
 from jualan.periods import get_current_time
 from jualan.products.models import Product
-from jualan.products.queries import fetch_products, select_products
+from jualan.products.queries import SELECT_PRODUCTS
 from jualan.products.schemas import ProductPublic
+from jualan.reads import read_pool
+from jualan.responses import encode_object
 from jualan.schemas import Schema
+from jualan.statements import UNPREPARED
 
 PAGE_SIZE = 200
 MAX_UUID = UUID(int=2**128 - 1)
@@ -41,6 +44,13 @@ class ChangeCursor(Cursor):
     id: UUID = MAX_UUID
 
 
+class ChangedRow(NamedTuple):
+    revision: int
+    kind: RowKind
+    id: UUID
+    document: str
+
+
 class Changes(Schema):
     business: BusinessPublic
     orders: list[OrderPublic]
@@ -50,62 +60,70 @@ class Changes(Schema):
     server_time: datetime = Field(description="Phones measure their clock offset from it.")
 
 
-def load_business(session: Session, business_id: UUID) -> Business:
-    business = session.get(Business, business_id)
-    if business is None:
-        raise NotFoundError(f"Business {business_id} does not exist.")
-    return business
-
-
-def limit_to_changes(
-    statement: Select[Any], kind: RowKind, cursor: ChangeCursor, max_revision: int
-) -> Select[Any]:
-    model = Order if kind == "order" else Product
+def select_changes(statement: Select[Any], model: type[Order | Product]) -> Select[Any]:
     revision, row_id = col(model.revision), col(model.id)
-    if kind == cursor.kind:
-        is_after_cursor = tuple_(revision, row_id) > (cursor.revision, cursor.id)
-    elif kind > cursor.kind:
-        is_after_cursor = revision >= cursor.revision
-    else:
-        is_after_cursor = revision > cursor.revision
+    after = tuple_(bindparam("after_revision", type_=BigInteger), bindparam("after_id"))
     return (
-        statement.where(is_after_cursor, revision <= max_revision)
+        statement.add_columns(revision, row_id)
+        .where(tuple_(revision, row_id) > after, revision <= bindparam("max_revision"))
         .order_by(revision, row_id)
-        .limit(PAGE_SIZE + 1)
+        .limit(bindparam("limit"))
+        .execution_options(**UNPREPARED)
     )
 
 
-def get_position(row: OrderPublic | ProductPublic) -> tuple[int, RowKind, UUID]:
-    return row.revision, "order" if isinstance(row, OrderPublic) else "product", row.id
+SELECT_CHANGES: dict[RowKind, Select[Any]] = {
+    "order": select_changes(SELECT_ORDERS, Order),
+    "product": select_changes(SELECT_PRODUCTS, Product),
+}
 
 
-def fetch_changed_rows(
-    session: Session, business: Business, cursor: ChangeCursor
-) -> list[OrderPublic | ProductPublic]:
+def get_lower_bound(kind: RowKind, cursor: ChangeCursor) -> tuple[int, UUID]:
+    """Return the (revision, id) up to which rows of `kind` have been delivered."""
+    if kind == cursor.kind:
+        return cursor.revision, cursor.id
+    return (cursor.revision - 1 if kind > cursor.kind else cursor.revision), MAX_UUID
+
+
+async def fetch_changed_rows(
+    business_id: UUID, kind: RowKind, cursor: ChangeCursor, max_revision: int
+) -> list[ChangedRow]:
+    after_revision, after_id = get_lower_bound(kind, cursor)
+    parameters = {
+        "business_id": business_id,
+        "after_revision": after_revision,
+        "after_id": after_id,
+        "max_revision": max_revision,
+        "limit": PAGE_SIZE + 1,
+    }
+    rows = await read_pool.fetch_rows(SELECT_CHANGES[kind], parameters)
+    return [ChangedRow(row.revision, kind, row.id, row.document) for row in rows]
+
+
+async def fetch_changes(business_id: UUID, encoded_cursor: str | None) -> str:
+    """Return the JSON of `Changes`."""
+    # The revision is read first and bounds both queries, so a later commit is never skipped.
+    business = await fetch_business(business_id)
+    next_cursor = ChangeCursor(epoch=business.sync_epoch, revision=business.revision)
+    cursor = ChangeCursor.decode(encoded_cursor) if encoded_cursor else next_cursor
     if cursor.epoch != business.sync_epoch or cursor.revision > business.revision:
         raise CursorExpiredError("cursor predates a database restore; load the lists again.")
-    orders = limit_to_changes(select_orders(business.id), "order", cursor, business.revision)
-    products = limit_to_changes(select_products(business.id), "product", cursor, business.revision)
-    rows: list[OrderPublic | ProductPublic]
-    rows = [*fetch_orders(session, orders), *fetch_products(session, products)]
-    return sorted(rows, key=get_position)
 
-
-def get_changes(session: Session, business_id: UUID, cursor: str | None) -> Changes:
-    # The revision is read first and bounds both queries, so a later commit is never skipped.
-    business = load_business(session, business_id)
-    rows = fetch_changed_rows(session, business, ChangeCursor.decode(cursor)) if cursor else []
-    page = rows[:PAGE_SIZE]
+    rows: list[ChangedRow] = []
+    if cursor != next_cursor:
+        for kind in SELECT_CHANGES:
+            rows += await fetch_changed_rows(business_id, kind, cursor, business.revision)
+    page = sorted(rows)[:PAGE_SIZE]
     has_more = len(rows) > PAGE_SIZE
-
-    next_cursor = ChangeCursor(epoch=business.sync_epoch, revision=business.revision)
     if has_more:
-        next_cursor.revision, next_cursor.kind, next_cursor.id = get_position(page[-1])
-    return Changes(
+        next_cursor.revision, next_cursor.kind, next_cursor.id, _ = page[-1]
+    return encode_object(
+        {
+            "orders": (row.document for row in page if row.kind == "order"),
+            "products": (row.document for row in page if row.kind == "product"),
+        },
         business=BusinessPublic.model_validate(business),
-        orders=[row for row in page if isinstance(row, OrderPublic)],
-        products=[row for row in page if isinstance(row, ProductPublic)],
-        next_cursor=next_cursor.encode(),
-        has_more=has_more,
-        server_time=get_current_time(),
+        nextCursor=next_cursor.encode(),
+        hasMore=has_more,
+        serverTime=get_current_time(),
     )

@@ -11,6 +11,7 @@ import psycopg
 from pydantic import ValidationError
 
 from jualan.database import CONNECTION_OPTIONS, get_engine
+from jualan.reads import read_pool
 from jualan.sync.events import NOTIFY_CHANNEL, Event
 
 logger = logging.getLogger(__name__)
@@ -52,6 +53,7 @@ class EventHub:
                 # The pooled connections are probably dead too, and would fail the next request.
                 # Dropping them here spares every checkout the round trip of `pool_pre_ping`.
                 get_engine().dispose()
+                await read_pool.connections.drain()
                 await asyncio.sleep(RECONNECT_DELAY_SECONDS)
 
     async def forward_notifications(self, database_url: str) -> None:

@@ -1,18 +1,17 @@
-from fastapi import APIRouter, WebSocket
+from fastapi import APIRouter, Response, WebSocket
 
 from jualan.auth.dependencies import CurrentMember
-from jualan.database import open_read_session
+from jualan.responses import build_json_response
 from jualan.sync import changes
 from jualan.sync.sockets import serve_socket
 
 router = APIRouter(tags=["sync"])
 
 
-@router.get("/changes")
-def get_changes(member: CurrentMember, cursor: str | None = None) -> changes.Changes:
+@router.get("/changes", response_model=changes.Changes)
+async def get_changes(member: CurrentMember, cursor: str | None = None) -> Response:
     """Return the rows changed after `cursor`; without `cursor`, only the current cursor."""
-    with open_read_session() as session:
-        return changes.get_changes(session, member.business_id, cursor)
+    return build_json_response(await changes.fetch_changes(member.business_id, cursor))
 
 
 @router.websocket("/ws")

@@ -4,16 +4,14 @@ import asyncio
 from contextlib import suppress
 
 import anyio
+import psycopg
 from fastapi import WebSocket, WebSocketDisconnect, status
-from fastapi.concurrency import run_in_threadpool
 from fastapi.security.utils import get_authorization_scheme_param
 from pydantic import BaseModel, ValidationError
-from sqlalchemy.exc import SQLAlchemyError
 
 from jualan.auth.dependencies import MemberCaller, authenticate_member
-from jualan.database import open_read_session
+from jualan.businesses.queries import fetch_business
 from jualan.errors import ApiError, UnauthorizedError
-from jualan.sync.changes import load_business
 from jualan.sync.hub import EventQueue, event_hub
 
 AUTHENTICATION_TIMEOUT_SECONDS = 10
@@ -37,11 +35,6 @@ async def receive_token(websocket: WebSocket) -> str:
     return AuthenticationMessage.model_validate_json(message.get("text") or "").token
 
 
-def get_revision(member: MemberCaller) -> int:
-    with open_read_session() as session:
-        return load_business(session, member.business_id).revision
-
-
 async def forward_events(websocket: WebSocket, queue: EventQueue, member: MemberCaller) -> None:
     """Forward events, and return when the next heartbeat is due."""
     with suppress(TimeoutError):
@@ -54,13 +47,14 @@ async def forward_events(websocket: WebSocket, queue: EventQueue, member: Member
 
 
 async def send_messages(websocket: WebSocket, token: str) -> None:
-    member = await run_in_threadpool(authenticate_member, token)
+    # A disconnect cancels this task, and cancelling a statement would cost its pooled connection.
+    member = await asyncio.shield(authenticate_member(token))
     with event_hub.subscribe(member.business_id) as queue:
         while True:
-            revision = await run_in_threadpool(get_revision, member)
-            await websocket.send_json({"type": "heartbeat", "revision": revision})
+            business = await asyncio.shield(fetch_business(member.business_id))
+            await websocket.send_json({"type": "heartbeat", "revision": business.revision})
             await forward_events(websocket, queue, member)
-            current_member = await run_in_threadpool(authenticate_member, token)
+            current_member = await asyncio.shield(authenticate_member(token))
             if current_member.business_id != member.business_id:
                 raise UnauthorizedError("The user has moved to another business.")
 
@@ -81,7 +75,7 @@ async def serve_socket(websocket: WebSocket) -> None:
             tasks.start_soon(wait_for_disconnect, websocket)
     except* (ApiError, ValidationError):
         close_code = UNAUTHORIZED_CLOSE_CODE
-    except* (SQLAlchemyError, TimeoutError):
+    except* (psycopg.OperationalError, TimeoutError):
         close_code = status.WS_1013_TRY_AGAIN_LATER
     except* WebSocketDisconnect:
         close_code = None

@@ -6,13 +6,15 @@ from base64 import b64encode
 from typing import get_args
 from uuid import UUID
 
-from sqlmodel import Session, col, delete, select, update
+from sqlalchemy import bindparam
+from sqlmodel import Session, delete, select, update
 
 from jualan.businesses.transaction import BusinessTransaction
 from jualan.database import begin_transaction, open_read_session
 from jualan.encryption import decrypt_secret, encrypt_secret, hash_secret
 from jualan.errors import UnauthorizedError
 from jualan.periods import get_current_time
+from jualan.reads import read_pool
 from jualan.website.models import WebsiteConnection, WebsitePlatform
 from jualan.website.schemas import WebsiteConnectionPublic
 
@@ -20,6 +22,9 @@ from jualan.website.schemas import WebsiteConnectionPublic
 KEY_ALPHABET = "0123456789ABCDEFGHJKMNPQRSTVWXYZ"
 KEY_GROUP_COUNT, KEY_GROUP_LENGTH = 5, 4
 SECRET_BYTE_COUNT = 20
+SELECT_KEY_BUSINESS_ID = select(WebsiteConnection.business_id).where(
+    WebsiteConnection.key_hash == bindparam("key_hash")
+)
 
 
 class InvalidBusinessKeyError(UnauthorizedError):
@@ -92,14 +97,13 @@ def list_connections(
     ]
 
 
-def authenticate_key(key: str) -> WebsiteConnection:
-    with open_read_session() as session:
-        connection = session.exec(
-            select(WebsiteConnection).where(col(WebsiteConnection.key_hash) == hash_key(key))
-        ).first()
-    if connection is None:
+async def authenticate_key(key: str) -> UUID:
+    """Return the id of the key's business."""
+    rows = await read_pool.fetch_rows(SELECT_KEY_BUSINESS_ID, {"key_hash": hash_key(key)})
+    if not rows:
         raise InvalidBusinessKeyError("The X-Business-Key header must hold the current key.")
-    return connection
+    business_id: UUID = rows[0].business_id
+    return business_id
 
 
 def calculate_signature(secret: str, body: bytes) -> bytes:

@@ -7,6 +7,7 @@ import logging
 from dataclasses import replace
 from uuid import UUID
 
+from sqlalchemy import bindparam
 from sqlalchemy.exc import OperationalError
 from sqlalchemy.exc import TimeoutError as PoolTimeoutError
 from sqlmodel import Session, col, delete, select, update
@@ -20,9 +21,7 @@ from jualan.orders.channel_import import (
     find_channel_order_id,
     import_channel_order,
 )
-from jualan.orders.queries import get_order
 from jualan.orders.records import load_order
-from jualan.orders.schemas import OrderPublic
 from jualan.products.sku_matching import match_skus
 from jualan.website import custom, shopify, woocommerce
 from jualan.website.models import WebsiteConnection, WebsiteDelivery
@@ -33,13 +32,29 @@ logger = logging.getLogger(__name__)
 
 MAX_FAILURE_COUNT = 100
 
+UPDATE_DELIVERY_TIME = (
+    update(WebsiteConnection)
+    .filter_by(
+        business_id=bindparam("delivery_business_id"), platform=bindparam("delivery_platform")
+    )
+    .values(last_delivery_at=bindparam("received_at"), signature_failed_at=None)
+)
+DELETE_EARLIER_FAILURES = delete(WebsiteDelivery).where(
+    col(WebsiteDelivery.business_id) == bindparam("business_id"),
+    col(WebsiteDelivery.external_ref) == bindparam("external_ref"),
+    col(WebsiteDelivery.received_at) < bindparam("received_at"),
+)
+
 
 def record_delivery_time(session: Session, delivery: WebsiteDelivery) -> None:
     """Also locks the connection's row, so that it cannot be deleted before the commit."""
-    result = session.exec(
-        update(WebsiteConnection)
-        .filter_by(business_id=delivery.business_id, platform=delivery.platform)
-        .values(last_delivery_at=delivery.received_at, signature_failed_at=None)
+    result = session.connection().execute(
+        UPDATE_DELIVERY_TIME,
+        {
+            "delivery_business_id": delivery.business_id,
+            "delivery_platform": delivery.platform,
+            "received_at": delivery.received_at,
+        },
     )
     if result.rowcount == 0:
         raise UnauthorizedError("The website was disconnected during the request.")
@@ -62,12 +77,13 @@ def parse_delivery(delivery: WebsiteDelivery) -> ParsedOrder | None:
 
 def delete_earlier_failures(session: Session, delivery: WebsiteDelivery, external_ref: str) -> None:
     """Delete the failures of the same order, which `delivery` supersedes."""
-    session.exec(
-        delete(WebsiteDelivery).where(
-            col(WebsiteDelivery.business_id) == delivery.business_id,
-            col(WebsiteDelivery.external_ref) == external_ref,
-            col(WebsiteDelivery.received_at) < delivery.received_at,
-        )
+    session.connection().execute(
+        DELETE_EARLIER_FAILURES,
+        {
+            "business_id": delivery.business_id,
+            "external_ref": external_ref,
+            "received_at": delivery.received_at,
+        },
     )
 
 
@@ -165,8 +181,8 @@ def receive_platform_delivery(delivery: WebsiteDelivery) -> None:
     process_delivery(delivery)
 
 
-def receive_custom_delivery(delivery: WebsiteDelivery) -> OrderPublic:
-    """Import the order and return it. The sender sees the outcome, so only a failure is stored."""
+def receive_custom_delivery(delivery: WebsiteDelivery) -> UUID:
+    """Import the order; return its id. The sender sees the outcome, so only a failure is stored."""
     try:
         parsed = custom.parse_order(delivery.body, delivery.received_at)
     except PayloadError as error:
@@ -182,7 +198,7 @@ def receive_custom_delivery(delivery: WebsiteDelivery) -> OrderPublic:
         order_id = import_order(transaction, delivery, parsed)
         if order_id is None:
             raise NotFoundError(f"Order {parsed.order.external_ref} was not created.")
-        return get_order(transaction.session, delivery.business_id, order_id)
+        return order_id
 
 
 def get_delivery(session: Session, business_id: UUID, delivery_id: UUID) -> WebsiteDelivery:

@@ -4,24 +4,26 @@ from typing import Annotated
 from uuid import UUID
 
 from fastapi import APIRouter, Depends, Header, Response
+from fastapi.concurrency import run_in_threadpool
 
 from jualan.middleware.body_limit import RawBody
+from jualan.orders.queries import fetch_order_document
 from jualan.orders.schemas import OrderPublic
 from jualan.periods import get_current_time
+from jualan.responses import build_json_response
 from jualan.website import connections, custom, deliveries, woocommerce
-from jualan.website.models import WebsiteConnection, WebsiteDelivery
+from jualan.website.models import WebsiteDelivery
 
 router = APIRouter(prefix="/webhooks")
 
 
-def require_business_key(
-    key: Annotated[str, Header(alias="X-Business-Key")] = "",
-) -> WebsiteConnection:
-    return connections.authenticate_key(key)
+async def require_business_key(key: Annotated[str, Header(alias="X-Business-Key")] = "") -> UUID:
+    return await connections.authenticate_key(key)
 
 
 @router.post(
     "/website",
+    response_model=OrderPublic,
     openapi_extra={
         "requestBody": {
             "required": True,
@@ -29,17 +31,14 @@ def require_business_key(
         }
     },
 )
-def receive_website_order(
-    connection: Annotated[WebsiteConnection, Depends(require_business_key)], body: RawBody
-) -> OrderPublic:
-    return deliveries.receive_custom_delivery(
-        WebsiteDelivery(
-            business_id=connection.business_id,
-            platform="custom",
-            body=body,
-            received_at=get_current_time(),
-        )
+async def receive_website_order(
+    business_id: Annotated[UUID, Depends(require_business_key)], body: RawBody
+) -> Response:
+    delivery = WebsiteDelivery(
+        business_id=business_id, platform="custom", body=body, received_at=get_current_time()
     )
+    order_id = await run_in_threadpool(deliveries.receive_custom_delivery, delivery)
+    return build_json_response(await fetch_order_document(business_id, order_id))
 
 
 @router.post("/woocommerce/{business_id}", response_class=Response)

@@ -1,3 +1,4 @@
+import asyncio
 from uuid import uuid4
 
 import pytest
@@ -87,15 +88,19 @@ def test_paging_inside_one_revision_delivers_each_row_once(owner, cursor, monkey
 
 
 def test_commit_between_the_two_queries_is_not_skipped(owner, cursor, monkeypatch):
-    fetch_products = changes.fetch_products
+    fetch_changed_rows = changes.fetch_changed_rows
+    # With no change at all, the two queries are skipped.
+    create_order(owner)
     late_rows = []
 
-    def commit_then_fetch_products(session, statement):
-        late_rows.extend([create_order(owner), create_product(owner)])
-        return fetch_products(session, statement)
+    async def commit_then_fetch_products(business_id, kind, *arguments):
+        if kind == "product":
+            late_rows.append(await asyncio.to_thread(create_order, owner))
+            late_rows.append(await asyncio.to_thread(create_product, owner))
+        return await fetch_changed_rows(business_id, kind, *arguments)
 
     with monkeypatch.context() as patch:
-        patch.setattr(changes, "fetch_products", commit_then_fetch_products)
+        patch.setattr(changes, "fetch_changed_rows", commit_then_fetch_products)
         page = get_changes(owner, cursor)
 
     assert page["products"] == []

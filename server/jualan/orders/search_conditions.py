@@ -1,0 +1,55 @@
+"""The condition that matches a search term, written for the index that serves the term best."""
+
+import re
+from typing import Any
+
+from sqlalchemy import ColumnElement, FromClause, Text, bindparam, func, or_
+
+from jualan.phones import get_phone_query_digits
+from jualan.text import fold_text
+
+SEARCHED_COLUMN_NAMES = ("search_text", "phone_digits")
+# The terms that `get_search_keys` serves better than trigrams do: those too short to have a
+# trigram, and long numbers, whose trigrams each occur in a fixed share of all orders.
+KEYED_TERM = re.compile(r"^[^0-9].?$|^.[^0-9]$|[0-9]{6}")
+
+
+def build_substring_pattern(text: str) -> str:
+    escaped_text = text.replace("\\", r"\\").replace("%", r"\%").replace("_", r"\_")
+    return f"%{escaped_text}%"
+
+
+def build_search_parameters(query: str) -> dict[str, str]:
+    terms = {"search_text": fold_text(query)}
+    if digits := get_phone_query_digits(query):
+        terms["phone_digits"] = digits
+    parameters = {}
+    for column_name, term in terms.items():
+        if KEYED_TERM.search(term):
+            parameters[f"{column_name}_term"] = term
+        else:
+            parameters[f"{column_name}_pattern"] = build_substring_pattern(term)
+    return parameters
+
+
+def match_term(orders: FromClause, column_name: str, *, is_indexed: bool) -> ColumnElement[bool]:
+    term = bindparam(f"{column_name}_term", type_=Text)
+    # With LIKE, PostgreSQL would read the trigram index as well.
+    is_substring = func.strpos(orders.c[column_name], term) > 0
+    if not is_indexed:
+        return is_substring
+    order_keys = func.get_search_keys(orders.c.search_text, orders.c.phone_digits)
+    return is_substring & order_keys.bool_op("@>")(func.get_search_keys(term))
+
+
+def match_search(
+    orders: FromClause, parameter_names: frozenset[str], *, is_indexed: bool
+) -> list[ColumnElement[Any]]:
+    """Return the condition for the names from `build_search_parameters`, if there are any."""
+    alternatives = []
+    for column_name in SEARCHED_COLUMN_NAMES:
+        if f"{column_name}_term" in parameter_names:
+            alternatives.append(match_term(orders, column_name, is_indexed=is_indexed))
+        if f"{column_name}_pattern" in parameter_names:
+            alternatives.append(orders.c[column_name].like(bindparam(f"{column_name}_pattern")))
+    return [or_(*alternatives)] if alternatives else []
