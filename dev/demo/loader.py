@@ -1,3 +1,4 @@
+import asyncio
 import json
 from collections import Counter, defaultdict
 from collections.abc import Iterator
@@ -40,7 +41,7 @@ PROOF_IMAGE_NAMES = ("proof-1", "proof-2", "proof-3")
 
 def store_artwork(image_name: str) -> StoredPhoto:
     with Image.open(DEMO_DIRECTORY / "artwork" / f"{image_name}.png") as image:
-        return store_photo(BUSINESS_ID, image.convert("RGB"))
+        return asyncio.run(store_photo(BUSINESS_ID, image.convert("RGB")))
 
 
 def create_members(session: Session, created_at: datetime) -> list[Actor]:

@@ -1,4 +1,5 @@
 from fastapi import APIRouter, UploadFile
+from fastapi.concurrency import run_in_threadpool
 
 from jualan.auth.dependencies import CurrentOwner, CurrentUser, MemberCaller
 from jualan.businesses import service
@@ -26,9 +27,10 @@ def update_business(owner: CurrentOwner, request: BusinessUpdate) -> BusinessPub
 
 
 @router.put("/business/payment-qr")
-def upload_payment_qr(owner: CurrentOwner, file: UploadFile) -> BusinessPublic:
-    content = encode_lossless_image(read_image(file))
-    return replace_payment_qr(owner, store_media(owner.business_id, content, "png"))
+async def upload_payment_qr(owner: CurrentOwner, file: UploadFile) -> BusinessPublic:
+    content = await run_in_threadpool(lambda: encode_lossless_image(read_image(file)))
+    image_url = await store_media(owner.business_id, content, "png")
+    return await run_in_threadpool(replace_payment_qr, owner, image_url)
 
 
 @router.delete("/business/payment-qr")

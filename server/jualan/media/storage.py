@@ -1,10 +1,14 @@
 """Immutable media files, one directory per business, addressed as `/media/<file name>`."""
 
+import asyncio
 import os
+from collections.abc import Callable
 from pathlib import Path, PurePosixPath
 from typing import NamedTuple
 from uuid import UUID, uuid4
 
+import aiofiles
+import aiofiles.os
 from PIL import Image
 
 from jualan.config import get_settings
@@ -28,23 +32,25 @@ def sync_directory(directory: Path) -> None:
         os.close(descriptor)
 
 
-def store_media(business_id: UUID, content: bytes, extension: str) -> str:
+async def store_media(business_id: UUID, content: bytes, extension: str) -> str:
     """Write `content` to disk and return its address. Call it before committing the address."""
     path = get_media_directory(business_id) / f"{uuid4().hex}.{extension}"
-    path.parent.mkdir(parents=True, exist_ok=True)
-    with path.open("wb") as file:
-        file.write(content)
-        file.flush()
+    await aiofiles.os.makedirs(path.parent, exist_ok=True)
+    async with aiofiles.open(path, "wb") as file:
+        await file.write(content)
+        await file.flush()
         # The phone deletes its copy after the response, so the file must survive a power failure.
-        os.fsync(file.fileno())
-    sync_directory(path.parent)
+        await asyncio.to_thread(os.fsync, file.fileno())
+    await asyncio.to_thread(sync_directory, path.parent)
     return f"/media/{path.name}"
 
 
-def store_photo(business_id: UUID, image: Image.Image) -> StoredPhoto:
+async def store_photo(business_id: UUID, image: Image.Image) -> StoredPhoto:
+    async def store_jpeg(encode: Callable[[Image.Image], bytes]) -> str:
+        return await store_media(business_id, await asyncio.to_thread(encode, image), "jpg")
+
     return StoredPhoto(
-        store_media(business_id, encode_photo(image), "jpg"),
-        store_media(business_id, encode_thumbnail(image), "jpg"),
+        *await asyncio.gather(store_jpeg(encode_photo), store_jpeg(encode_thumbnail))
     )
 
 

@@ -1,6 +1,7 @@
 from uuid import UUID
 
 from fastapi import APIRouter, Response, UploadFile
+from fastapi.concurrency import run_in_threadpool
 
 from jualan.auth.dependencies import CurrentMember, CurrentOwner, MemberCaller
 from jualan.businesses.transaction import begin_business_transaction
@@ -67,11 +68,13 @@ def adjust_stock(owner: CurrentOwner, product_id: UUID, request: StockAdjustment
 
 
 @router.put("/{product_id}/image")
-def upload_product_image(owner: CurrentOwner, product_id: UUID, file: UploadFile) -> ProductPublic:
-    with open_read_session() as session:
-        queries.get_product(session, owner.business_id, product_id)
-    photo = store_photo(owner.business_id, read_image(file))
-    return replace_product_image(owner, product_id, photo.url, photo.thumbnail_url)
+async def upload_product_image(
+    owner: CurrentOwner, product_id: UUID, file: UploadFile
+) -> ProductPublic:
+    # An unknown product is refused before a file is written.
+    await run_in_threadpool(get_product, owner, product_id)
+    photo = await store_photo(owner.business_id, await run_in_threadpool(read_image, file))
+    return await run_in_threadpool(replace_product_image, owner, product_id, *photo)
 
 
 @router.delete("/{product_id}/image")
