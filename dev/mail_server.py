@@ -51,7 +51,6 @@ async def serve_mail(port: int, output_directory: Path) -> None:
     server = await asyncio.get_running_loop().create_server(
         lambda: SMTP(handler, hostname="localhost", enable_SMTPUTF8=True), HOST, port
     )
-    print(f"Mail server listening on {HOST}:{port}, saving to {output_directory}", flush=True)
     await server.serve_forever()
 
 

@@ -141,7 +141,7 @@ test('staff get autofill and no totals', async ({owner, openPhone}) => {
   await expect(phone.page.getByRole('dialog')).not.toContainText(/RM|order/);
   await getCustomerRow(phone, 'Nurul Aisyah').click();
 
-  await expect(phone.getField('Phone')).toHaveValue('+60 12 345 6789');
+  await expect(phone.getField('Phone')).toHaveValue('+60 12-345 6789');
   await expect(phone.getField('Address')).toHaveValue(NURUL.address);
 });
 

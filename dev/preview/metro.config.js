@@ -2,6 +2,7 @@
 const {readFileSync} = require('node:fs');
 const path = require('node:path');
 const {mergeConfig} = require('@react-native/metro-config');
+const {Terminal, TerminalReporter} = require('metro');
 const phoneConfig = require('../../metro.config');
 
 const ROOT_DIRECTORY = path.resolve(__dirname, '../..');
@@ -17,6 +18,16 @@ const WEB_MODULE_NAMES = {
   [phoneConfig.transformer.assetRegistryPath]:
     'react-native-web/dist/modules/AssetRegistry',
 };
+
+const BANNER_EVENT_TYPES = ['initialize_started', 'dep_graph_loading'];
+
+const terminalReporter = new TerminalReporter(new Terminal(process.stdout));
+
+function reportEvent(event) {
+  if (!BANNER_EVENT_TYPES.includes(event.type)) {
+    terminalReporter.update(event);
+  }
+}
 
 function resolveRequest(context, moduleName, platform) {
   if (platform !== 'web') {
@@ -63,6 +74,7 @@ function enhanceMiddleware(metroMiddleware) {
 
 module.exports = mergeConfig(phoneConfig, {
   projectRoot: ROOT_DIRECTORY,
+  reporter: {update: reportEvent},
   resolver: {
     platforms: [...phoneConfig.resolver.platforms, 'web'],
     resolveRequest,

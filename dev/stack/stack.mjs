@@ -47,7 +47,8 @@ function listCommands({ports}) {
     },
     {
       name: 'worker',
-      command: `${PYTHON} -m celery --quiet --app jualan.worker worker --beat --schedule "$SCHEDULE_PATH" --pool threads --loglevel warning`,
+      // The filter drops Celery's warning about running as root, which is usual in a container.
+      command: `${PYTHON} -W ignore:::celery.platforms -m celery --quiet --app jualan.worker worker --beat --schedule "$SCHEDULE_PATH" --pool threads --loglevel warning`,
     },
     {
       name: 'mail',

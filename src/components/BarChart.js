@@ -1,5 +1,5 @@
 import {useCallback, useLayoutEffect, useState} from 'react';
-import {View} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 import {BarChart as ChartKitBarChart} from 'react-native-chart-kit/v2';
 import {
   GestureDetector,
@@ -7,9 +7,11 @@ import {
   usePanGesture,
   useTapGesture,
 } from 'react-native-gesture-handler';
+import Animated, {useAnimatedStyle, withSpring} from 'react-native-reanimated';
 import {Path, Text as SvgText} from 'react-native-svg';
 import {useServices} from '../hooks/stores';
 import {createThemedStyles, fonts, typography, useTheme} from '../theme';
+import {SELECTION_SPRING} from './Motion';
 import {Text} from './Text';
 
 const HEIGHT = 220;
@@ -190,19 +192,21 @@ function Bar({layout, axisLabel, isSelected, onAnchorChange}) {
 function Tooltip({bar, anchor, chartWidth}) {
   const styles = useStyles();
   const [width, setWidth] = useState(0);
-  const bottom = HEIGHT - anchor.y + ARROW_SIZE;
-  const left = clampNumber(anchor.x - width / 2, 0, chartWidth - width);
+  const {x, y} = anchor;
+  const left = clampNumber(x - width / 2, 0, chartWidth - width);
+  // Moves the frame's bottom left corner to the anchor.
+  const anchorStyle = useAnimatedStyle(() => ({
+    transform: [
+      {translateX: withSpring(x, SELECTION_SPRING)},
+      {translateY: withSpring(y - HEIGHT, SELECTION_SPRING)},
+    ],
+  }));
   return (
-    <>
-      <View
-        style={[
-          styles.arrow,
-          {left: anchor.x - ARROW_SIZE / 2, bottom: bottom - ARROW_SIZE / 2},
-        ]}
-      />
+    <Animated.View style={[StyleSheet.absoluteFill, anchorStyle]}>
+      <View style={styles.arrow} />
       <View
         onLayout={({nativeEvent}) => setWidth(nativeEvent.layout.width)}
-        style={[styles.tooltip, {bottom, transform: [{translateX: left}]}]}>
+        style={[styles.tooltip, {transform: [{translateX: left - x}]}]}>
         <Text weight="semibold" color="onInverse" style={styles.tooltipTitle}>
           {bar.title}
         </Text>
@@ -210,7 +214,7 @@ function Tooltip({bar, anchor, chartWidth}) {
           {bar.detail}
         </Text>
       </View>
-    </>
+    </Animated.View>
   );
 }
 
@@ -220,6 +224,7 @@ const useStyles = createThemedStyles(({colors}) => ({
   tooltip: {
     position: 'absolute',
     left: 0,
+    bottom: ARROW_SIZE,
     alignItems: 'center',
     paddingHorizontal: 16,
     paddingVertical: 5,
@@ -229,6 +234,8 @@ const useStyles = createThemedStyles(({colors}) => ({
   tooltipTitle: {fontSize: 14, lineHeight: 18},
   arrow: {
     position: 'absolute',
+    left: -ARROW_SIZE / 2,
+    bottom: ARROW_SIZE / 2,
     width: ARROW_SIZE,
     height: ARROW_SIZE,
     backgroundColor: colors.inverseSurface,

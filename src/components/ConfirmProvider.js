@@ -1,9 +1,11 @@
-import {useCallback, useState} from 'react';
+import {useCallback, useRef, useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Modal, ScrollView, View} from 'react-native';
+import {ScrollView} from 'react-native';
 import {ConfirmContext} from '../hooks/useConfirm';
 import {createThemedStyles, GUTTER, radii} from '../theme';
 import {Button} from './Button';
+import {DismissibleModal} from './DismissibleModal';
+import {FadeInView} from './Motion';
 import {Column} from './Stack';
 import {Text} from './Text';
 import {IconTile} from './Tiles';
@@ -43,15 +45,21 @@ function ConfirmDialog({
 }) {
   const {t} = useTranslation();
   const styles = useStyles();
+  const modalRef = useRef(null);
+
+  // The caller may present another modal as soon as it has the answer.
+  async function submitAnswer(isConfirmed) {
+    await modalRef.current.dismiss();
+    onAnswer(isConfirmed);
+  }
+
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
+    <DismissibleModal
+      ref={modalRef}
       aria-label={title}
-      onRequestClose={() => onAnswer(false)}>
+      onRequestClose={() => submitAnswer(false)}>
       <ScrollView style={styles.scrim} contentContainerStyle={styles.frame}>
-        <View style={styles.dialog}>
+        <FadeInView style={styles.dialog}>
           <Column gap={8} align="center" style={styles.texts}>
             {artwork ?? (
               <IconTile
@@ -75,16 +83,16 @@ function ConfirmDialog({
           <Button
             variant={isDestructive ? 'destructive' : 'primary'}
             label={confirmLabel}
-            onPress={() => onAnswer(true)}
+            onPress={() => submitAnswer(true)}
           />
           <Button
             variant="outline"
             label={cancelLabel ?? t('common.cancel')}
-            onPress={() => onAnswer(false)}
+            onPress={() => submitAnswer(false)}
           />
-        </View>
+        </FadeInView>
       </ScrollView>
-    </Modal>
+    </DismissibleModal>
   );
 }
 

@@ -1,8 +1,9 @@
 import {useTranslation} from 'react-i18next';
-import {StyleSheet} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 import {describeError} from '../i18n';
 import {radii, useTheme} from '../theme';
 import {Icon} from './Icon';
+import {FadeInView} from './Motion';
 import {Column, Row} from './Stack';
 import {Text} from './Text';
 
@@ -15,10 +16,11 @@ export function Notice({
   children,
 }) {
   const {tones} = useTheme();
+  const isError = tone === 'red';
+  const Frame = isError ? FadeInView : View;
   return (
-    <Column
-      role={tone === 'red' ? 'alert' : undefined}
-      gap={12}
+    <Frame
+      role={isError ? 'alert' : undefined}
       style={[styles.notice, {backgroundColor: tones[tone].fill}]}>
       <Row gap={12}>
         <Icon name={icon} color={tone} />
@@ -32,7 +34,7 @@ export function Notice({
         </Column>
       </Row>
       {children}
-    </Column>
+    </Frame>
   );
 }
 
@@ -72,6 +74,7 @@ export function Footnote({icon = 'information-outline', children}) {
 
 const styles = StyleSheet.create({
   notice: {
+    gap: 12,
     paddingHorizontal: 14,
     paddingVertical: 12,
     borderRadius: radii.button,

@@ -14,12 +14,14 @@ export function ScanButton({onScan, hasLabel, style}) {
   const {scanner} = useServices();
   // Null while the sheet is closed.
   const [hasPermission, setHasPermission] = useState(null);
+  const sheetRef = useRef(null);
   const opening = useAction(async () =>
     setHasPermission(await scanner.requestPermission()),
   );
   const close = () => setHasPermission(null);
 
-  function handleScan(code) {
+  async function handleScan(code) {
+    await sheetRef.current.dismiss();
     close();
     onScan(code);
   }
@@ -45,6 +47,7 @@ export function ScanButton({onScan, hasLabel, style}) {
       )}
       {hasPermission !== null && (
         <Sheet
+          ref={sheetRef}
           title={t('common.scanner.title')}
           subtitle={hasPermission && t('common.scanner.hint')}
           onClose={close}>

@@ -75,6 +75,7 @@ const useStyles = createThemedStyles(({colors}) => ({
   },
   quantity: {
     flex: undefined,
+    minWidth: MIN_TOUCH_SIZE,
     minHeight: MIN_TOUCH_SIZE,
     fontFamily: fonts.semibold,
     textAlign: 'center',

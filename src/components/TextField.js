@@ -11,6 +11,7 @@ import {
 } from '../theme';
 import {IconButton} from './Button';
 import {Icon} from './Icon';
+import {FadeInView} from './Motion';
 import {Column, Row} from './Stack';
 import {Text} from './Text';
 
@@ -24,6 +25,8 @@ export function Input({style, ...props}) {
       placeholderTextColor={colors.textMuted}
       selectionColor={colors.accent}
       keyboardAppearance={isDark ? 'dark' : 'light'}
+      // Blurring before the next field's focus would close and reopen the keyboard.
+      submitBehavior={props.enterKeyHint === 'next' ? 'submit' : undefined}
       style={[styles.input, style]}
       {...props}
     />
@@ -33,17 +36,19 @@ export function Input({style, ...props}) {
 export function FieldError({message}) {
   const styles = useStyles();
   return message ? (
-    <Row role="alert" gap={6} style={styles.message}>
-      <Icon
-        name="alert-circle"
-        size={16}
-        color="danger"
-        style={styles.messageIcon}
-      />
-      <Text variant="small" color="danger" style={styles.messageText}>
-        {message}
-      </Text>
-    </Row>
+    <FadeInView role="alert">
+      <Row gap={6} style={styles.message}>
+        <Icon
+          name="alert-circle"
+          size={16}
+          color="danger"
+          style={styles.messageIcon}
+        />
+        <Text variant="small" color="danger" style={styles.messageText}>
+          {message}
+        </Text>
+      </Row>
+    </FadeInView>
   ) : null;
 }
 

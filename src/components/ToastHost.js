@@ -1,13 +1,16 @@
+import {useReducedMotion} from 'react-native-reanimated';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import Toast from 'react-native-toast-message';
 import {createThemedStyles, GUTTER, MIN_TOUCH_SIZE, radii} from '../theme';
 import {Icon} from './Icon';
-import {Row} from './Stack';
+import {FadeInView} from './Motion';
 import {Text} from './Text';
 import {Touchable} from './Touchable';
 
 // Clears the tab bar and a screen's footer button.
 const BOTTOM_OFFSET = 76;
+
+const NO_SLIDE = {type: 'timing', duration: 0};
 
 const TOAST_CONFIG = {
   message: ({isVisible, text1, props}) =>
@@ -17,11 +20,13 @@ const TOAST_CONFIG = {
 /** Draws what `showToast` asks for. */
 export function ToastHost() {
   const {bottom} = useSafeAreaInsets();
+  const isMotionReduced = useReducedMotion();
   return (
     <Toast
       config={TOAST_CONFIG}
       position="bottom"
       bottomOffset={bottom + BOTTOM_OFFSET}
+      animationConfig={isMotionReduced ? NO_SLIDE : undefined}
       swipeable={false}
     />
   );
@@ -36,10 +41,9 @@ function MessageToast({message, isError, action}) {
   }
 
   return (
-    <Row
+    <FadeInView
       role="alert"
       aria-live="polite"
-      gap={10}
       style={[styles.toast, !action && styles.passive]}>
       <Icon
         name={isError ? 'alert-circle' : 'check-circle'}
@@ -55,13 +59,16 @@ function MessageToast({message, isError, action}) {
           </Text>
         </Touchable>
       )}
-    </Row>
+    </FadeInView>
   );
 }
 
 const useStyles = createThemedStyles(({colors, shadows}) => ({
   toast: {
+    flexDirection: 'row',
+    alignItems: 'center',
     alignSelf: 'stretch',
+    gap: 10,
     minHeight: 52,
     marginHorizontal: GUTTER,
     paddingHorizontal: 14,

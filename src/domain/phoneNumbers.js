@@ -8,8 +8,16 @@ export function parsePhone(phone, country) {
   return number?.isPossible() ? number : null;
 }
 
+/** Formats `phone` as the server does, such as `+60 12-345 6789`. An impossible number is kept as typed. */
 export function formatPhone(phone, country) {
-  return parsePhone(phone, country)?.formatInternational() ?? phone;
+  const number = parsePhone(phone, country);
+  if (!number) {
+    return phone;
+  }
+  // `formatInternational` replaces the hyphen that Malaysian numbers are written with.
+  return number.countryCallingCode === '60'
+    ? `+60 ${number.formatNational().replace(/^0/, '')}`
+    : number.formatInternational();
 }
 
 /** Returns the `tel:` address of `phone`, or null if it is not a possible number. */

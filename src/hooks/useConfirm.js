@@ -5,7 +5,7 @@ export const ConfirmContext = createContext(null);
 /**
  * Returns a function that shows a dialog and resolves with whether the user confirmed. It takes
  * `{title, message, confirmLabel, cancelLabel?, icon?, artwork?, isDestructive = true}`.
- * Close any sheet first: iOS presents one modal at a time.
+ * From a sheet, await its `dismiss()` first: iOS presents one modal at a time.
  */
 export function useConfirm() {
   return useContext(ConfirmContext);

@@ -102,3 +102,40 @@ test('a successful retry removes the delivery from the list', async () => {
 
   expect(await screen.findByText('Nothing to fix')).toBeOnTheScreen();
 });
+
+describe('a delivery that cannot be read', () => {
+  const DETAIL = 'items.0.unitPrice: Input should be a valid integer';
+
+  async function openFailure() {
+    const failure = {
+      id: '0b5c1c0e-6f0a-4c57-9f0d-2f1f6f1f9a11',
+      platform: 'custom',
+      receivedAt: TIME,
+      externalRef: null,
+      reason: 'invalid_order',
+      detail: DETAIL,
+    };
+    const app = await openChannels({
+      'GET /channels/website': () => buildWebsiteChannel([failure]),
+    });
+    await app.pressButton('1 order not imported');
+    await screen.findByText('An order that couldn’t be read');
+    return app;
+  }
+
+  test('does not show the technical detail', async () => {
+    await openFailure();
+
+    expect(screen.queryByText(DETAIL)).toBeNull();
+  });
+
+  test('shares the technical detail', async () => {
+    const {phone, pressButton} = await openFailure();
+
+    await pressButton('Share details for a fix');
+
+    expect(phone.services.calls.shareText).toMatchObject([
+      {message: expect.stringContaining(DETAIL)},
+    ]);
+  });
+});

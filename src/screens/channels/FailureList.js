@@ -3,6 +3,7 @@ import {observer} from 'mobx-react-lite';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 import {
+  Button,
   Card,
   Column,
   EmptyState,
@@ -14,6 +15,8 @@ import {
   useBottomInset,
   useRefreshControl,
 } from '../../components';
+import {useServices} from '../../hooks/stores';
+import {useAction} from '../../hooks/useAction';
 import {CARD_GAP, GUTTER} from '../../theme';
 
 /** Lists `failures` from `resource` under `note`. `listProps` are FlashList's. */
@@ -57,8 +60,15 @@ export const FailureList = observer(function FailureList({
   );
 });
 
-/** `detail` is the server's technical English, for the site's developer or for support. */
-export function FailureCard({title, subtitle, reason, detail, children}) {
+/** `failure.detail` is a currency code, or technical English that is shared with a developer and never shown. */
+export function FailureCard({title, subtitle, failure, children}) {
+  const {t} = useTranslation();
+  const {share} = useServices();
+  const {reason, detail} = failure;
+  const isShareable = Boolean(detail) && reason !== 'unsupported_currency';
+  const sharing = useAction(() =>
+    share.shareText({title, message: [title, subtitle, detail].join('\n')}),
+  );
   return (
     <Card padding={14} gap={CARD_GAP} style={styles.card}>
       <Row gap={12}>
@@ -72,14 +82,18 @@ export function FailureCard({title, subtitle, reason, detail, children}) {
           </Text>
         </Column>
       </Row>
-      <Column gap={4}>
-        <Text>{reason}</Text>
-        {detail ? (
-          <Text selectable variant="caption" color="textMuted">
-            {detail}
-          </Text>
-        ) : null}
-      </Column>
+      <Text>
+        {t(`channels.failures.reasons.${reason}`, {currency: detail})}
+      </Text>
+      {isShareable && (
+        <Button
+          isCompact
+          variant="outline"
+          icon="share-variant-outline"
+          label={t('channels.failures.shareDetails')}
+          onPress={sharing.run}
+        />
+      )}
       {children}
     </Card>
   );

@@ -1,5 +1,5 @@
 import {observer} from 'mobx-react-lite';
-import {useState} from 'react';
+import {useRef, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {ScrollView, StyleSheet} from 'react-native';
 import {
@@ -22,6 +22,7 @@ export const CustomerPickerSheet = observer(function CustomerPickerSheet({
 }) {
   const {t} = useTranslation();
   const [query, setQuery] = useState('');
+  const searchRef = useRef(null);
   const {customers, isLoading, error} = useCustomerSuggestions(
     query,
     MAX_ROW_COUNT,
@@ -32,8 +33,10 @@ export const CustomerPickerSheet = observer(function CustomerPickerSheet({
     <Sheet
       title={t('customers.picker.title')}
       isScrollable={false}
+      onOpened={() => searchRef.current?.focus()}
       onClose={onClose}>
       <SearchField
+        ref={searchRef}
         value={query}
         onChangeText={setQuery}
         placeholder={t('customers.search')}

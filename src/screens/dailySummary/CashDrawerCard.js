@@ -51,7 +51,7 @@ export function CashDrawerCard({date, currency, drawer, onSummaryChange}) {
       <Touchable
         isScaled={false}
         accessibilityHint={t('dashboard.dailySummary.drawer.edit')}
-        onPress={openSheet}
+        onPress={() => openSheet('openingFloat')}
         style={styles.floatLine}>
         <Text color="link" style={styles.floatLabel}>
           {floatLine.label}
@@ -75,7 +75,7 @@ export function CashDrawerCard({date, currency, drawer, onSummaryChange}) {
         </View>
         <Touchable
           accessibilityHint={t('dashboard.dailySummary.drawer.edit')}
-          onPress={openSheet}
+          onPress={() => openSheet('countedCash')}
           style={[styles.panel, styles.counted]}>
           <View>
             <Text variant="caption" color="textMuted">

@@ -22,11 +22,15 @@ function buildFormValues({openingFloat, countedCash}) {
   };
 }
 
-/** Returns `{openSheet, sheet}`. The form outlives the sheet, so dismissing it keeps the typed text. */
+/**
+ * Returns `{openSheet, sheet}`; `openSheet` takes the name of the field to focus.
+ * The form outlives the sheet, so dismissing it keeps the typed text.
+ */
 export function useCashDrawerSheet({date, currency, drawer, onSummaryChange}) {
   const {t} = useTranslation();
   const {client} = useBusinessStore();
-  const [isOpen, setIsOpen] = useState(false);
+  // Null while the sheet is closed.
+  const [initialFieldName, setInitialFieldName] = useState(null);
   const {control, handleSubmit, reset, setFocus, formState} = useValidatedForm(
     drawerSchema,
     buildFormValues(drawer),
@@ -34,9 +38,9 @@ export function useCashDrawerSheet({date, currency, drawer, onSummaryChange}) {
   const {dirtyFields} = formState;
   const saving = useAction(handleSubmit(saveDrawer), {onError: null});
 
-  function openSheet() {
+  function openSheet(fieldName) {
     reset(buildFormValues(drawer), {keepDirtyValues: true});
-    setIsOpen(true);
+    setInitialFieldName(fieldName);
   }
 
   async function saveDrawer(values) {
@@ -46,7 +50,7 @@ export function useCashDrawerSheet({date, currency, drawer, onSummaryChange}) {
     );
     onSummaryChange(await updateCashDrawer(client, {date, currency}, request));
     reset(buildFormValues(values));
-    setIsOpen(false);
+    setInitialFieldName(null);
   }
 
   const amountProps = {
@@ -55,11 +59,12 @@ export function useCashDrawerSheet({date, currency, drawer, onSummaryChange}) {
     inputMode: 'decimal',
     selectTextOnFocus: true,
   };
-  const sheet = isOpen && (
+  const sheet = initialFieldName && (
     <Sheet
       title={t('dashboard.dailySummary.drawer.title')}
       subtitle={formatDate(date, 'EEEE, d MMMM yyyy')}
-      onClose={() => setIsOpen(false)}
+      onOpened={() => setFocus(initialFieldName)}
+      onClose={() => setInitialFieldName(null)}
       footer={
         <Button
           label={t('common.save')}

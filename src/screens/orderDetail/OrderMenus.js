@@ -1,4 +1,5 @@
 import {useNavigation} from '@react-navigation/native';
+import {useRef} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Sheet} from '../../components';
 import {getOrderLabel} from '../../domain/orders';
@@ -44,19 +45,21 @@ export function ShareSheet({order, onClose}) {
 export function MoreSheet({order, statusActions, onClose}) {
   const {t} = useTranslation();
   const navigation = useNavigation();
+  const sheetRef = useRef(null);
 
   const createAction = (name, icon, tone, runAction) => ({
     icon,
     tone,
     title: t(`orderDetail.more.${name}`),
-    onPress() {
+    async onPress() {
+      await sheetRef.current.dismiss();
       onClose();
       runAction(order);
     },
   });
 
   return (
-    <Sheet title={t('orderDetail.more.title')} onClose={onClose}>
+    <Sheet ref={sheetRef} title={t('orderDetail.more.title')} onClose={onClose}>
       <ActionList
         actions={[
           createAction('edit', 'pencil-outline', 'blue', () =>

@@ -1,4 +1,4 @@
-import {useState} from 'react';
+import {useRef, useState} from 'react';
 import {
   describeLine,
   getVariationPrice,
@@ -12,10 +12,11 @@ import {ProductPickerSheet} from './ProductPickerSheet';
 export function AddItemSheets({currency, onAdd, onClose}) {
   const [choice, setChoice] = useState(null);
   const [isCustom, setIsCustom] = useState(false);
+  const pickerRef = useRef(null);
   const sheetProps = {currency, onAdd, onClose};
 
   /** `variation` is known if its code was scanned. */
-  function selectProduct(product, variation) {
+  async function selectProduct(product, variation) {
     const knownVariation = hasOptions(product)
       ? variation
       : product.variations[0];
@@ -24,8 +25,14 @@ export function AddItemSheets({currency, onAdd, onClose}) {
       onAdd({...describeLine(product, knownVariation), unitPrice, qty: 1});
       onClose();
     } else {
+      await pickerRef.current.dismiss();
       setChoice({product, initialVariation: knownVariation});
     }
+  }
+
+  async function selectCustomLine() {
+    await pickerRef.current.dismiss();
+    setIsCustom(true);
   }
 
   if (choice) {
@@ -35,8 +42,9 @@ export function AddItemSheets({currency, onAdd, onClose}) {
     <CustomLineSheet {...sheetProps} />
   ) : (
     <ProductPickerSheet
+      ref={pickerRef}
       onSelect={selectProduct}
-      onSelectCustom={() => setIsCustom(true)}
+      onSelectCustom={selectCustomLine}
       onClose={onClose}
     />
   );

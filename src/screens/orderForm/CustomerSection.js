@@ -101,7 +101,6 @@ export function CustomerSection({form, onChangeCountry}) {
           autoComplete="off"
           autoCorrect={false}
           enterKeyHint="next"
-          submitBehavior="submit"
           onSubmitEditing={() => setFocus('customerPhone')}
           right={
             <IconButton

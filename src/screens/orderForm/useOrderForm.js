@@ -49,7 +49,6 @@ export function useOrderForm({orderId, customer}) {
   const isPricingEditable = !openedOrder || canEditLines(openedOrder);
 
   function reportInvalidFields() {
-    haptics.trigger('notificationError');
     showToast(t('orderForm.errors.summary'), {isError: true});
   }
 

@@ -1,7 +1,14 @@
 import {observer} from 'mobx-react-lite';
 import {useTranslation} from 'react-i18next';
-import {ScrollView, View} from 'react-native';
-import {Chip, ChipRow, SearchField, Text, Touchable} from '../../components';
+import {ScrollView} from 'react-native';
+import {
+  Chip,
+  ChipRow,
+  SearchField,
+  SpringInView,
+  Text,
+  Touchable,
+} from '../../components';
 import {formatNumber} from '../../domain/money';
 import {STATUS_TABS} from '../../domain/orderList';
 import {OPEN_STATUSES, ORDER_SOURCES} from '../../domain/orderStatus';
@@ -77,7 +84,7 @@ export const StatusTabs = observer(function StatusTabs({list}) {
               color={isSelected ? 'link' : 'textMuted'}>
               {name}
             </Text>
-            {isSelected && <View style={styles.indicator} />}
+            {isSelected && <SpringInView style={styles.indicator} />}
           </Touchable>
         );
       })}

@@ -47,7 +47,7 @@ export function TrackingSheet({order, onSave, onClose}) {
   const {t} = useTranslation();
   const styles = useStyles();
   const {preferences} = useRootStore();
-  const {control, handleSubmit} = useValidatedForm(
+  const {control, handleSubmit, setFocus} = useValidatedForm(
     shipmentSchema,
     {courier: preferences.values.lastCourier, trackingNumber: ''},
     {
@@ -90,6 +90,7 @@ export function TrackingSheet({order, onSave, onClose}) {
     <Sheet
       title={t('orders.tracking.title')}
       subtitle={t('orders.tracking.subtitle')}
+      onOpened={() => setFocus('trackingNumber')}
       onClose={onClose}
       footer={
         <>

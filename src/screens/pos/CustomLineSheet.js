@@ -38,6 +38,7 @@ export function CustomLineSheet({currency, onAdd, onClose}) {
     <Sheet
       title={t('pos.customLine.title')}
       subtitle={t('pos.customLine.subtitle')}
+      onOpened={() => setFocus('nameSnapshot')}
       onClose={onClose}
       footer={<Button label={t('pos.add')} onPress={addition.run} />}>
       <FormField
@@ -46,7 +47,6 @@ export function CustomLineSheet({currency, onAdd, onClose}) {
         label={t('pos.customLine.name')}
         autoCapitalize="words"
         enterKeyHint="next"
-        submitBehavior="submit"
         onSubmitEditing={() => setFocus('unitPrice')}
       />
       <FormField
@@ -55,6 +55,7 @@ export function CustomLineSheet({currency, onAdd, onClose}) {
         label={t('pos.customLine.price')}
         prefix={getCurrencySymbol(currency)}
         inputMode="decimal"
+        onSubmitEditing={() => addition.run()}
       />
       <QuantityRow
         name={t('pos.customLine.title')}

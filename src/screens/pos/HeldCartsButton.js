@@ -1,5 +1,5 @@
 import {observer} from 'mobx-react-lite';
-import {useState} from 'react';
+import {useRef, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {
@@ -33,7 +33,9 @@ export const HeldCartsButton = observer(function HeldCartsButton() {
   const {cart} = useBusinessStore();
   const confirm = useConfirm();
   const [isOpen, setIsOpen] = useState(false);
+  const sheetRef = useRef(null);
   const deletion = useAction(async heldCart => {
+    await sheetRef.current.dismiss();
     setIsOpen(false);
     const isConfirmed = await confirm({
       icon: 'trash-can-outline',
@@ -61,6 +63,7 @@ export const HeldCartsButton = observer(function HeldCartsButton() {
       />
       {isOpen && (
         <Sheet
+          ref={sheetRef}
           title={t('pos.held.title')}
           subtitle={t(cart.isEmpty ? 'pos.held.hint' : 'pos.held.swapHint')}
           onClose={() => setIsOpen(false)}>

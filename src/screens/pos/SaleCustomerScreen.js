@@ -69,7 +69,6 @@ export function SaleCustomerScreen({navigation}) {
         autoComplete="off"
         autoCorrect={false}
         enterKeyHint="next"
-        submitBehavior="submit"
         onSubmitEditing={() => setFocus('phone')}
       />
       <FormField

@@ -60,9 +60,12 @@ export const VariationSheet = observer(function VariationSheet({
   }
 
   const [initialPriceText] = useState(() => getPriceText(variation));
-  const {control, handleSubmit, reset, watch} = useValidatedForm(priceSchema, {
-    unitPrice: initialPriceText,
-  });
+  const {control, handleSubmit, reset, setFocus, watch} = useValidatedForm(
+    priceSchema,
+    {
+      unitPrice: initialPriceText,
+    },
+  );
   const addition = useAction(
     handleSubmit(({unitPrice}) => {
       onAdd({...describeLine(product, variation), unitPrice, qty});
@@ -83,6 +86,7 @@ export const VariationSheet = observer(function VariationSheet({
       left={
         <ProductPicture productId={product.id} name={product.name} size={64} />
       }
+      onOpened={() => unitPrice === null && setFocus('unitPrice')}
       onClose={onClose}
       footer={
         <>

@@ -70,10 +70,13 @@ export const StockAdjustmentSheet = observer(function StockAdjustmentSheet({
   const [adjuster] = useState(
     () => new StockAdjuster(businessStore, product.id, variation.id),
   );
-  const {control, handleSubmit, setValue} = useValidatedForm(adjustmentSchema, {
-    mode: stock === null ? 'count' : 'add',
-    quantity: '',
-  });
+  const {control, handleSubmit, setFocus, setValue} = useValidatedForm(
+    adjustmentSchema,
+    {
+      mode: stock === null ? 'count' : 'add',
+      quantity: '',
+    },
+  );
   const values = useWatch({control});
   const isUntracking = values.mode === 'untrack';
   const setMode = mode => setValue('mode', mode);
@@ -95,6 +98,7 @@ export const StockAdjustmentSheet = observer(function StockAdjustmentSheet({
         stock === null ? 'products.stock.track' : 'products.stock.adjust',
       )}
       subtitle={[product.name, variation.label].filter(Boolean).join(' · ')}
+      onOpened={() => setFocus('quantity')}
       onClose={onClose}
       footer={
         <Button

@@ -1,12 +1,20 @@
 import {useEffect} from 'react';
 import {useTranslation} from 'react-i18next';
 import {AccessibilityInfo} from 'react-native';
-import Animated, {FadeInUp} from 'react-native-reanimated';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
-import {Column, IconButton, IconTile, Text, Touchable} from '../../components';
+import {
+  Column,
+  FadeInView,
+  IconButton,
+  IconTile,
+  Text,
+  Touchable,
+} from '../../components';
 import {createThemedStyles, radii} from '../../theme';
 
 const BANNER_DURATION_MS = 8000;
+// The banner sits below the header, so that Back and the header's actions stay in reach.
+const HEADER_HEIGHT = 52;
 
 export function AlertBanner({banner, onPress, onDismiss}) {
   const {t} = useTranslation();
@@ -22,7 +30,7 @@ export function AlertBanner({banner, onPress, onDismiss}) {
   }, [banner, onDismiss]);
 
   return (
-    <Animated.View entering={FadeInUp} style={[styles.banner, {top: top + 4}]}>
+    <FadeInView style={[styles.banner, {top: top + HEADER_HEIGHT}]}>
       <Touchable
         isScaled={false}
         onPress={() => onPress()}
@@ -44,7 +52,7 @@ export function AlertBanner({banner, onPress, onDismiss}) {
         label={t('settings.alerts.dismiss')}
         onPress={onDismiss}
       />
-    </Animated.View>
+    </FadeInView>
   );
 }
 

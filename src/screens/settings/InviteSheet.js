@@ -30,6 +30,7 @@ export function InviteSheet({onCreated, onClose}) {
     <Sheet
       title={t('settings.invites.open')}
       subtitle={t('settings.invites.sheetMessage')}
+      onOpened={() => form.setFocus('email')}
       onClose={onClose}
       footer={
         <Button

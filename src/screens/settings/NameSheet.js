@@ -21,6 +21,7 @@ export function NameSheet({onClose}) {
     <Sheet
       title={t('settings.account.name')}
       subtitle={t('settings.account.nameNote')}
+      onOpened={() => form.setFocus('name')}
       onClose={onClose}
       footer={
         <Button

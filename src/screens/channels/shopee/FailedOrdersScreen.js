@@ -45,15 +45,15 @@ export const FailedOrdersScreen = observer(function FailedOrdersScreen() {
   );
 });
 
-function FailedOrder({failure: {externalRef, reason, detail, at, isRetrying}}) {
+function FailedOrder({failure}) {
+  const {externalRef, at, isRetrying} = failure;
   const {t} = useTranslation();
   const time = formatDateTime(at, useToday());
   return (
     <FailureCard
       title={t('channels.failures.order', {reference: externalRef})}
       subtitle={isRetrying ? t('channels.failures.retrying', {time}) : time}
-      reason={t(`channels.failures.reasons.${reason}`, {currency: detail})}
-      detail={reason === 'unsupported_currency' ? null : detail}
+      failure={failure}
     />
   );
 }

@@ -1,3 +1,4 @@
+import {observer} from 'mobx-react-lite';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Keyboard} from 'react-native';
@@ -8,6 +9,7 @@ import {
   Notice,
   OptionCard,
   ProductPicture,
+  ProductSearch,
   Row,
   Sheet,
   Text,
@@ -17,19 +19,22 @@ import {useBusinessStore} from '../../../hooks/stores';
 import {useAction} from '../../../hooks/useAction';
 import {linkListing} from '../../../services/api/shopee';
 import {describeChannelError} from '../describeChannelError';
-import {ProductSearch} from './ProductSearch';
 
 /** Asks for a product, then for its variation, and calls `onLinked(product)` once the link is saved. */
-export function LinkListingSheet({listing, onLinked, onClose}) {
+export const LinkListingSheet = observer(function LinkListingSheet({
+  listing,
+  onLinked,
+  onClose,
+}) {
   const {t} = useTranslation();
-  const {client} = useBusinessStore();
+  const {client, products} = useBusinessStore();
   const [product, setProduct] = useState(null);
   const [variationId, setVariationId] = useState(null);
 
-  function selectProduct(newProduct) {
+  function selectProduct(newProduct, variation) {
     Keyboard.dismiss();
     setProduct(newProduct);
-    setVariationId(hasOptions(newProduct) ? null : newProduct.id);
+    setVariationId(hasOptions(newProduct) ? variation?.id : newProduct.id);
   }
 
   async function saveLink() {
@@ -95,11 +100,17 @@ export function LinkListingSheet({listing, onLinked, onClose}) {
           <Footnote>{t('channels.listings.linkNote')}</Footnote>
         </>
       ) : (
-        <ProductSearch onSelect={selectProduct} />
+        <ProductSearch
+          products={products.list}
+          getDetail={({sku}) => sku ?? t('channels.listings.noSku')}
+          emptyTitle={t('channels.listings.noProductTitle')}
+          emptyMessage={t('channels.listings.noProductMessage')}
+          onSelect={selectProduct}
+        />
       )}
     </Sheet>
   );
-}
+});
 
 function VariationOptions({variations, selectedId, onSelect}) {
   const {t} = useTranslation();

@@ -47,7 +47,7 @@ function FailedDelivery({resource, failure}) {
   const {client} = useBusinessStore();
   const confirm = useConfirm();
   const time = formatDateTime(failure.receivedAt, useToday());
-  const {id, platform, reason, detail} = failure;
+  const {id, platform} = failure;
   const reference = getChannelReference(failure);
 
   async function retryDelivery() {
@@ -90,11 +90,10 @@ function FailedDelivery({resource, failure}) {
       title={
         reference
           ? t('channels.failures.order', {reference})
-          : t('channels.failures.unknownOrder')
+          : t('channels.failures.unreadableOrder')
       }
       subtitle={`${t(`channels.platforms.${platform}`)} · ${time}`}
-      reason={t(`channels.failures.reasons.${reason}`, {currency: detail})}
-      detail={reason === 'unsupported_currency' ? null : detail}>
+      failure={failure}>
       <Row>
         <Button
           isCompact
