@@ -1,5 +1,6 @@
 import i18next from 'i18next';
 import {initReactI18next} from 'react-i18next';
+import {formatNumber} from '../domain/money';
 import * as en from './en';
 import * as ms from './ms';
 
@@ -13,6 +14,9 @@ i18n.use(initReactI18next).init({
   // React Native renders text, not HTML. Receipts escape their own values.
   interpolation: {escapeValue: false},
 });
+
+// The built-in `number` format needs Intl.
+i18n.services.formatter.add('grouped', formatNumber);
 
 /** Returns an error in the user's words. */
 export function describeError(error) {

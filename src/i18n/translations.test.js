@@ -43,3 +43,7 @@ test('every key in the source has a text', () => {
 
   expect(missingKeys).toEqual([]);
 });
+
+test('a count of a thousand or more is grouped', () => {
+  expect(i18n.t('common.itemCount', {count: 1200})).toBe('1,200 items');
+});

@@ -3,6 +3,7 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {Button, Notice, Row} from '../../components';
 import {getOrderLabel} from '../../domain/orders';
+import {TrackingQueue} from './TrackingQueue';
 
 const MAX_LABEL_COUNT = 6;
 
@@ -30,6 +31,9 @@ export const BulkReport = observer(function BulkReport({list}) {
   const {t} = useTranslation();
   const {selection} = list;
   const {problems} = selection;
+  const untrackedOrders = problems
+    .filter(({reason}) => reason === 'needsTracking')
+    .map(({order}) => order);
   return problems.length > 0 ? (
     <View style={styles.report}>
       <Notice
@@ -37,6 +41,9 @@ export const BulkReport = observer(function BulkReport({list}) {
         icon="alert-circle-outline"
         title={t('orders.bulk.report.title', {count: problems.length})}
         message={describeProblems(problems, t)}>
+        {untrackedOrders.length > 0 && (
+          <TrackingQueue orders={untrackedOrders} />
+        )}
         <Row>
           {!list.filter.isProblemsOnly && (
             <Button

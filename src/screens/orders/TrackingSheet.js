@@ -42,12 +42,22 @@ const shipmentSchema = Joi.object({
   }),
 });
 
-/** Asks for the shipment that In Transit needs. If `onSave(shipment)` rejects, the sheet shows why. */
-export function TrackingSheet({order, onSave, onClose}) {
+/**
+ * Asks for the shipment that In Transit needs. If `onSave(shipment)` rejects, the sheet shows why.
+ * With a `remainingCount` above 1 it also offers `onSkip` and, without a tracking number, `onSaveAll`.
+ */
+export function TrackingSheet({
+  order,
+  remainingCount = 1,
+  onSave,
+  onSaveAll,
+  onSkip,
+  onClose,
+}) {
   const {t} = useTranslation();
   const styles = useStyles();
   const {preferences} = useRootStore();
-  const {control, handleSubmit, setFocus} = useValidatedForm(
+  const {control, handleSubmit, resetField, setFocus} = useValidatedForm(
     shipmentSchema,
     {courier: preferences.values.lastCourier, trackingNumber: ''},
     {
@@ -59,16 +69,24 @@ export function TrackingSheet({order, onSave, onClose}) {
   const number = useController({control, name: 'trackingNumber'});
   // A suggestion never overrides the courier that the user has tapped.
   const isCourierChosenRef = useRef(false);
+  const hasNextOrder = remainingCount > 1;
   const saving = useAction(
-    handleSubmit(async shipment => {
-      await onSave(shipment);
-      // The order is saved; a preference that cannot be stored is not worth an error.
-      await Promise.allSettled([
-        preferences.update({lastCourier: shipment.courier}),
-      ]);
-    }),
+    (saveShipment = onSave) =>
+      handleSubmit(async shipment => {
+        await saveShipment(shipment);
+        resetField('trackingNumber');
+        // The order is saved; a preference that cannot be stored is not worth an error.
+        await Promise.allSettled([
+          preferences.update({lastCourier: shipment.courier}),
+        ]);
+      })(),
     {onError: null},
   );
+
+  function skipOrder() {
+    resetField('trackingNumber');
+    onSkip();
+  }
 
   function chooseCourier(code) {
     isCourierChosenRef.current = true;
@@ -89,18 +107,44 @@ export function TrackingSheet({order, onSave, onClose}) {
   return (
     <Sheet
       title={t('orders.tracking.title')}
-      subtitle={t('orders.tracking.subtitle')}
+      subtitle={
+        hasNextOrder
+          ? t('orders.tracking.remaining', {count: remainingCount})
+          : t('orders.tracking.subtitle')
+      }
       onOpened={() => setFocus('trackingNumber')}
       onClose={onClose}
       footer={
         <>
           <ErrorNotice error={saving.error} />
-          <Button
-            icon="truck-outline"
-            label={t('orders.tracking.save')}
-            isLoading={saving.isRunning}
-            onPress={saving.run}
-          />
+          {hasNextOrder && isSelfDelivery(courier.field.value) && (
+            <Button
+              variant="tonal"
+              label={t('orders.tracking.saveAll', {count: remainingCount})}
+              onPress={() => saving.run(onSaveAll)}
+            />
+          )}
+          <Row>
+            {hasNextOrder && (
+              <Button
+                variant="outline"
+                label={t('orders.tracking.skip')}
+                onPress={skipOrder}
+                style={styles.skip}
+              />
+            )}
+            <Button
+              isFlexible
+              icon="truck-outline"
+              label={t(
+                hasNextOrder
+                  ? 'orders.tracking.saveNext'
+                  : 'orders.tracking.save',
+              )}
+              isLoading={saving.isRunning}
+              onPress={saving.run}
+            />
+          </Row>
         </>
       }>
       <OrderSummary order={order} />
@@ -125,7 +169,7 @@ export function TrackingSheet({order, onSave, onClose}) {
             autoCapitalize="characters"
             autoComplete="off"
             autoCorrect={false}
-            enterKeyHint="done"
+            enterKeyHint={hasNextOrder ? 'next' : 'done'}
             onSubmitEditing={() => saving.run()}
             style={styles.numberField}
           />
@@ -179,6 +223,7 @@ const useStyles = createThemedStyles(({colors}) => ({
   summaryTexts: {flexGrow: 1, flexShrink: 1, flexBasis: 110},
   numberRow: {alignItems: 'flex-start'},
   numberField: {flex: 1},
+  skip: {minWidth: 88},
   scan: {minHeight: 56},
   referenceNote: {minHeight: 56},
 }));

@@ -110,6 +110,8 @@ const ProductForm = observer(function ProductForm({product, barcode, onClose}) {
           name="name"
           label={t('products.form.name')}
           autoCapitalize="words"
+          enterKeyHint="next"
+          onSubmitEditing={() => form.setFocus('basePrice')}
         />
         <Row style={styles.fields}>
           <FormField

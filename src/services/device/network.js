@@ -1,5 +1,7 @@
 import NetInfo from '@react-native-community/netinfo';
 
+import {appState} from './appState';
+
 export function createNetwork(apiUrl) {
   NetInfo.configure({
     reachabilityUrl: `${apiUrl}/health`,
@@ -18,12 +20,20 @@ export function createNetwork(apiUrl) {
           listener(isConnected);
         }
       };
+      // iOS reports no change that happens in the background, so the state may be stale on resume.
+      const unsubscribeFromAppState = appState.subscribe(
+        isActive => isActive && NetInfo.refresh(),
+      );
       // Unknown reachability counts as connected, so no request waits for a probe.
-      return NetInfo.addEventListener(state =>
+      const unsubscribeFromNetInfo = NetInfo.addEventListener(state =>
         emitChange(
           state.isConnected !== false && state.isInternetReachable !== false,
         ),
       );
+      return () => {
+        unsubscribeFromAppState();
+        unsubscribeFromNetInfo();
+      };
     },
   };
 }

@@ -1,11 +1,14 @@
 import NetInfo from '@react-native-community/netinfo';
 
+import {appState} from './appState';
 import {createNetwork} from './network';
 
 jest.mock('@react-native-community/netinfo', () => ({
   addEventListener: jest.fn(),
   configure: jest.fn(),
+  refresh: jest.fn(),
 }));
+jest.mock('./appState');
 
 const API_URL = 'https://api.example.com';
 
@@ -18,7 +21,10 @@ function subscribeToNetwork() {
   return {values, emitState, unsubscribe};
 }
 
-beforeEach(() => jest.resetAllMocks());
+beforeEach(() => {
+  jest.resetAllMocks();
+  appState.subscribe.mockReturnValue(jest.fn());
+});
 
 test('reachability is a GET of /health that returns 200', async () => {
   createNetwork(API_URL);
@@ -59,6 +65,16 @@ test('an unchanged value is not repeated', () => {
   emitState({isConnected: true, isInternetReachable: true});
 
   expect(values).toEqual([true]);
+});
+
+test('the state is read again when the app resumes', () => {
+  subscribeToNetwork();
+  const [emitIsActive] = appState.subscribe.mock.lastCall;
+
+  emitIsActive(false);
+  emitIsActive(true);
+
+  expect(NetInfo.refresh).toHaveBeenCalledTimes(1);
 });
 
 test('unsubscribe removes the native listener', () => {
