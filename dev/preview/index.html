@@ -26,6 +26,7 @@
       }
       html {
         height: 100%;
+        overflow: clip;
         background: #e4e8f3;
       }
       /* The transform keeps sheets and dialogs inside the phone's width on a wide window. */
@@ -33,7 +34,7 @@
         height: 100%;
         max-width: 430px;
         margin: 0 auto;
-        overflow: hidden;
+        overflow: clip;
         transform: translateZ(0);
       }
       #root {
@@ -47,6 +48,10 @@
       input,
       textarea {
         outline: none;
+      }
+      /* Gesture Handler's default would stop a touch on a row or a chart from scrolling. */
+      #root [style*='touch-action: none'] {
+        touch-action: pan-y !important;
       }
       /* A FlashList inside a screen with display: none measures for ever and freezes the page. */
       #root [style*='display: none'] {

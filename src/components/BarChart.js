@@ -104,7 +104,7 @@ export function BarChart({bars, label, formatAxisValue}) {
   );
 
   return (
-    <GestureDetector gesture={gesture} touchAction="pan-y">
+    <GestureDetector gesture={gesture}>
       <View
         accessible
         role="slider"

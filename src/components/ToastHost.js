@@ -24,6 +24,7 @@ export function ToastHost() {
   return (
     <Toast
       config={TOAST_CONFIG}
+      type="message"
       position="bottom"
       bottomOffset={bottom + BOTTOM_OFFSET}
       animationConfig={isMotionReduced ? NO_SLIDE : undefined}
