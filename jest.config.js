@@ -29,7 +29,7 @@ const PLATFORM_TEST_PATTERNS = [
 ];
 
 module.exports = {
-  // With one worker Jest runs in its own process, and then waits for any timer left by a library.
+  // Jest's default leaves a two-core machine with one worker.
   maxWorkers: Math.max(2, availableParallelism() - 1),
   // The first test of a file also pays for transforming the app.
   testTimeout: 120_000,
