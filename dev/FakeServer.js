@@ -29,7 +29,7 @@ export class FakeServer {
 
   constructor(profile = buildProfile()) {
     this.profile = profile;
-    const queueChange =
+    const createChangeHandler =
       type =>
       ({id, body}) =>
         this.applyChange(type, id, body);
@@ -58,8 +58,8 @@ export class FakeServer {
         const order = this.applyChange('changeStatus', id, body);
         return {applied: order.status === body.to, order};
       },
-      'POST /orders/:id/edits': queueChange('editOrder'),
-      'POST /orders/:id/payments': queueChange('markPaid'),
+      'POST /orders/:id/edits': createChangeHandler('editOrder'),
+      'POST /orders/:id/payments': createChangeHandler('markPaid'),
       'POST /orders/:id/proofs': ({id, body}) => this.addProof(id, body),
       'DELETE /orders/:id/proofs/:id': ({id, childId}) =>
         this.applyChange('deleteProof', id, {

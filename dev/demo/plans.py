@@ -138,8 +138,8 @@ def generate_plan(
     status: OrderStatus,
     customer: DemoCustomer | None,
 ) -> OrderPlan:
-    is_delivered = source != "instore"
-    country = customer.country if customer and is_delivered else "MY"
+    needs_delivery = source != "instore"
+    country = customer.country if customer and needs_delivery else "MY"
     items = generate_items(random, country)
     subtotal = calculate_subtotal(items)
     discount = 500 if subtotal > 6000 and random.random() < 0.25 else 0
@@ -152,15 +152,15 @@ def generate_plan(
         created_at=created_at,
         items=items,
         discount=discount,
-        shipping_fee=SHIPPING_FEES[country] if is_delivered else 0,
+        shipping_fee=SHIPPING_FEES[country] if needs_delivery else 0,
         payment_method=payment_method,
         amount_tendered=(subtotal // banknote + 1) * banknote if payment_method == "cash" else None,
         customer_name=customer.name if customer else None,
         customer_phone=customer.phone if customer else None,
-        address=customer.address if customer and is_delivered else None,
-        notes=random.choice(NOTES) if is_delivered and random.random() < 0.12 else None,
+        address=customer.address if customer and needs_delivery else None,
+        notes=random.choice(NOTES) if needs_delivery and random.random() < 0.12 else None,
     )
-    shipment = generate_shipment(random, source, country) if is_delivered else None
+    shipment = generate_shipment(random, source, country) if needs_delivery else None
     return OrderPlan(request, created_at, status, customer, shipment, random.randrange(2))
 
 

@@ -2,13 +2,12 @@
 import {MAX_AMOUNT} from './limits';
 import {parseAmount} from './money';
 import {
+  BASIS_POINTS_IN_WHOLE,
   calculatePercentage,
   calculateSubtotal,
   calculateTotals,
   findPricingError,
 } from './totals';
-
-const MAX_BASIS_POINTS = 10_000;
 
 /**
  * @typedef {object} Cart
@@ -64,7 +63,7 @@ export function calculateDiscount({items, discount: {type, text}}) {
   }
   if (type === 'percent') {
     const basisPoints = parseAmount(text.replace(/%\s*$/, ''));
-    return basisPoints === null || basisPoints > MAX_BASIS_POINTS
+    return basisPoints === null || basisPoints > BASIS_POINTS_IN_WHOLE
       ? {amount: 0, errorCode: 'invalid_percent'}
       : {amount: calculatePercentage(subtotal, basisPoints)};
   }

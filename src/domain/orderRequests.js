@@ -1,8 +1,7 @@
 // Builds API requests from the order form's converted values.
 import {buildOrderValues} from './orderForm';
-import {canEditLines} from './orders';
+import {canEditLines, CONTACT_FIELDS} from './orders';
 
-const CONTACT_FIELDS = ['customerName', 'customerPhone', 'address', 'notes'];
 const PRICING_FIELDS = ['country', 'items', 'discount', 'shippingFee'];
 const SHIPMENT_FIELDS = ['courier', 'trackingNumber'];
 

@@ -1,6 +1,13 @@
 import {VOID_STATUSES} from './orderStatus';
 import {memoizeByRow} from './rows';
 
+export const CONTACT_FIELDS = [
+  'customerName',
+  'customerPhone',
+  'address',
+  'notes',
+];
+
 const SHORT_REFERENCE_LENGTH = 8;
 
 export function getShortReference(orderId) {

@@ -1,10 +1,8 @@
 // Predicts the order that the server will hold once the outbox has been sent.
 import {CURRENCY_BY_COUNTRY} from './money';
-import {canEditLines, getShortReference} from './orders';
+import {canEditLines, CONTACT_FIELDS, getShortReference} from './orders';
 import {isMoveAllowed} from './orderStatus';
 import {calculateTotals} from './totals';
-
-const CONTACT_FIELDS = ['customerName', 'customerPhone', 'address', 'notes'];
 
 function buildPricing(pricing) {
   return {

@@ -1,7 +1,7 @@
 // Order arithmetic. The server's `calculate_totals` gives the same results.
 import {MAX_AMOUNT, MAX_LINE_COUNT, MAX_QUANTITY} from './limits';
 
-const BASIS_POINTS_IN_WHOLE = 10_000;
+export const BASIS_POINTS_IN_WHOLE = 10_000;
 
 export function calculateSubtotal(items) {
   return items.reduce((sum, item) => sum + item.unitPrice * item.qty, 0);

@@ -2,6 +2,7 @@
 import {getCourierName} from '../../domain/couriers';
 import {CURRENCY_BY_COUNTRY, formatMoney} from '../../domain/money';
 import {
+  CONTACT_FIELDS,
   getItemName,
   getOrderLabel,
   getShortReference,
@@ -23,7 +24,6 @@ const TYPE_APPEARANCES = {
   addProof: {icon: 'image-outline', tone: 'teal'},
   deleteProof: {icon: 'image-remove', tone: 'grey'},
 };
-const CONTACT_FIELDS = ['customerName', 'customerPhone', 'address', 'notes'];
 
 /** Returns `{icon, tone}`. */
 export function getEntryAppearance({type, payload}) {

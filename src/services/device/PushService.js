@@ -5,7 +5,7 @@ import notifee, {
   AuthorizationStatus,
   EventType,
 } from 'react-native-notify-kit';
-import {v4 as createUuid} from 'uuid';
+import {v4 as generateId} from 'uuid';
 
 import {getSoundFileName, playBundledSound} from './sounds';
 
@@ -123,7 +123,7 @@ export class PushService {
       id,
       title: formatText(title),
       body: formatText(body),
-      data: {deliveryId: createUuid(), ...(orderId && {orderId})},
+      data: {deliveryId: generateId(), ...(orderId && {orderId})},
       // Android 7 has no channels and reads sound and importance from here.
       android: {
         ...ANDROID_OPTIONS,

@@ -1,5 +1,5 @@
 import * as FileSystem from '@dr.pogodin/react-native-fs';
-import {v4 as createUuid} from 'uuid';
+import {v4 as generateId} from 'uuid';
 
 // Callers store relative paths, because iOS moves the container on update.
 function getAbsolutePath(path) {
@@ -24,7 +24,7 @@ async function deleteIfPresent(absolutePath) {
 /** Publishes the output of writeContent at absolutePath only once complete. */
 async function writeAtomically(absolutePath, writeContent) {
   const directory = absolutePath.slice(0, absolutePath.lastIndexOf('/'));
-  const temporaryPath = `${directory}/${createUuid()}.partial`;
+  const temporaryPath = `${directory}/${generateId()}.partial`;
   await FileSystem.mkdir(directory, {NSURLIsExcludedFromBackupKey: true});
   try {
     await writeContent(temporaryPath);

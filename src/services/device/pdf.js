@@ -1,5 +1,5 @@
 import {generatePDF} from 'react-native-html-to-pdf';
-import {v4 as createUuid} from 'uuid';
+import {v4 as generateId} from 'uuid';
 
 const A4_SIZE_IN_POINTS = {width: 595, height: 842};
 
@@ -9,7 +9,7 @@ export const pdf = {
     const {filePath} = await generatePDF({
       html,
       // Android rejects a fileName with a slash or under three characters.
-      fileName: createUuid(),
+      fileName: generateId(),
       ...A4_SIZE_IN_POINTS,
       // The default on iOS is grey.
       bgColor: '#FFFFFF',
