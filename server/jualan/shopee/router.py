@@ -10,7 +10,7 @@ from jualan.database import begin_transaction, open_read_session
 from jualan.middleware.body_limit import RawBody
 from jualan.periods import get_current_time
 from jualan.schemas import Code, OptionalCode
-from jualan.shopee import connections, listings, pushes, queries, tasks
+from jualan.shopee import connections, listings, pushes, queries, sync
 from jualan.shopee.callback_page import render_callback_page
 from jualan.shopee.order_queue import enqueue_unfinished_orders
 from jualan.shopee.product_import import request_product_import
@@ -48,7 +48,7 @@ def complete_shopee_authorization(
         business_id = connections.complete_authorization(callback)
     except connections.CallbackError as error:
         return render_callback_page(error.failure)
-    background_tasks.add_task(tasks.sync_shop, business_id)
+    background_tasks.add_task(sync.sync_shop, business_id)
     return render_callback_page()
 
 
@@ -65,7 +65,7 @@ def sync_shopee(owner: CurrentOwner, background_tasks: BackgroundTasks) -> Shope
     with begin_transaction() as session:
         connections.require_connection(session, owner.business_id).next_poll_at = get_current_time()
         enqueue_unfinished_orders(session, owner.business_id)
-        background_tasks.add_task(tasks.sync_shop, owner.business_id)
+        background_tasks.add_task(sync.sync_shop, owner.business_id)
         return queries.get_status(session, owner.business_id)
 
 
@@ -75,7 +75,7 @@ def import_shopee_products(owner: CurrentOwner, background_tasks: BackgroundTask
     with begin_transaction() as session:
         connections.require_connection(session, owner.business_id)
         request_product_import(session, owner.business_id)
-        background_tasks.add_task(tasks.import_due_products, owner.business_id)
+        background_tasks.add_task(sync.import_due_products, owner.business_id)
         return queries.get_status(session, owner.business_id)
 
 
@@ -107,5 +107,5 @@ def receive_shopee_push(
         pushes.verify_push(body, authorization)
         business_id = pushes.store_push(shop_id, push.data.ordersn)
         if business_id and push.data.ordersn:
-            background_tasks.add_task(tasks.import_due_orders, business_id, push.data.ordersn)
+            background_tasks.add_task(sync.import_due_orders, business_id, push.data.ordersn)
     return Response()
