@@ -1,6 +1,7 @@
 """Entry point of the API: `uvicorn jualan.main:app`."""
 
 import asyncio
+import gc
 from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager
 
@@ -39,6 +40,8 @@ from jualan.website.router import router as website_router
 @asynccontextmanager
 async def run_lifespan(_: FastAPI) -> AsyncIterator[None]:
     configure_logging()
+    # A full collection would otherwise pause every request to scan the imported modules again.
+    gc.freeze()
     async with read_pool.open():
         listener_task = asyncio.create_task(event_hub.listen(get_settings().database_url))
         yield
