@@ -9,9 +9,9 @@ from jualan.phones import get_phone_query_digits
 from jualan.text import fold_text
 
 SEARCHED_COLUMN_NAMES = ("search_text", "phone_digits")
-# The terms that `get_search_keys` serves better than trigrams do: those too short to have a
-# trigram, and long numbers, whose trigrams each occur in a fixed share of all orders.
-KEYED_TERM = re.compile(r"^[^0-9].?$|^.[^0-9]$|[0-9]{6}")
+# The part of a term that `get_search_keys` serves better than trigrams do: a long number, whose
+# trigrams each occur in a fixed share of all orders, or a whole term too short to have a trigram.
+KEYED_PART = re.compile(r"[0-9]{6,}|^[^0-9].?$|^.[^0-9]$")
 
 
 def build_substring_pattern(text: str) -> str:
@@ -25,8 +25,9 @@ def build_search_parameters(query: str) -> dict[str, str]:
         terms["phone_digits"] = digits
     parameters = {}
     for column_name, term in terms.items():
-        if KEYED_TERM.search(term):
+        if keyed_part := KEYED_PART.search(term):
             parameters[f"{column_name}_term"] = term
+            parameters[f"{column_name}_keyed_part"] = keyed_part[0]
         else:
             parameters[f"{column_name}_pattern"] = build_substring_pattern(term)
     return parameters
@@ -39,7 +40,8 @@ def match_term(orders: FromClause, column_name: str, *, is_indexed: bool) -> Col
     if not is_indexed:
         return is_substring
     order_keys = func.get_search_keys(orders.c.search_text, orders.c.phone_digits)
-    return is_substring & order_keys.bool_op("@>")(func.get_search_keys(term))
+    term_keys = func.get_search_keys(bindparam(f"{column_name}_keyed_part", type_=Text))
+    return is_substring & order_keys.bool_op("@>")(term_keys)
 
 
 def match_search(
