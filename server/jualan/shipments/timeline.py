@@ -3,6 +3,7 @@
 from dataclasses import dataclass
 
 from jualan.businesses.transaction import BusinessTransaction
+from jualan.orders.documents import store_documents
 from jualan.orders.records import OrderRecord, stamp_order
 from jualan.shipments.models import Shipment, ShipmentStatus
 from jualan.shipments.schemas import TrackingEvent
@@ -49,3 +50,5 @@ def save_changed_timeline(
         save_timeline(transaction, record, timeline)
     else:
         shipment.last_checked_at = transaction.now
+        # The order keeps its revision, so its stored document would otherwise count as current.
+        store_documents(transaction.session, transaction.business.id, [record.order.revision])

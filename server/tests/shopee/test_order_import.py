@@ -112,6 +112,17 @@ def test_timeline_is_rechecked_without_a_push(shop, run_worker):
     assert shipment["events"][0]["description"] == "At the Ipoh hub"
 
 
+def test_recheck_without_a_change_updates_last_checked_at(shop, run_worker):
+    order_sn = shop.place_order()
+    shop.advance_order(order_sn, 2)
+    run_worker(minutes_later=20)
+    previous_check_time = shop.get_order(order_sn)["shipment"]["lastCheckedAt"]
+
+    run_worker(minutes_later=31)
+
+    assert shop.get_order(order_sn)["shipment"]["lastCheckedAt"] > previous_check_time
+
+
 def test_cancellation_request_only_flags_the_order(shop):
     order_sn = shop.place_order()
     shop.advance_order(order_sn)
