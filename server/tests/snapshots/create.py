@@ -133,8 +133,8 @@ def save_snapshot():
             MEDIA_DIRECTORY=media_directory,
         )
         upgrade_database(database_url, revision)
-        with time_machine.travel(SNAPSHOT_TIME):
-            fill_database(TestClient(app))
+        with time_machine.travel(SNAPSHOT_TIME), TestClient(app) as client:
+            fill_database(client)
         if table_names := list_empty_tables():
             raise SystemExit(f"fill_database must add a row to: {', '.join(table_names)}")
         (SNAPSHOT_DIRECTORY / f"{revision}.sql").write_text(dump_rows(database_url), "utf-8")
