@@ -39,6 +39,7 @@ def test_cash_below_total_is_refused(owner):
     assert "amountTendered" in response.json()["fields"]
 
 
+@pytest.mark.usefixtures("clock")
 def test_repeated_order_id_has_one_effect(owner):
     product = create_product(owner, stock=5)
     order = build_order(items=[build_item(product)])
