@@ -20,7 +20,6 @@ export default defineConfig({
   globalSetup: './e2e/support/globalSetup.mjs',
   fullyParallel: true,
   forbidOnly: Boolean(process.env.CI),
-  // A test of today's figures fails if midnight in UTC+8 falls inside it.
   retries: process.env.CI ? 1 : 0,
   reporter: 'list',
   timeout: 120_000,

@@ -8,11 +8,7 @@ import {
   selectOption,
   sellForExactCash,
 } from './support/posSteps.mjs';
-
-const PICTURE_URL = new URL(
-  '../dev/demo/artwork/product-mug.png',
-  import.meta.url,
-);
+import {PICTURE_PATH} from './support/productSteps.mjs';
 
 async function openSell(openPhone, account) {
   const phone = await openPhone(account);
@@ -33,7 +29,7 @@ function getQrPicture(phone) {
 
 async function uploadPaymentQr({apiUrl, token}) {
   const body = new FormData();
-  body.append('file', await openAsBlob(PICTURE_URL), 'qr.png');
+  body.append('file', await openAsBlob(PICTURE_PATH), 'qr.png');
   const response = await fetch(`${apiUrl}/business/payment-qr`, {
     method: 'PUT',
     headers: {Authorization: `Bearer ${token}`},

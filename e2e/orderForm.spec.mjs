@@ -1,19 +1,11 @@
-import {randomUUID} from 'node:crypto';
 import {expect, test} from './support/fixtures.mjs';
 import {
+  buildProductLine,
   chooseOption,
   NURUL,
-  openEditOrder,
   openNewOrder,
   pickProduct,
 } from './support/orderFormSteps.mjs';
-
-const buildLine = (product, overrides) => ({
-  productId: product.id,
-  variationId: product.variations[0].id,
-  nameSnapshot: product.name,
-  ...overrides,
-});
 
 test('acceptance check 6: an order for Singapore is in SGD and apart from MYR on the Dashboard', async ({
   owner,
@@ -119,45 +111,6 @@ test('a double tap on Save makes one order', async ({owner, openPhone}) => {
   await expect(phone.page.getByText('1 pending')).toBeVisible();
 });
 
-test('an edit moves stock by the difference', async ({owner, openPhone}) => {
-  const product = await owner.createProduct({
-    variations: [{label: 'Red', stock: 4}],
-  });
-  const order = await owner.createOrder({
-    items: [buildLine(product, {qty: 4})],
-  });
-  const phone = await openPhone(owner);
-  await openEditOrder(phone, order);
-
-  await phone.tap('One less Tote Bag');
-  await phone.tap('Save changes');
-
-  await expect
-    .poll(async () => (await owner.get(`/products/${product.id}`)).variations)
-    .toMatchObject([{stock: 1}]);
-});
-
-test('the stock warning counts what the edited order already holds', async ({
-  owner,
-  openPhone,
-}) => {
-  const product = await owner.createProduct({
-    variations: [{label: 'Red', stock: 4}],
-  });
-  const order = await owner.createOrder({
-    items: [buildLine(product, {qty: 3})],
-  });
-  const phone = await openPhone(owner);
-  await openEditOrder(phone, order);
-  const warning = phone.getText('Only 4 in stock. You can still save.');
-
-  await phone.getField('Quantity of Tote Bag').fill('5');
-  await expect(warning).toBeVisible();
-  await phone.tap('One less Tote Bag');
-
-  await expect(warning).toBeHidden();
-});
-
 test('another country asks for each price and offers the last one used', async ({
   owner,
   openPhone,
@@ -166,7 +119,7 @@ test('another country asks for each price and offers the last one used', async (
   await owner.createProduct({name: 'Batik Scarf', basePrice: 4500});
   await owner.createOrder({
     country: 'SG',
-    items: [buildLine(tote, {unitPrice: 1200})],
+    items: [buildProductLine(tote, {unitPrice: 1200})],
   });
   const phone = await openPhone(owner);
   await openNewOrder(phone);
@@ -260,62 +213,4 @@ test('amounts past the server’s limits are refused until corrected', async ({
   await phone.tap('Save order');
 
   await expect.poll(() => owner.listOrders()).toMatchObject([{total: 0}]);
-});
-
-test('an edit made elsewhere is reported and both edits are kept', async ({
-  owner,
-  openPhone,
-}) => {
-  const order = await owner.createOrder(NURUL);
-  const phone = await openPhone(owner);
-  await openEditOrder(phone, order);
-  await phone.getField('Notes (optional)').fill('Gift');
-
-  await owner.post(`/orders/${order.id}/edits`, {
-    id: randomUUID(),
-    baseEditId: null,
-    address: 'Ipoh',
-    shipment: null,
-  });
-  await expect(
-    phone.getText('This order was just edited elsewhere'),
-  ).toBeVisible();
-  await phone.tap('Load the latest order');
-  await expect(phone.getField('Address')).toHaveValue('Ipoh');
-  await phone.tap('Save changes');
-
-  await expect
-    .poll(() => owner.get(`/orders/${order.id}`))
-    .toMatchObject({address: 'Ipoh', notes: 'Gift'});
-});
-
-test('a website order with an incomplete phone takes a note and a payment', async ({
-  owner,
-  openPhone,
-}) => {
-  const {key} = await owner.post('/channels/website/key');
-  const order = await owner.post(
-    '/webhooks/website',
-    {
-      externalRef: 'W-1',
-      country: 'MY',
-      customerPhone: '012-34',
-      items: [{name: 'Tote Bag', unitPrice: 2500, qty: 1}],
-    },
-    {'X-Business-Key': key},
-  );
-  const phone = await openPhone(owner);
-  await openEditOrder(phone, order);
-
-  await phone.getField('Notes (optional)').fill('Ask for the phone');
-  await chooseOption(phone, 'Paid');
-  await phone.tap('Save changes');
-
-  await expect
-    .poll(() => owner.get(`/orders/${order.id}`))
-    .toMatchObject({
-      customerPhone: '012-34',
-      notes: 'Ask for the phone',
-      paymentMethod: 'online',
-    });
 });

@@ -4,13 +4,12 @@ import {
   buildCsvFile,
   dropNextResponse,
   getProductRow,
+  listProducts,
   sellProduct,
   TWO_STORE_LINES,
 } from './support/productSteps.mjs';
 
 const HEADER = 'Name,Variation,SKU,Price,Stock';
-
-const listProducts = async owner => (await owner.get('/products')).items;
 
 async function openImport(phone) {
   await phone.openTab('Products');

@@ -4,12 +4,11 @@ import {
   addProduct,
   dropNextResponse,
   getProductRow,
+  listProducts,
   openProduct,
   PICTURE_PATH,
   sellProduct,
 } from './support/productSteps.mjs';
-
-const listProducts = async owner => (await owner.get('/products')).items;
 
 async function saveChanges(phone) {
   await phone.tap('Save changes');

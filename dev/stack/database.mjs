@@ -1,4 +1,5 @@
 import {spawnSync} from 'node:child_process';
+import {randomBytes} from 'node:crypto';
 import {PYTHON_PATH, ROOT_DIRECTORY} from './paths.mjs';
 import {SetupError} from './prerequisites.mjs';
 
@@ -17,6 +18,13 @@ function runDatabaseAction(action, databaseUrl) {
       `Cannot use PostgreSQL. Start it, or set DATABASE_URL to postgresql://USER:PASSWORD@HOST/NAME (${reason})`,
     );
   }
+}
+
+/** Returns the URL of an unused database name on the server of `DATABASE_URL`. */
+export function buildTemporaryDatabaseUrl(namePrefix) {
+  const url = new URL(process.env.DATABASE_URL || 'postgresql:///postgres');
+  url.pathname = `/${namePrefix}_${randomBytes(8).toString('hex')}`;
+  return url.href;
 }
 
 export const createDatabaseIfMissing = databaseUrl =>

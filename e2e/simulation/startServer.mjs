@@ -7,6 +7,7 @@ import path from 'node:path';
 import {setTimeout as sleep} from 'node:timers/promises';
 import getPort from 'get-port';
 import {
+  buildTemporaryDatabaseUrl,
   createDatabaseIfMissing,
   dropDatabase,
 } from '../../dev/stack/database.mjs';
@@ -23,11 +24,8 @@ async function waitUntilHealthy(apiUrl, server) {
 
 /** Starts the API on a free port with a temporary database, and sets `SIMULATION_API_URL`. */
 export default async function startServer() {
-  const databaseUrl = new URL(
-    process.env.DATABASE_URL || 'postgresql:///postgres',
-  );
-  databaseUrl.pathname = `/jualan_simulation_${randomBytes(8).toString('hex')}`;
-  createDatabaseIfMissing(databaseUrl.href);
+  const databaseUrl = buildTemporaryDatabaseUrl('jualan_simulation');
+  createDatabaseIfMissing(databaseUrl);
   const mediaDirectory = await mkdtemp(path.join(tmpdir(), 'jualan-media-'));
   const options = {
     cwd: path.join(ROOT_DIRECTORY, 'server'),
@@ -36,7 +34,7 @@ export default async function startServer() {
       // uvicorn's worker count. With several, events must cross between processes.
       WEB_CONCURRENCY: '2',
       ...process.env,
-      DATABASE_URL: databaseUrl.href,
+      DATABASE_URL: databaseUrl,
       SECRET_KEY: randomBytes(32).toString('hex'),
       MEDIA_DIRECTORY: mediaDirectory,
       LOG_LEVEL: 'WARNING',
@@ -48,7 +46,7 @@ export default async function startServer() {
   globalThis.stopSimulationServer = async () => {
     server?.kill('SIGTERM');
     await exit;
-    dropDatabase(databaseUrl.href);
+    dropDatabase(databaseUrl);
     await rm(mediaDirectory, {recursive: true, force: true});
   };
 

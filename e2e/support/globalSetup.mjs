@@ -1,10 +1,10 @@
-import {randomUUID} from 'node:crypto';
 import {createWriteStream} from 'node:fs';
 import {mkdir, mkdtemp, rm} from 'node:fs/promises';
 import {tmpdir} from 'node:os';
 import path from 'node:path';
 import getPort from 'get-port';
 import {
+  buildTemporaryDatabaseUrl,
   createDatabaseIfMissing,
   dropDatabase,
 } from '../../dev/stack/database.mjs';
@@ -14,16 +14,10 @@ import {createStack} from '../../dev/stack/stack.mjs';
 
 const LOG_PATH = path.join(ROOT_DIRECTORY, '.local/e2e-stack.log');
 
-function buildTemporaryDatabaseUrl() {
-  const url = new URL(process.env.DATABASE_URL || 'postgresql:///postgres');
-  url.pathname = `/jualan_e2e_${randomUUID().replaceAll('-', '')}`;
-  return url.href;
-}
-
 /** Starts a stack with its own database, Redis and ports, and returns the function that stops it. */
 async function startTemporaryStack(hasDemoData) {
   checkServerPackages();
-  const databaseUrl = buildTemporaryDatabaseUrl();
+  const databaseUrl = buildTemporaryDatabaseUrl('jualan_e2e');
   const dataDirectory = await mkdtemp(path.join(tmpdir(), 'jualan-e2e-'));
   const ports = {};
   for (const name of ['api', 'metro', 'mail', 'simulator', 'redis']) {

@@ -8,6 +8,15 @@ export const NURUL = {
   address: '7, Jalan Setiabakti 9, 50490 Kuala Lumpur',
 };
 
+export function buildProductLine(product, overrides) {
+  return {
+    productId: product.id,
+    variationId: product.variations[0].id,
+    nameSnapshot: product.name,
+    ...overrides,
+  };
+}
+
 export async function openNewOrder(phone, t = translateToEnglish) {
   await phone.openTab(t('common.tabs.Orders'));
   await phone.tap(t('orders.newOrder'));

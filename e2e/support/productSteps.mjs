@@ -62,6 +62,10 @@ export function buildCsvFile(lines) {
   };
 }
 
+export async function listProducts(account) {
+  return (await account.get('/products')).items;
+}
+
 /** Lets the next matching request reach the server, and reports its response as a network error. */
 export function dropNextResponse(phone, method, pathname) {
   // Playwright's `route.fetch` cannot resend a file upload, so the fault is injected in the page.
