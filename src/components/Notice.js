@@ -60,6 +60,18 @@ export function ErrorNotice({error}) {
   ) : null;
 }
 
+/** Marks data that is shown although its reload failed. */
+export function StaleNotice() {
+  const {t} = useTranslation();
+  return (
+    <Notice
+      tone="amber"
+      icon="cloud-off-outline"
+      message={t('common.staleData')}
+    />
+  );
+}
+
 /** A quiet remark below a card. */
 export function Footnote({icon = 'information-outline', children}) {
   return (

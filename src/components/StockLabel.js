@@ -1,7 +1,10 @@
 import {useTranslation} from 'react-i18next';
+import {StyleSheet} from 'react-native';
 import {formatNumber} from '../domain/money';
 import {getStockLevel} from '../domain/products';
 import {Badge} from './Badge';
+import {Icon} from './Icon';
+import {Row} from './Stack';
 import {Text} from './Text';
 
 const BADGE_APPEARANCES = {
@@ -23,3 +26,23 @@ export function StockLabel({stock, lowStockThreshold}) {
     </Text>
   );
 }
+
+/** Below a line that orders more than the stock. */
+export function StockWarning({message}) {
+  return (
+    <Row gap={6} aria-live="polite">
+      <Icon name="alert-outline" size={16} color="amber" />
+      <Text
+        variant="small"
+        weight="semibold"
+        color="amber"
+        style={styles.warning}>
+        {message}
+      </Text>
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  warning: {flex: 1},
+});

@@ -1,4 +1,5 @@
 import {formatNumber} from './money';
+import {VOID_STATUSES} from './orderStatus';
 
 const FIRST_TRADING_HOUR = 8;
 const LAST_TRADING_HOUR = 20;
@@ -40,10 +41,22 @@ export function selectChartBuckets(period, buckets) {
   );
 }
 
-/** Counts the orders with an outbox entry whose type is in `entryTypes`. */
-export function countUnsyncedOrders(entries, entryTypes) {
-  const orderIds = entries
-    .filter(entry => entryTypes.includes(entry.type))
-    .map(entry => entry.orderId);
-  return new Set(orderIds).size;
+function countOrders(entries) {
+  return new Set(entries.map(entry => entry.orderId)).size;
+}
+
+/** Counts the orders that outbox `entries` create. */
+export function countUnsyncedSales(entries) {
+  return countOrders(entries.filter(({type}) => type === 'createOrder'));
+}
+
+/** Counts the orders whose outbox `entries` may take or refund money. */
+export function countUnsyncedTakings(entries) {
+  return countOrders(
+    entries.filter(({type, payload}) =>
+      type === 'changeStatus'
+        ? VOID_STATUSES.includes(payload.to)
+        : type === 'createOrder' || type === 'markPaid',
+    ),
+  );
 }

@@ -1,4 +1,5 @@
 import {describeError} from '../i18n';
+import {useServices} from './stores';
 import {useAction} from './useAction';
 
 /**
@@ -6,6 +7,8 @@ import {useAction} from './useAction';
  * `fieldNamesByCode` is shown at that field; any other is kept in `error`.
  */
 export function useFormSubmission(form, submit, fieldNamesByCode = {}) {
+  const {haptics} = useServices();
+
   async function submitValues(values) {
     try {
       await submit(values);
@@ -14,6 +17,7 @@ export function useFormSubmission(form, submit, fieldNamesByCode = {}) {
       if (!fieldName) {
         throw error;
       }
+      haptics.trigger('notificationError');
       form.setError(
         fieldName,
         {message: describeError(error)},

@@ -13,12 +13,12 @@ import {
   IconButton,
   Screen,
   SectionTitle,
+  UnsentSalesNotice,
 } from '../../components';
 import {nameField} from '../../domain/fields';
 import {useRootStore} from '../../hooks/stores';
-import {useAction} from '../../hooks/useAction';
+import {useFormSubmission} from '../../hooks/useFormSubmission';
 import {useValidatedForm} from '../../hooks/useValidatedForm';
-import {UnsentSalesNotice} from '../settings/UnsentSalesNotice';
 import {Introduction} from './Introduction';
 
 const businessSchema = Joi.object({
@@ -31,13 +31,13 @@ export function CreateBusinessScreen({navigation}) {
   const {session} = useRootStore();
   // One id for every attempt, so that a retry after a lost response makes one business.
   const [id] = useState(generateId);
-  const {control, handleSubmit} = useValidatedForm(businessSchema, {
+  const form = useValidatedForm(businessSchema, {
     name: '',
     defaultCountry: 'MY',
   });
-  const creation = useAction(
-    handleSubmit(values => session.createBusiness({id, ...values})),
-    {onError: null},
+  const {control} = form;
+  const creation = useFormSubmission(form, values =>
+    session.createBusiness({id, ...values}),
   );
 
   return (

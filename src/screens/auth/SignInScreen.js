@@ -10,7 +10,7 @@ import {
 } from '../../components';
 import {emailField, passwordField} from '../../domain/fields';
 import {useRootStore} from '../../hooks/stores';
-import {useAction} from '../../hooks/useAction';
+import {useFormSubmission} from '../../hooks/useFormSubmission';
 import {useValidatedForm} from '../../hooks/useValidatedForm';
 import {WelcomeLayout} from './WelcomeLayout';
 
@@ -20,17 +20,12 @@ export function SignInScreen({navigation}) {
   const {t} = useTranslation();
   const {session} = useRootStore();
   const {endedSessionEmail} = session;
-  const {control, getValues, handleSubmit, setFocus} = useValidatedForm(
-    signInSchema,
-    {
-      email: endedSessionEmail ?? '',
-      password: '',
-    },
-  );
-  const signIn = useAction(
-    handleSubmit(values => session.signIn(values)),
-    {onError: null},
-  );
+  const form = useValidatedForm(signInSchema, {
+    email: endedSessionEmail ?? '',
+    password: '',
+  });
+  const {control, getValues, setFocus} = form;
+  const signIn = useFormSubmission(form, values => session.signIn(values));
   const canRetry = signIn.error?.isUnreachable;
 
   return (

@@ -1,6 +1,12 @@
 import {observer} from 'mobx-react-lite';
 import {useTranslation} from 'react-i18next';
-import {ErrorState, Header, Notice, Screen, SourceTile} from '../../components';
+import {
+  ErrorState,
+  Header,
+  Screen,
+  SourceTile,
+  StaleNotice,
+} from '../../components';
 import {useRemoteResource} from '../../hooks/useRemoteResource';
 import {getShopeeStatus} from '../../services/api/shopee';
 import {getWebsiteChannel} from '../../services/api/website';
@@ -31,13 +37,7 @@ export const ChannelsScreen = observer(function ChannelsScreen() {
         ))}
       {isLoaded && (
         <>
-          {error && (
-            <Notice
-              tone="amber"
-              icon="cloud-off-outline"
-              message={t('common.staleData')}
-            />
-          )}
+          {error && <StaleNotice />}
           <ShopeeCard resource={shopee} />
           <WebsiteCard resource={website} />
           <ChannelCard

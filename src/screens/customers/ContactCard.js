@@ -1,18 +1,23 @@
 import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
-import {Button, Card, Column, Icon, Row, Text} from '../../components';
+import {
+  AddressLine,
+  Button,
+  Card,
+  Column,
+  CustomerAvatar,
+  Row,
+  Text,
+} from '../../components';
 import {getCallUrl, getWhatsAppUrl} from '../../domain/phoneNumbers';
-import {useServices} from '../../hooks/stores';
-import {useAction} from '../../hooks/useAction';
+import {useExternalActions} from '../../hooks/useExternalActions';
 import {formatTime} from '../../i18n/dates';
-import {CustomerAvatar} from './CustomerAvatar';
 
 export function ContactCard({customer}) {
   const {t} = useTranslation();
   const navigation = useNavigation();
-  const {links} = useServices();
-  const opening = useAction(url => links.openUrl(url));
+  const {openUrl} = useExternalActions();
   const {name, phone, phoneE164, address, country} = customer;
 
   return (
@@ -37,7 +42,7 @@ export function ContactCard({customer}) {
           variant="tonal"
           icon="phone"
           label={t('customers.detail.call')}
-          onPress={() => opening.run(getCallUrl(phoneE164, country))}
+          onPress={() => openUrl(getCallUrl(phoneE164, country))}
           style={styles.action}
         />
         <Button
@@ -45,7 +50,7 @@ export function ContactCard({customer}) {
           variant="success"
           icon="whatsapp"
           label={t('customers.detail.whatsApp')}
-          onPress={() => opening.run(getWhatsAppUrl(phoneE164, country))}
+          onPress={() => openUrl(getWhatsAppUrl(phoneE164, country))}
           style={styles.action}
         />
         <Button
@@ -61,14 +66,7 @@ export function ContactCard({customer}) {
           style={styles.action}
         />
       </Row>
-      {address && (
-        <Row style={styles.address}>
-          <Icon name="map-marker-outline" size={18} color="textMuted" />
-          <Text selectable variant="small" style={styles.addressText}>
-            {address}
-          </Text>
-        </Row>
-      )}
+      {address && <AddressLine address={address} />}
     </Card>
   );
 }
@@ -76,6 +74,4 @@ export function ContactCard({customer}) {
 const styles = StyleSheet.create({
   actions: {flexWrap: 'wrap'},
   action: {flexGrow: 1},
-  address: {alignItems: 'flex-start'},
-  addressText: {flex: 1},
 });

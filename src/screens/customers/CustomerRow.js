@@ -1,8 +1,7 @@
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
-import {Column, Row, Text, Touchable} from '../../components';
+import {Column, CustomerAvatar, Row, Text, Touchable} from '../../components';
 import {formatMoney} from '../../domain/money';
-import {CustomerAvatar} from './CustomerAvatar';
 
 export function CustomerRow({customer, onPress}) {
   const {t} = useTranslation();

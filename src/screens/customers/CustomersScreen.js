@@ -13,19 +13,19 @@ import {
   ErrorState,
   Header,
   ListSkeleton,
-  Notice,
   PageFooter,
   Screen,
   SearchField,
+  StaleNotice,
   useRefreshControl,
 } from '../../components';
 import {formatNumber} from '../../domain/money';
 import {useBusinessStore} from '../../hooks/stores';
+import {useDebouncedQuery} from '../../hooks/useDebouncedQuery';
+import {usePagedResource} from '../../hooks/usePagedResource';
 import {listCustomers} from '../../services/api/customers';
 import {CARD_GAP, GUTTER} from '../../theme';
 import {CustomerRow} from './CustomerRow';
-import {useDebouncedQuery} from './useDebouncedQuery';
-import {usePagedResource} from '../../hooks/usePagedResource';
 
 const SORTS = ['recent', 'spend', 'name'];
 const DIVIDER_INSET = 66;
@@ -133,11 +133,7 @@ export const CustomersScreen = observer(function CustomersScreen({navigation}) {
         ListHeaderComponent={
           data && error ? (
             <View style={styles.notice}>
-              <Notice
-                tone="amber"
-                icon="cloud-off-outline"
-                message={t('common.staleData')}
-              />
+              <StaleNotice />
             </View>
           ) : null
         }

@@ -11,7 +11,7 @@ import {
   Screen,
   Text,
 } from '../../components';
-import {countUnsyncedOrders} from '../../domain/analytics';
+import {countUnsyncedTakings} from '../../domain/analytics';
 import {formatMoney} from '../../domain/money';
 import {useBusinessStore, useServices, useToday} from '../../hooks/stores';
 import {useAction} from '../../hooks/useAction';
@@ -35,10 +35,7 @@ export const DailySummaryScreen = observer(function DailySummaryScreen() {
     useCallback(client => getDailySummary(client, date), [date]),
     {isLive: true},
   );
-  const unsyncedSaleCount = countUnsyncedOrders(sync.outbox.entries, [
-    'createOrder',
-    'markPaid',
-  ]);
+  const unsyncedSaleCount = countUnsyncedTakings(sync.outbox.entries);
   const sharing = useAction(() =>
     share.shareText({
       title: t('dashboard.dailySummary.title'),

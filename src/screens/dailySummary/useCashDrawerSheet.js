@@ -5,7 +5,7 @@ import {Button, ErrorNotice, FormField, Sheet} from '../../components';
 import {amountField, makeOptional} from '../../domain/fields';
 import {formatAmountInput, getCurrencySymbol} from '../../domain/money';
 import {useBusinessStore} from '../../hooks/stores';
-import {useAction} from '../../hooks/useAction';
+import {useFormSubmission} from '../../hooks/useFormSubmission';
 import {useValidatedForm} from '../../hooks/useValidatedForm';
 import {formatDate} from '../../i18n/dates';
 import {updateCashDrawer} from '../../services/api/dailySummary';
@@ -31,12 +31,10 @@ export function useCashDrawerSheet({date, currency, drawer, onSummaryChange}) {
   const {client} = useBusinessStore();
   // Null while the sheet is closed.
   const [initialFieldName, setInitialFieldName] = useState(null);
-  const {control, handleSubmit, reset, setFocus, formState} = useValidatedForm(
-    drawerSchema,
-    buildFormValues(drawer),
-  );
+  const form = useValidatedForm(drawerSchema, buildFormValues(drawer));
+  const {control, reset, setFocus, formState} = form;
   const {dirtyFields} = formState;
-  const saving = useAction(handleSubmit(saveDrawer), {onError: null});
+  const saving = useFormSubmission(form, saveDrawer);
 
   function openSheet(fieldName) {
     reset(buildFormValues(drawer), {keepDirtyValues: true});

@@ -1,7 +1,7 @@
 import {observer} from 'mobx-react-lite';
 import {useTranslation} from 'react-i18next';
 import {Notice} from '../../components';
-import {countUnsyncedOrders} from '../../domain/analytics';
+import {countUnsyncedSales} from '../../domain/analytics';
 import {useBusinessStore} from '../../hooks/stores';
 import {formatDateTime} from '../../i18n/dates';
 
@@ -10,7 +10,7 @@ export const FreshnessNotice = observer(function FreshnessNotice({dashboard}) {
   const {t} = useTranslation();
   const {sync} = useBusinessStore();
   const {report, isStale, today} = dashboard;
-  const count = countUnsyncedOrders(sync.outbox.entries, ['createOrder']);
+  const count = countUnsyncedSales(sync.outbox.entries);
   const isDated = isStale && report !== undefined;
   if (!isDated && count === 0) {
     return null;

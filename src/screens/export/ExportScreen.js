@@ -13,7 +13,7 @@ import {
   Screen,
   Text,
 } from '../../components';
-import {countUnsyncedOrders} from '../../domain/analytics';
+import {countUnsyncedSales} from '../../domain/analytics';
 import {useBusinessStore, useToday} from '../../hooks/stores';
 import {useAction} from '../../hooks/useAction';
 import {shareOrdersExport, shareProductsExport} from '../../models/csvExports';
@@ -27,9 +27,7 @@ export const ExportScreen = observer(function ExportScreen() {
   const [range, setRange] = useState(getPresetRange('thisMonth', today));
   const ordersExport = useAction(() => shareOrdersExport(businessStore, range));
   const productsExport = useAction(() => shareProductsExport(businessStore));
-  const unsyncedSaleCount = countUnsyncedOrders(outbox.entries, [
-    'createOrder',
-  ]);
+  const unsyncedSaleCount = countUnsyncedSales(outbox.entries);
 
   return (
     <Screen header={<Header title={t('dashboard.export.title')} />}>

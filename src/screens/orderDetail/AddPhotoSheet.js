@@ -1,9 +1,14 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Button, EmptyState, ErrorNotice, Sheet} from '../../components';
+import {
+  ActionList,
+  Button,
+  EmptyState,
+  ErrorNotice,
+  Sheet,
+} from '../../components';
 import {useServices} from '../../hooks/stores';
 import {useAction} from '../../hooks/useAction';
-import {ActionList} from './ActionList';
 
 /** Picks a photo, and closes once `onPick(file)` has resolved. If it rejects, the sheet shows why. */
 export function AddPhotoSheet({onPick, onClose}) {

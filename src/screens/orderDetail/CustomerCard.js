@@ -2,10 +2,11 @@ import {observer} from 'mobx-react-lite';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 import {
+  AddressLine,
   Card,
   Column,
+  CustomerAvatar,
   Divider,
-  Icon,
   IconButton,
   Row,
   Text,
@@ -16,11 +17,10 @@ import {
   getWhatsAppUrl,
 } from '../../domain/phoneNumbers';
 import {useBusinessStore} from '../../hooks/stores';
+import {useExternalActions} from '../../hooks/useExternalActions';
 import {useIsNarrow} from '../../hooks/useIsNarrow';
-import {CustomerAvatar} from '../customers/CustomerAvatar';
 import {getCustomerLabel} from '../orders/orderTexts';
 import {buildCustomerMessage} from './customerMessage';
-import {useExternalActions} from '../../hooks/useExternalActions';
 
 // A longer name needs the avatar's width.
 const MAX_SHORT_NAME_LENGTH = 40;
@@ -72,12 +72,7 @@ export const CustomerCard = observer(function CustomerCard({order}) {
       {address ? (
         <>
           <Divider />
-          <Row style={styles.addressRow}>
-            <Icon name="map-marker-outline" size={20} color="textMuted" />
-            <Text selectable variant="small" style={styles.address}>
-              {address}
-            </Text>
-          </Row>
+          <AddressLine address={address} />
         </>
       ) : null}
     </Card>
@@ -87,6 +82,4 @@ export const CustomerCard = observer(function CustomerCard({order}) {
 const styles = StyleSheet.create({
   contact: {flexWrap: 'wrap', justifyContent: 'flex-end'},
   texts: {flexGrow: 1, flexShrink: 1, flexBasis: 110},
-  addressRow: {alignItems: 'flex-start'},
-  address: {flex: 1},
 });

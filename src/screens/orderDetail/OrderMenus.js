@@ -1,11 +1,10 @@
 import {useNavigation} from '@react-navigation/native';
 import {useRef} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Sheet} from '../../components';
+import {ActionList, Sheet} from '../../components';
 import {getOrderLabel} from '../../domain/orders';
 import {isMoveAllowed} from '../../domain/orderStatus';
 import {useReceiptActions} from '../receipts/useReceiptActions';
-import {ActionList} from './ActionList';
 
 export function ShareSheet({order, onClose}) {
   const {t} = useTranslation();

@@ -1,5 +1,5 @@
 import {useTranslation} from 'react-i18next';
-import {Card, Divider, Icon, ListRow} from '../../components';
+import {Icon, ListRow, RowGroup} from '../../components';
 import {getChannelReference} from '../../domain/channelOrders';
 import {useExternalActions} from '../../hooks/useExternalActions';
 
@@ -7,23 +7,20 @@ export function ReferencesCard({order}) {
   const {t} = useTranslation();
   const channelReference = getChannelReference(order);
   return (
-    <Card padding={0}>
+    <RowGroup dividerInset={14}>
       {channelReference ? (
-        <>
-          <ReferenceRow
-            label={t('orderDetail.references.channel', {
-              source: t(`common.sources.${order.source}`),
-            })}
-            reference={channelReference}
-          />
-          <Divider inset={14} />
-        </>
+        <ReferenceRow
+          label={t('orderDetail.references.channel', {
+            source: t(`common.sources.${order.source}`),
+          })}
+          reference={channelReference}
+        />
       ) : null}
       <ReferenceRow
         label={t('orderDetail.references.receipt')}
         reference={order.shortReference}
       />
-    </Card>
+    </RowGroup>
   );
 }
 

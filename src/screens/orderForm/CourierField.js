@@ -1,9 +1,16 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Button, Column, Icon, Sheet, Text, Touchable} from '../../components';
+import {
+  Button,
+  Column,
+  CourierPicker,
+  Icon,
+  Sheet,
+  Text,
+  Touchable,
+} from '../../components';
 import {getCourierName} from '../../domain/couriers';
 import {createThemedStyles, radii} from '../../theme';
-import {CourierPicker} from '../orders/CourierPicker';
 
 /** Looks like a text field and opens the couriers. With `isRequired` the courier cannot be removed. */
 export function CourierField({value, isRequired, onChange, style}) {

@@ -5,6 +5,8 @@ import {useTranslation} from 'react-i18next';
 import {Keyboard} from 'react-native';
 import {
   Card,
+  ContactList,
+  CustomerPickerSheet,
   FormField,
   IconButton,
   SectionTitle,
@@ -12,9 +14,7 @@ import {
 } from '../../components';
 import {MAX_NAME_LENGTH} from '../../domain/limits';
 import {COUNTRIES} from '../../domain/money';
-import {ContactList} from '../customers/ContactList';
-import {CustomerPickerSheet} from '../customers/CustomerPickerSheet';
-import {useCustomerSuggestions} from '../customers/useCustomerSuggestions';
+import {useCustomerSuggestions} from '../../hooks/useCustomerSuggestions';
 
 const SUGGESTION_COUNT = 3;
 const MIN_QUERY_LENGTHS = {customerName: 2, customerPhone: 4};

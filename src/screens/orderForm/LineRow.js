@@ -5,10 +5,10 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 import {
   Column,
-  Icon,
   ProductPicture,
   Row,
   Stepper,
+  StockWarning,
   Text,
   TextField,
   Touchable,
@@ -55,8 +55,8 @@ export const LineRow = observer(function LineRow({
     .get(line.productId)
     ?.variations.find(({id}) => id === getStockVariationId(line));
   const stock = variation ? products.getStock(variation) : null;
-  const isShort =
-    stock !== null && orderedCount - heldCount > Math.max(stock, 0);
+  const availableCount = Math.max(stock, 0) + heldCount;
+  const isShort = stock !== null && orderedCount > availableCount;
 
   function changePrice(text) {
     setIsExpanded(true);
@@ -116,27 +116,19 @@ export const LineRow = observer(function LineRow({
         />
       )}
       {isShort && (
-        <StockWarning availableCount={Math.max(stock, 0) + heldCount} />
+        <StockWarning
+          message={
+            availableCount > 0
+              ? t('orderForm.items.shortStock', {
+                  stock: formatNumber(availableCount),
+                })
+              : t('orderForm.items.soldOut')
+          }
+        />
       )}
     </Column>
   );
 });
-
-function StockWarning({availableCount}) {
-  const {t} = useTranslation();
-  return (
-    <Row gap={6} aria-live="polite">
-      <Icon name="alert-outline" size={16} color="amber" />
-      <Text variant="small" color="amber" style={styles.warning}>
-        {availableCount > 0
-          ? t('orderForm.items.shortStock', {
-              stock: formatNumber(availableCount),
-            })
-          : t('orderForm.items.soldOut')}
-      </Text>
-    </Row>
-  );
-}
 
 const styles = StyleSheet.create({
   line: {paddingHorizontal: 10, paddingVertical: 8},
@@ -150,5 +142,4 @@ const styles = StyleSheet.create({
     gap: 12,
     minHeight: MIN_TOUCH_SIZE,
   },
-  warning: {flex: 1},
 });

@@ -5,6 +5,7 @@ import {useTranslation} from 'react-i18next';
 import {
   Button,
   Column,
+  CourierPicker,
   ErrorNotice,
   FieldError,
   Footnote,
@@ -30,7 +31,6 @@ import {useAction} from '../../hooks/useAction';
 import {useIsNarrow} from '../../hooks/useIsNarrow';
 import {useValidatedForm} from '../../hooks/useValidatedForm';
 import {createThemedStyles, radii} from '../../theme';
-import {CourierPicker} from './CourierPicker';
 import {getCustomerLabel} from './orderTexts';
 
 const shipmentSchema = Joi.object({
@@ -117,13 +117,6 @@ export function TrackingSheet({
       footer={
         <>
           <ErrorNotice error={saving.error} />
-          {hasNextOrder && isSelfDelivery(courier.field.value) && (
-            <Button
-              variant="tonal"
-              label={t('orders.tracking.saveAll', {count: remainingCount})}
-              onPress={() => saving.run(onSaveAll)}
-            />
-          )}
           <Row>
             {hasNextOrder && (
               <Button
@@ -151,11 +144,19 @@ export function TrackingSheet({
       {isSelfDelivery(courier.field.value) ? (
         <Row style={styles.referenceNote}>
           <Column isFlexible>
-            <Footnote>
-              {t('orders.tracking.selfDelivery', {
-                reference: order.shortReference,
-              })}
-            </Footnote>
+            {hasNextOrder ? (
+              <Button
+                variant="tonal"
+                label={t('orders.tracking.saveAll', {count: remainingCount})}
+                onPress={() => saving.run(onSaveAll)}
+              />
+            ) : (
+              <Footnote>
+                {t('orders.tracking.selfDelivery', {
+                  reference: order.shortReference,
+                })}
+              </Footnote>
+            )}
           </Column>
         </Row>
       ) : (

@@ -3,10 +3,10 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 import {
   Column,
-  Icon,
   ProductPicture,
   Row,
   Stepper,
+  StockWarning,
   Text,
 } from '../../components';
 import {formatMoney, formatNumber} from '../../domain/money';
@@ -62,18 +62,11 @@ export const CartLine = observer(function CartLine({
         </Row>
       </Row>
       {shortageStock !== undefined && (
-        <Row gap={6}>
-          <Icon name="alert-outline" size={16} color="amber" />
-          <Text
-            variant="small"
-            weight="semibold"
-            color="amber"
-            style={styles.warning}>
-            {t(shortageStock > 0 ? 'pos.cart.low' : 'pos.cart.soldOut', {
-              stock: formatNumber(shortageStock),
-            })}
-          </Text>
-        </Row>
+        <StockWarning
+          message={t(shortageStock > 0 ? 'pos.cart.low' : 'pos.cart.soldOut', {
+            stock: formatNumber(shortageStock),
+          })}
+        />
       )}
     </Column>
   );
@@ -84,5 +77,4 @@ const styles = StyleSheet.create({
   details: {flexWrap: 'wrap'},
   texts: {flexGrow: 1, flexShrink: 1, flexBasis: 110},
   wideTexts: {flexBasis: 170},
-  warning: {flex: 1},
 });

@@ -1,7 +1,13 @@
 import Joi from 'joi';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Button, FormField, Header, Screen} from '../../components';
+import {
+  Button,
+  CustomerPickerSheet,
+  FormField,
+  Header,
+  Screen,
+} from '../../components';
 import {makeOptional, nameField} from '../../domain/fields';
 import {phoneField} from '../../domain/phoneField';
 import {formatPhone} from '../../domain/phoneNumbers';
@@ -9,7 +15,6 @@ import {useBusinessStore} from '../../hooks/stores';
 import {useAction} from '../../hooks/useAction';
 import {useDiscardGuard} from '../../hooks/useDiscardGuard';
 import {useValidatedForm} from '../../hooks/useValidatedForm';
-import {CustomerPickerSheet} from '../customers/CustomerPickerSheet';
 
 const customerSchema = Joi.object({
   name: makeOptional(nameField),

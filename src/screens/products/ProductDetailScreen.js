@@ -1,6 +1,6 @@
 import {useNavigation} from '@react-navigation/native';
 import {observer} from 'mobx-react-lite';
-import {Fragment, useCallback} from 'react';
+import {useCallback} from 'react';
 import {useTranslation} from 'react-i18next';
 import {
   Button,
@@ -10,6 +10,7 @@ import {
   Icon,
   ListRow,
   Notice,
+  RowGroup,
   Screen,
   SectionTitle,
   StockLabel,
@@ -119,7 +120,7 @@ const ProductDetail = observer(function ProductDetail({product, sales}) {
       )}
       {sales && <ProductSales resource={sales} />}
       <SectionTitle title={t('products.detail.details')} />
-      <Card padding={0}>
+      <RowGroup dividerInset={DIVIDER_INSET}>
         <ListRow
           title={t('products.lowStockThreshold')}
           right={
@@ -129,12 +130,9 @@ const ProductDetail = observer(function ProductDetail({product, sales}) {
           }
         />
         {product.barcode && (
-          <>
-            <Divider inset={DIVIDER_INSET} />
-            <ListRow title={t('products.barcode')} subtitle={product.barcode} />
-          </>
+          <ListRow title={t('products.barcode')} subtitle={product.barcode} />
         )}
-      </Card>
+      </RowGroup>
     </Screen>
   );
 });
@@ -161,29 +159,27 @@ const VariationList = observer(function VariationList({
         title={t('products.variations')}
         detail={t('products.detail.priceAndStock')}
       />
-      <Card padding={0}>
-        {product.variations.map((variation, index) => (
-          <Fragment key={variation.id}>
-            {index > 0 && <Divider inset={DIVIDER_INSET} />}
-            <PriceAndStockRow
-              title={variation.label}
-              subtitle={describeVariation(variation)}
-              price={formatMoney(
-                getVariationPrice(product, variation),
-                product.currency,
-              )}
-              stock={
-                <StockLabel
-                  stock={products.getStock(variation)}
-                  lowStockThreshold={product.lowStockThreshold}
-                />
-              }
-              right={<Icon name="chevron-right" size={20} color="textMuted" />}
-              onPress={() => onOpen(variation)}
-            />
-          </Fragment>
+      <RowGroup dividerInset={DIVIDER_INSET}>
+        {product.variations.map(variation => (
+          <PriceAndStockRow
+            key={variation.id}
+            title={variation.label}
+            subtitle={describeVariation(variation)}
+            price={formatMoney(
+              getVariationPrice(product, variation),
+              product.currency,
+            )}
+            stock={
+              <StockLabel
+                stock={products.getStock(variation)}
+                lowStockThreshold={product.lowStockThreshold}
+              />
+            }
+            right={<Icon name="chevron-right" size={20} color="textMuted" />}
+            onPress={() => onOpen(variation)}
+          />
         ))}
-      </Card>
+      </RowGroup>
     </>
   );
 });

@@ -16,8 +16,8 @@ import {
 import {getCurrencySymbol} from '../../domain/money';
 import {buildProductValues, productSchema} from '../../domain/productForm';
 import {useBusinessStore} from '../../hooks/stores';
-import {useAction} from '../../hooks/useAction';
 import {useDiscardGuard} from '../../hooks/useDiscardGuard';
+import {useFormSubmission} from '../../hooks/useFormSubmission';
 import {useValidatedForm} from '../../hooks/useValidatedForm';
 import {BarcodeField} from './BarcodeField';
 import {DeleteProductButton} from './DeleteProductButton';
@@ -69,16 +69,13 @@ const ProductForm = observer(function ProductForm({product, barcode, onClose}) {
   const {control, formState} = form;
   const markSaved = useDiscardGuard(formState.isDirty || picture !== undefined);
   const saveProduct = useProductSaver(product);
-  const saving = useAction(
-    form.handleSubmit(async values => {
-      Keyboard.dismiss();
-      if (await saveProduct({...values, currency}, picture)) {
-        markSaved();
-        onClose();
-      }
-    }),
-    {onError: null},
-  );
+  const saving = useFormSubmission(form, async values => {
+    Keyboard.dismiss();
+    if (await saveProduct({...values, currency}, picture)) {
+      markSaved();
+      onClose();
+    }
+  });
 
   return (
     <Screen

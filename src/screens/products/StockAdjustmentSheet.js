@@ -19,7 +19,8 @@ import {
 import {formatNumber} from '../../domain/money';
 import {stockField} from '../../domain/productForm';
 import {useBusinessStore} from '../../hooks/stores';
-import {showToast, useAction} from '../../hooks/useAction';
+import {showToast} from '../../hooks/useAction';
+import {useFormSubmission} from '../../hooks/useFormSubmission';
 import {useValidatedForm} from '../../hooks/useValidatedForm';
 import {StockAdjuster} from '../../models/StockAdjuster';
 import {OfflineNotice} from './OfflineNotice';
@@ -70,27 +71,22 @@ export const StockAdjustmentSheet = observer(function StockAdjustmentSheet({
   const [adjuster] = useState(
     () => new StockAdjuster(businessStore, product.id, variation.id),
   );
-  const {control, handleSubmit, setFocus, setValue} = useValidatedForm(
-    adjustmentSchema,
-    {
-      mode: stock === null ? 'count' : 'add',
-      quantity: '',
-    },
-  );
+  const form = useValidatedForm(adjustmentSchema, {
+    mode: stock === null ? 'count' : 'add',
+    quantity: '',
+  });
+  const {control, setFocus, setValue} = form;
   const values = useWatch({control});
   const isUntracking = values.mode === 'untrack';
   const setMode = mode => setValue('mode', mode);
-  const saving = useAction(
-    handleSubmit(async validValues => {
-      const {kind, quantity} = buildAdjustment(validValues);
-      await adjuster.submit(kind, quantity);
-      // The stock history reloads on the new revision, also while the socket is disconnected.
-      businessStore.sync.refresh();
-      onClose();
-      showToast(t('products.stock.saved'));
-    }),
-    {onError: null},
-  );
+  const saving = useFormSubmission(form, async validValues => {
+    const {kind, quantity} = buildAdjustment(validValues);
+    await adjuster.submit(kind, quantity);
+    // The stock history reloads on the new revision, also while the socket is disconnected.
+    businessStore.sync.refresh();
+    onClose();
+    showToast(t('products.stock.saved'));
+  });
 
   return (
     <Sheet

@@ -126,7 +126,7 @@ const STYLE = html`<style>
 </style>`;
 
 /** Renders a paragraph for each of `lines`, and keeps the line breaks that the user typed. */
-export function renderLines(lines) {
+function renderLines(lines) {
   return lines.map(line => html`<p class="line">${line}</p>`);
 }
 

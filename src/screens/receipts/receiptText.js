@@ -1,6 +1,6 @@
 import {describeReceipt} from './receiptContent';
 
-const formatRow = ({label, value}) => `${label}: ${value}`;
+export const formatRow = ({label, value}) => `${label}: ${value}`;
 
 /** Returns the receipt as a chat message. It aligns no columns, because chat fonts are proportional. */
 export function buildReceiptText(order, business) {

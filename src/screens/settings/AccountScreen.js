@@ -5,7 +5,9 @@ import {StyleSheet} from 'react-native';
 import {
   Column,
   Header,
+  IconRow,
   Initials,
+  RowGroup,
   Screen,
   SectionTitle,
   Text,
@@ -14,7 +16,6 @@ import {useRootStore} from '../../hooks/stores';
 import {useAction} from '../../hooks/useAction';
 import {useConfirm} from '../../hooks/useConfirm';
 import {NameSheet} from './NameSheet';
-import {IconRow, RowGroup} from './RowGroup';
 
 export const AccountScreen = observer(function AccountScreen({navigation}) {
   const {t} = useTranslation();

@@ -12,8 +12,9 @@ import {
 import {longTextField, makeOptional, nameField} from '../../domain/fields';
 import {phoneField} from '../../domain/phoneField';
 import {useBusinessStore} from '../../hooks/stores';
-import {showToast, useAction} from '../../hooks/useAction';
+import {showToast} from '../../hooks/useAction';
 import {useDiscardGuard} from '../../hooks/useDiscardGuard';
+import {useFormSubmission} from '../../hooks/useFormSubmission';
 import {useValidatedForm} from '../../hooks/useValidatedForm';
 import {CARD_GAP} from '../../theme';
 
@@ -29,12 +30,13 @@ export function BusinessProfileScreen({navigation}) {
   const {t} = useTranslation();
   const store = useBusinessStore();
   const {business} = store;
-  const {control, formState, handleSubmit} = useValidatedForm(profileSchema, {
+  const form = useValidatedForm(profileSchema, {
     name: business.name,
     country: business.defaultCountry,
     phone: business.phone ?? '',
     address: business.address ?? '',
   });
+  const {control, formState} = form;
   const allowLeaving = useDiscardGuard(formState.isDirty);
 
   async function saveProfile({name, phone, address}) {
@@ -43,7 +45,7 @@ export function BusinessProfileScreen({navigation}) {
     showToast(t('settings.saved'));
     navigation.goBack();
   }
-  const saving = useAction(handleSubmit(saveProfile), {onError: null});
+  const saving = useFormSubmission(form, saveProfile);
 
   return (
     <Screen

@@ -2,11 +2,16 @@ import {useNavigation} from '@react-navigation/native';
 import {observer} from 'mobx-react-lite';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Icon, SectionTitle, SwitchRow} from '../../components';
+import {
+  Icon,
+  IconRow,
+  RowGroup,
+  SectionTitle,
+  SwitchRow,
+} from '../../components';
 import {useBusinessStore} from '../../hooks/stores';
 import {useAction} from '../../hooks/useAction';
 import {CurrencySheet} from './CurrencySheet';
-import {IconRow, RowGroup} from './RowGroup';
 
 const LINKS = [
   {routeName: 'Couriers', icon: 'truck-outline'},

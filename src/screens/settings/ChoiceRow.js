@@ -1,6 +1,5 @@
 import {useState} from 'react';
-import {Column, OptionCard, Sheet} from '../../components';
-import {IconRow} from './RowGroup';
+import {Column, IconRow, OptionCard, Sheet} from '../../components';
 
 /** A row that opens a sheet of `options`, each `{value, label}`. */
 export function ChoiceRow({icon, title, options, value, onChange}) {

@@ -8,9 +8,11 @@ import {
   ErrorNotice,
   Footnote,
   Header,
+  IconRow,
   Notice,
   PasswordField,
   ResourceView,
+  RowGroup,
   Screen,
   SectionTitle,
 } from '../../components';
@@ -22,7 +24,6 @@ import {useFormSubmission} from '../../hooks/useFormSubmission';
 import {useValidatedForm} from '../../hooks/useValidatedForm';
 import {RemoteResource} from '../../models/RemoteResource';
 import {getDeletionSummary} from '../../services/api/account';
-import {IconRow, RowGroup} from './RowGroup';
 
 const deletionSchema = Joi.object({password: passwordField});
 

@@ -3,8 +3,9 @@ import {Badge, Button, Column, ListRow, Row, Text} from '../../components';
 import {formatAccessCode} from '../../domain/accessCodes';
 import {getLocalDate} from '../../domain/time';
 import {useBusinessStore, useServices, useToday} from '../../hooks/stores';
-import {showToast, useAction} from '../../hooks/useAction';
+import {useAction} from '../../hooks/useAction';
 import {useConfirm} from '../../hooks/useConfirm';
+import {useExternalActions} from '../../hooks/useExternalActions';
 import {formatShortDate} from '../../i18n/dates';
 import {revokeInvite} from '../../services/api/team';
 import {CARD_GAP, createThemedStyles, radii} from '../../theme';
@@ -13,7 +14,8 @@ export function ActiveInvite({invite, onRevoked}) {
   const {t} = useTranslation();
   const styles = useStyles();
   const {client, business} = useBusinessStore();
-  const {clipboard, share} = useServices();
+  const {share} = useServices();
+  const {copyText} = useExternalActions();
   const confirm = useConfirm();
   const code = formatAccessCode(invite.code);
   const date = formatShortDate(getLocalDate(invite.expiresAt), useToday());
@@ -28,10 +30,6 @@ export function ActiveInvite({invite, onRevoked}) {
       }),
     }),
   );
-  const copying = useAction(async () => {
-    await clipboard.copyText(code);
-    showToast(t('common.copied'));
-  });
   const revocation = useAction(async () => {
     const isConfirmed = await confirm({
       icon: 'ticket-confirmation-outline',
@@ -75,7 +73,7 @@ export function ActiveInvite({invite, onRevoked}) {
           isCompact
           icon="content-copy"
           label={t('common.copy')}
-          onPress={copying.run}
+          onPress={() => copyText(code)}
           style={styles.action}
         />
         <Button

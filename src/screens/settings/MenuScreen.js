@@ -1,13 +1,12 @@
 import {observer} from 'mobx-react-lite';
 import {useTranslation} from 'react-i18next';
-import {Header, Screen, SyncBanner} from '../../components';
+import {Header, Screen, SyncBanner, UnsentSalesNotice} from '../../components';
 import {useBusinessStore} from '../../hooks/stores';
 import {BusinessSettings} from './BusinessSettings';
 import {PersonalSettings} from './PersonalSettings';
 import {ProfileCard} from './ProfileCard';
 import {ShortcutGrid} from './ShortcutGrid';
 import {SignOutButton} from './SignOutButton';
-import {UnsentSalesNotice} from './UnsentSalesNotice';
 
 export const MenuScreen = observer(function MenuScreen() {
   const {t} = useTranslation();

@@ -7,6 +7,7 @@ import {
   Header,
   IconTile,
   Notice,
+  RowGroup,
   Screen,
   SectionTitle,
   SwitchRow,
@@ -14,7 +15,6 @@ import {
 } from '../../components';
 import {useBusinessStore, useRootStore} from '../../hooks/stores';
 import {useAction} from '../../hooks/useAction';
-import {RowGroup} from './RowGroup';
 import {SoundPicker} from './SoundPicker';
 
 export const NotificationsScreen = observer(function NotificationsScreen() {

@@ -1,11 +1,11 @@
 import {useNavigation} from '@react-navigation/native';
 import {observer} from 'mobx-react-lite';
 import {useTranslation} from 'react-i18next';
+import {IconRow, RowGroup} from '../../components';
 import {useBusinessStore, useRootStore} from '../../hooks/stores';
 import {useAction} from '../../hooks/useAction';
 import {LANGUAGES} from '../../models/PreferenceStore';
 import {ChoiceRow} from './ChoiceRow';
-import {IconRow, RowGroup} from './RowGroup';
 
 const APPEARANCES = ['system', 'light', 'dark'];
 

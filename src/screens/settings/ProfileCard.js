@@ -9,12 +9,12 @@ import {
   Initials,
   ListRow,
   Row,
+  RowGroup,
   Text,
   Touchable,
 } from '../../components';
 import {useBusinessStore} from '../../hooks/stores';
 import {RoleBadge} from './RoleBadge';
-import {RowGroup} from './RowGroup';
 
 export const ProfileCard = observer(function ProfileCard() {
   const {t} = useTranslation();

@@ -1,12 +1,11 @@
 import {observer} from 'mobx-react-lite';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {IconButton, ListRow, RadioMark, Row} from '../../components';
+import {IconButton, ListRow, RadioMark, Row, RowGroup} from '../../components';
 import {ALERT_SOUNDS} from '../../domain/alerts';
 import {useBusinessStore, useRootStore, useServices} from '../../hooks/stores';
 import {useAction} from '../../hooks/useAction';
 import {createThemedStyles, MIN_TOUCH_SIZE} from '../../theme';
-import {RowGroup} from './RowGroup';
 
 export const SoundPicker = observer(function SoundPicker() {
   const {t} = useTranslation();

@@ -8,6 +8,7 @@ import {
   IconTile,
   ListRow,
   ResourceView,
+  RowGroup,
   Screen,
   SectionTitle,
 } from '../../components';
@@ -16,7 +17,6 @@ import {listInvites, listMembers} from '../../services/api/team';
 import {ActiveInvite, InactiveInvite} from './InviteRows';
 import {InviteSheet} from './InviteSheet';
 import {MemberRow} from './MemberRow';
-import {RowGroup} from './RowGroup';
 
 async function fetchTeam(client) {
   const [members, invites] = await Promise.all([

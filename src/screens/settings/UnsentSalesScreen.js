@@ -5,6 +5,7 @@ import {
   Header,
   ListRow,
   Notice,
+  RowGroup,
   Screen,
   SourceTile,
   Text,
@@ -15,7 +16,6 @@ import {useRootStore, useToday} from '../../hooks/stores';
 import {useAction} from '../../hooks/useAction';
 import {useConfirm} from '../../hooks/useConfirm';
 import {formatDateTime} from '../../i18n/dates';
-import {RowGroup} from './RowGroup';
 import {buildUnsentSalesText} from './unsentSalesText';
 
 export const UnsentSalesScreen = observer(function UnsentSalesScreen({

@@ -1,7 +1,6 @@
 import {i18n} from '../../i18n';
 import {describeReceipt} from '../receipts/receiptContent';
-
-const formatRow = ({label, value}) => `${label}: ${value}`;
+import {formatRow} from '../receipts/receiptText';
 
 function formatSale(order) {
   // The business's details were cleared with the cache.

@@ -17,6 +17,7 @@ import {useBusinessStore, useToday} from '../../../hooks/stores';
 import {showToast, useAction} from '../../../hooks/useAction';
 import {useConfirm} from '../../../hooks/useConfirm';
 import {useDiscardGuard} from '../../../hooks/useDiscardGuard';
+import {useFormSubmission} from '../../../hooks/useFormSubmission';
 import {useValidatedForm} from '../../../hooks/useValidatedForm';
 import {formatDateTime} from '../../../i18n/dates';
 import * as accountsApi from '../../../services/api/couriers';
@@ -30,7 +31,7 @@ export function CourierAccountScreen({navigation, route}) {
   const {account} = route.params;
   const {provider, fields, savedAt} = account;
   const name = t(`channels.couriers.providers.${provider}.name`);
-  const {control, formState, handleSubmit, setFocus} = useValidatedForm(
+  const form = useValidatedForm(
     useMemo(() => buildCredentialSchema(fields), [fields]),
     Object.fromEntries(fields.map(field => [field.name, ''])),
     {
@@ -38,6 +39,7 @@ export function CourierAccountScreen({navigation, route}) {
       'credential.ascii': t('channels.couriers.asciiError'),
     },
   );
+  const {control, formState, setFocus} = form;
   const allowLeaving = useDiscardGuard(formState.isDirty);
 
   function closeScreen(message) {
@@ -63,7 +65,7 @@ export function CourierAccountScreen({navigation, route}) {
       closeScreen(t('channels.couriers.removed', {name}));
     }
   }
-  const saving = useAction(handleSubmit(saveAccount), {onError: null});
+  const saving = useFormSubmission(form, saveAccount);
   const removal = useAction(removeAccount);
 
   return (

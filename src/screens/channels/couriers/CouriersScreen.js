@@ -1,11 +1,8 @@
 import {observer} from 'mobx-react-lite';
-import {Fragment} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 import {
-  Card,
   Column,
-  Divider,
   Footnote,
   Header,
   Icon,
@@ -14,6 +11,7 @@ import {
   Notice,
   ResourceView,
   Row,
+  RowGroup,
   Screen,
   SectionTitle,
   Text,
@@ -48,19 +46,17 @@ export const CouriersScreen = observer(function CouriersScreen({navigation}) {
               message={t('channels.couriers.introMessage')}
             />
             <SectionTitle title={t('channels.couriers.accounts')} />
-            <Card padding={0}>
-              {items.map((account, index) => (
-                <Fragment key={account.provider}>
-                  {index > 0 && <Divider inset={66} />}
-                  <AccountRow
-                    account={account}
-                    onPress={() =>
-                      navigation.navigate('CourierAccount', {account})
-                    }
-                  />
-                </Fragment>
+            <RowGroup dividerInset={66}>
+              {items.map(account => (
+                <AccountRow
+                  key={account.provider}
+                  account={account}
+                  onPress={() =>
+                    navigation.navigate('CourierAccount', {account})
+                  }
+                />
               ))}
-            </Card>
+            </RowGroup>
             <Footnote icon="open-in-new">
               {t('channels.couriers.otherCouriers')}
             </Footnote>

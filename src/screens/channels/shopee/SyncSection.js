@@ -15,12 +15,7 @@ export function SyncSection({status, isSyncing, sync}) {
             tone="amber"
             icon="sync-alert"
             title={t('channels.shopee.syncFailed')}
-            message={[
-              t(`channels.errors.${lastError.code}`),
-              lastError.detail && `(${lastError.detail})`,
-            ]
-              .filter(Boolean)
-              .join(' ')}
+            message={t(`channels.errors.${lastError.code}`)}
           />
         </CardSection>
       )}

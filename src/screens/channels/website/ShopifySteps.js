@@ -3,8 +3,9 @@ import {useTranslation} from 'react-i18next';
 import {Button, ErrorNotice, PasswordField} from '../../../components';
 import {nameField} from '../../../domain/fields';
 import {useBusinessStore} from '../../../hooks/stores';
-import {showToast, useAction} from '../../../hooks/useAction';
+import {showToast} from '../../../hooks/useAction';
 import {useDiscardGuard} from '../../../hooks/useDiscardGuard';
+import {useFormSubmission} from '../../../hooks/useFormSubmission';
 import {useValidatedForm} from '../../../hooks/useValidatedForm';
 import {saveShopifySecret} from '../../../services/api/website';
 import {AddressField} from './AddressField';
@@ -15,10 +16,8 @@ const secretSchema = Joi.object({secret: nameField});
 export function ShopifySteps({resource, connection}) {
   const {t} = useTranslation();
   const {client} = useBusinessStore();
-  const {control, formState, handleSubmit, reset} = useValidatedForm(
-    secretSchema,
-    {secret: ''},
-  );
+  const form = useValidatedForm(secretSchema, {secret: ''});
+  const {control, formState, reset} = form;
   useDiscardGuard(formState.isDirty);
 
   async function saveSecret(request) {
@@ -27,7 +26,7 @@ export function ShopifySteps({resource, connection}) {
     showToast(t('channels.shopify.saved'));
     await resource.load();
   }
-  const saving = useAction(handleSubmit(saveSecret), {onError: null});
+  const saving = useFormSubmission(form, saveSecret);
 
   return (
     <>

@@ -1,5 +1,7 @@
 import {Children, Fragment} from 'react';
-import {Card, Divider, Icon, ListRow} from '../../components';
+import {Card, Divider} from './Card';
+import {Icon} from './Icon';
+import {ListRow} from './ListRow';
 
 const ICON_ROW_INSET = 48;
 

@@ -1,4 +1,4 @@
-import {IconTile, Initials} from '../../components';
+import {IconTile, Initials} from './Tiles';
 
 export function CustomerAvatar({name, size}) {
   return name ? (

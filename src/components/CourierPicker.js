@@ -1,12 +1,13 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
-import {Button, OptionTile} from '../../components';
 import {
   COURIER_CODES,
   getCourierName,
   SELF_DELIVERY_COURIERS,
-} from '../../domain/couriers';
+} from '../domain/couriers';
+import {Button} from './Button';
+import {OptionTile} from './Choices';
 
 const COMMON_COURIERS = COURIER_CODES.slice(0, 6);
 

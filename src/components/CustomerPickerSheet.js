@@ -2,16 +2,14 @@ import {observer} from 'mobx-react-lite';
 import {useRef, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {ScrollView, StyleSheet} from 'react-native';
-import {
-  EmptyState,
-  Footnote,
-  ListSkeleton,
-  SearchField,
-  Sheet,
-} from '../../components';
-import {CARD_GAP} from '../../theme';
+import {useCustomerSuggestions} from '../hooks/useCustomerSuggestions';
+import {CARD_GAP} from '../theme';
 import {ContactList} from './ContactList';
-import {useCustomerSuggestions} from './useCustomerSuggestions';
+import {Footnote} from './Notice';
+import {SearchField} from './SearchField';
+import {Sheet} from './Sheet';
+import {ListSkeleton} from './Skeleton';
+import {EmptyState} from './States';
 
 const MAX_ROW_COUNT = 20;
 

@@ -1,14 +1,10 @@
 import {useCallback, useMemo} from 'react';
-import {
-  listContacts,
-  mergeContacts,
-  searchContacts,
-} from '../../domain/customers';
-import {formatPhone} from '../../domain/phoneNumbers';
-import {useBusinessStore} from '../../hooks/stores';
-import {useRemoteResource} from '../../hooks/useRemoteResource';
-import {suggestCustomers} from '../../services/api/customers';
+import {listContacts, mergeContacts, searchContacts} from '../domain/customers';
+import {formatPhone} from '../domain/phoneNumbers';
+import {suggestCustomers} from '../services/api/customers';
+import {useBusinessStore} from './stores';
 import {useDebouncedQuery} from './useDebouncedQuery';
+import {useRemoteResource} from './useRemoteResource';
 
 /**
  * Returns at most `limit` `{name, phone, address, country}` that match `query`, for an `observer`

@@ -1,8 +1,9 @@
 import {useNavigation} from '@react-navigation/native';
 import {observer} from 'mobx-react-lite';
 import {useTranslation} from 'react-i18next';
-import {Button, Notice} from '../../components';
-import {useRootStore} from '../../hooks/stores';
+import {useRootStore} from '../hooks/stores';
+import {Button} from './Button';
+import {Notice} from './Notice';
 
 /** Shows while the phone holds sales for a business that the user no longer belongs to. */
 export const UnsentSalesNotice = observer(function UnsentSalesNotice() {
