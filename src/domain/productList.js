@@ -1,7 +1,7 @@
 // Each `getStock` parameter returns a variation's stock, or null if it is not tracked.
 import {getPriceRange, getStockLevel} from './products';
 
-const SHORTAGE_LEVELS = ['negative', 'soldOut', 'low'];
+export const SHORTAGE_LEVELS = ['negative', 'soldOut', 'low'];
 
 function getLowestStock(product, getStock) {
   return Math.min(

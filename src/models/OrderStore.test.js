@@ -53,6 +53,48 @@ test('a pending sale lowers the stock shown, below zero too', async () => {
   expect(getStock()).toBe(-2);
 });
 
+describe('after the server confirms a sale', () => {
+  beforeEach(async () => {
+    server.failRequests('GET /changes', {count: Infinity});
+    await phone.store.orders.createOrder(
+      buildSaleRequest({items: [buildProductItem(2)]}),
+    );
+    await phone.store.sync.sender.flush();
+  });
+
+  test('the stock shown stays down while no change can be pulled', () => {
+    expect(phone.store.sync.pendingEntries).toEqual([]);
+    expect(getStock()).toBe(-2);
+  });
+
+  test('the stock shown stays down after a restart', async () => {
+    await phone.start();
+
+    expect(getStock()).toBe(-2);
+  });
+
+  test('a newer product row is not lowered again', () => {
+    const {products} = phone.store;
+    const variation = {...product.variations[0], stock: -2};
+
+    products.cache.merge([
+      {...product, variations: [variation], revision: server.revision},
+    ]);
+
+    expect(products.getStock(variation)).toBe(-2);
+  });
+});
+
+test('a pull replaces a confirmed stock change that the server did not make', async () => {
+  await phone.store.orders.createOrder(
+    buildSaleRequest({items: [buildProductItem(2)]}),
+  );
+
+  await phone.sync();
+
+  expect(getStock()).toBe(0);
+});
+
 test('a pending edit and cancellation move the stock shown by their difference', async () => {
   phone.setOnline(false);
   const pricing = {country: 'MY', items: [buildProductItem(3)]};

@@ -1,11 +1,14 @@
 import {compareShallow, computed, makeObservable} from 'mobx';
-import {getStockHoldingItems, getStockVariationId} from '../domain/orders';
+import {hasSoldOutVariation, SHORTAGE_LEVELS} from '../domain/productList';
 import {getStockLevel} from '../domain/products';
 import {createIncrementalSorter} from '../domain/rows';
 import {compareProductNames} from '../domain/search';
+import {listStockChanges, sumByVariationId} from '../domain/stockChanges';
 import * as productsApi from '../services/api/products';
 
-const LOW_STOCK_LEVELS = ['low', 'soldOut', 'negative'];
+function addStockChange({id, stock}, stockChanges) {
+  return stock === null ? null : stock + (stockChanges.get(id) ?? 0);
+}
 
 /** The cached catalogue. Reading works offline; writing needs the server. */
 export class ProductStore {
@@ -14,12 +17,14 @@ export class ProductStore {
   constructor(businessStore) {
     this.client = businessStore.client;
     this.orders = businessStore.orders;
+    this.confirmedStockChanges = businessStore.sync.stockChanges;
     this.cache = businessStore.sync.productCache;
     makeObservable(this, {
       list: computed,
       sellable: computed,
       lowStock: computed({equals: compareShallow}),
-      pendingStockChanges: computed,
+      soldOut: computed({equals: compareShallow}),
+      stockChanges: computed({equals: compareShallow}),
     });
   }
 
@@ -36,32 +41,38 @@ export class ProductStore {
 
   /** The products with a variation at or below the threshold, sold-out ones included. */
   get lowStock() {
+    const {stockChanges} = this;
     return this.list.filter(product =>
       product.variations.some(variation =>
-        LOW_STOCK_LEVELS.includes(
-          getStockLevel(this.getStock(variation), product.lowStockThreshold),
+        SHORTAGE_LEVELS.includes(
+          getStockLevel(
+            addStockChange(variation, stockChanges),
+            product.lowStockThreshold,
+          ),
         ),
       ),
     );
   }
 
-  /** How far the outbox will move each variation's stock. */
-  get pendingStockChanges() {
-    const changes = new Map();
-    const addItems = (order, sign) => {
-      for (const item of getStockHoldingItems(order)) {
-        const variationId = getStockVariationId(item);
-        changes.set(
-          variationId,
-          (changes.get(variationId) ?? 0) + sign * item.qty,
-        );
-      }
-    };
-    for (const order of this.orders.pendingOrdersById.values()) {
-      addItems(this.orders.cache.get(order.id), 1);
-      addItems(order, -1);
-    }
-    return changes;
+  get soldOut() {
+    return this.lowStock.filter(product =>
+      hasSoldOutVariation(product, variation => this.getStock(variation)),
+    );
+  }
+
+  /**
+   * By variation id, how far this phone's changes move the stock that the cache holds. Sending an
+   * entry turns its changes from pending into confirmed, which leaves this value equal.
+   */
+  get stockChanges() {
+    const {cache, pendingOrdersById} = this.orders;
+    const pendingChanges = [...pendingOrdersById.values()].flatMap(order =>
+      listStockChanges(cache.get(order.id), order),
+    );
+    return sumByVariationId([
+      ...this.confirmedStockChanges.listUnapplied(),
+      ...pendingChanges,
+    ]);
   }
 
   /** Returns the product, which may be a deleted one's tombstone, or undefined. */
@@ -69,11 +80,9 @@ export class ProductStore {
     return this.cache.get(productId);
   }
 
-  /** Returns the stock after this phone's pending changes, or null if it is not tracked. */
+  /** Returns the stock after this phone's changes, or null if it is not tracked. */
   getStock(variation) {
-    return variation.stock === null
-      ? null
-      : variation.stock + (this.pendingStockChanges.get(variation.id) ?? 0);
+    return addStockChange(variation, this.stockChanges);
   }
 
   /** Returns the sum over the tracked variations, or null if none is tracked. */

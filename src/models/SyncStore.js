@@ -1,5 +1,6 @@
 import {computed, makeObservable, reaction} from 'mobx';
 import {ChangeFeed} from '../services/sync/ChangeFeed';
+import {ConfirmedStockChanges} from '../services/sync/ConfirmedStockChanges';
 import {EventSocket} from '../services/sync/EventSocket';
 import {Outbox} from '../services/sync/Outbox';
 import {OutboxSender} from '../services/sync/OutboxSender';
@@ -26,11 +27,16 @@ export class SyncStore {
     this.files = root.services.files;
     this.productCache = new RowCache(cacheStorage, 'products');
     this.orderCache = new RowCache(cacheStorage, 'orders');
+    this.stockChanges = new ConfirmedStockChanges(
+      cacheStorage,
+      this.productCache,
+    );
     this.outbox = new Outbox(localStorage);
     this.sender = new OutboxSender({
       client,
       outbox: this.outbox,
       orderCache: this.orderCache,
+      stockChanges: this.stockChanges,
       onEntryConfirmed: entry => {
         this.schedulePull();
         return this.deleteEntryFiles([entry]);
@@ -42,10 +48,15 @@ export class SyncStore {
       storage: cacheStorage,
       productCache: this.productCache,
       orderCache: this.orderCache,
-      onReload: business =>
-        businessStore.setBusiness(business, {isRestored: true}),
+      onReload: business => {
+        businessStore.setBusiness(business, {isRestored: true});
+        this.stockChanges.removeUpTo(Infinity);
+      },
       onPage: page => {
         businessStore.setBusiness(page.business);
+        if (!page.hasMore) {
+          this.stockChanges.removeUpTo(page.business.revision);
+        }
         this.pageListeners.forEach(listener => listener(page));
       },
     });
@@ -101,7 +112,11 @@ export class SyncStore {
   }
 
   async load() {
-    await Promise.all([this.feed.load(), this.outbox.load()]);
+    await Promise.all([
+      this.feed.load(),
+      this.outbox.load(),
+      this.stockChanges.load(),
+    ]);
   }
 
   start() {
@@ -151,7 +166,12 @@ export class SyncStore {
     const {task} = this.feed;
     task.schedule(MAX_EVENT_DELAY_MS);
     clearTimeout(this.debounceTimer);
-    this.debounceTimer = setTimeout(() => task.requestRun(), EVENT_DEBOUNCE_MS);
+    this.debounceTimer = setTimeout(() => {
+      // On a slow network, each entry of a long outbox would otherwise cause its own request.
+      if (!this.sender.isSendingOrders) {
+        task.requestRun();
+      }
+    }, EVENT_DEBOUNCE_MS);
   }
 
   /** Stores `changes` in the outbox and starts sending them without waiting for the network. */

@@ -37,6 +37,22 @@ async function startSlowSend() {
   server.delayMs = 0;
 }
 
+test('sales sent over a slow network share their change requests', async () => {
+  phone.setOnline(false);
+  for (let index = 0; index < 10; index += 1) {
+    await phone.store.orders.createOrder(buildSaleRequest());
+  }
+  server.delayMs = 500;
+  server.requests = [];
+
+  phone.setOnline(true);
+  await jest.advanceTimersByTimeAsync(10_000);
+
+  expect(phone.store.sync.pendingEntries).toEqual([]);
+  // On reconnection, after 3 s of sending, and after the last sale.
+  expect(server.listRequests('GET /changes')).toHaveLength(3);
+});
+
 test('Retry during Discard does not bring the sale back', async () => {
   const entry = await queueRefusedSale();
   const {sync} = phone.store;

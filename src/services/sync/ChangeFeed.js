@@ -38,6 +38,7 @@ export class ChangeFeed {
       error: observableRef,
       setPosition: action,
       setError: action,
+      mergePage: action,
     });
   }
 
@@ -119,11 +120,15 @@ export class ChangeFeed {
     let page;
     do {
       page = await this.fetchChanges(this.position.cursor);
-      this.productCache.merge(page.products);
-      this.orderCache.merge(page.orders);
-      this.onPage(page);
+      this.mergePage(page);
       await this.advancePosition(page);
     } while (page.hasMore && !this.task.isStopped);
+  }
+
+  mergePage(page) {
+    this.productCache.merge(page.products);
+    this.orderCache.merge(page.orders);
+    this.onPage(page);
   }
 
   /** Saves the cursor after its rows. */

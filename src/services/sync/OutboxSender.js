@@ -1,3 +1,4 @@
+import {runInAction} from 'mobx';
 import {ApiError} from '../api/ApiError';
 import {checkHealth} from '../api/sync';
 import {isPhotoEntry, sendEntry} from './entryRequests';
@@ -17,13 +18,18 @@ export class OutboxSender {
   // response leaves its entry queued.
   isStopped = false;
 
-  constructor({client, outbox, orderCache, onEntryConfirmed}) {
+  constructor({client, outbox, orderCache, stockChanges, onEntryConfirmed}) {
     this.client = client;
     this.outbox = outbox;
     this.orderCache = orderCache;
+    this.stockChanges = stockChanges;
     this.onEntryConfirmed = onEntryConfirmed;
     this.orderTask = new RetryingTask(() => this.sendQueue(false));
     this.photoTask = new RetryingTask(() => this.sendQueue(true));
+  }
+
+  get isSendingOrders() {
+    return this.orderTask.currentRun !== null;
   }
 
   async flush() {
@@ -90,11 +96,12 @@ export class OutboxSender {
       return;
     }
 
-    this.orderCache.merge([result.order]);
+    runInAction(() => this.mergeOrder(result.order));
     await this.orderCache.save();
     if (this.isStopped) {
       return;
     }
+    this.stockChanges.save();
     if (result.isApplied) {
       await this.outbox.remove([entry]);
     } else {
@@ -107,6 +114,12 @@ export class OutboxSender {
     if (entry.type === 'createOrder') {
       this.photoTask.run();
     }
+  }
+
+  mergeOrder(order) {
+    const previousOrder = this.orderCache.get(order.id);
+    this.orderCache.merge([order]);
+    this.stockChanges.add(previousOrder, this.orderCache.get(order.id));
   }
 
   /** Resolves with whether other orders' entries can still be sent after `error`. */

@@ -3,6 +3,8 @@ import {action, createAtom, makeObservable, observable} from 'mobx';
 // One key per row makes start-up slow, and one key for all rows exceeds Android's value limit.
 const SHARD_COUNT = 64;
 const SHARD_INDEXES = Array.from({length: SHARD_COUNT}, (_, index) => index);
+// Encoding every shard in one task would block the screen for several frames.
+const MAX_SHARDS_PER_WRITE = 8;
 
 function getShardIndex(id) {
   return parseInt(id.slice(-2), 16) % SHARD_COUNT;
@@ -99,15 +101,18 @@ export class RowCache {
   }
 
   async writeUnsavedShards() {
-    const shardIndexes = this.unsavedShardIndexes;
-    if (shardIndexes.size === 0 || this.isClosed) {
-      return;
+    const shardIndexes = [...this.unsavedShardIndexes];
+    while (shardIndexes.length > 0 && !this.isClosed) {
+      await this.writeShards(shardIndexes.splice(0, MAX_SHARDS_PER_WRITE));
     }
-    const shards = [...shardIndexes].map(index => [
+  }
+
+  async writeShards(shardIndexes) {
+    const shards = shardIndexes.map(index => [
       this.getShardKey(index),
       this.listShardRows(index),
     ]);
-    this.unsavedShardIndexes = new Set();
+    shardIndexes.forEach(index => this.unsavedShardIndexes.delete(index));
     try {
       await this.storage.writeMany(Object.fromEntries(shards));
     } catch (error) {
