@@ -1,5 +1,11 @@
 import {Text as NativeText, StyleSheet} from 'react-native';
-import {fonts, getColor, MAX_FONT_SCALE, typography, useTheme} from '../theme';
+import {
+  createThemedStyles,
+  fonts,
+  getColor,
+  MAX_FONT_SCALE,
+  typography,
+} from '../theme';
 
 const STRONG_VARIANTS = ['display', 'title1', 'title2', 'headline'];
 
@@ -16,18 +22,16 @@ export function Text({
   style,
   ...props
 }) {
-  const theme = useTheme();
+  const colorStyles = useColorStyles();
   const isStrong = weight || STRONG_VARIANTS.includes(variant);
   return (
     <NativeText
       maxFontSizeMultiplier={MAX_FONT_SCALE}
       style={[
-        typography[variant],
-        {
-          color: getColor(theme, color ?? (isStrong ? 'textStrong' : 'text')),
-          textAlign: align,
-        },
-        weight && {fontFamily: fonts[weight]},
+        variantStyles[variant],
+        colorStyles[color ?? (isStrong ? 'textStrong' : 'text')],
+        align && {textAlign: align},
+        weight && weightStyles[weight],
         isTabular && styles.tabular,
         style,
       ]}
@@ -35,6 +39,21 @@ export function Text({
     />
   );
 }
+
+const buildStyles = (names, buildStyle) =>
+  Object.fromEntries(names.map(name => [name, buildStyle(name)]));
+
+const variantStyles = StyleSheet.create(typography);
+
+const weightStyles = StyleSheet.create(
+  buildStyles(Object.keys(fonts), weight => ({fontFamily: fonts[weight]})),
+);
+
+const useColorStyles = createThemedStyles(theme =>
+  buildStyles(Object.keys({...theme.colors, ...theme.tones}), name => ({
+    color: getColor(theme, name),
+  })),
+);
 
 const styles = StyleSheet.create({
   tabular: {fontVariant: ['tabular-nums']},

@@ -1,6 +1,7 @@
 import {
   action,
   compareShallow,
+  compareStructural,
   computed,
   computedStruct,
   makeObservable,
@@ -20,6 +21,7 @@ import {CACHED_CLOSED_ORDER_COUNT} from '../services/sync/ChangeFeed';
 import {OlderOrderPager} from './OlderOrderPager';
 import {OrderCountSnapshot} from './OrderCountSnapshot';
 import {OrderSelectionStore} from './OrderSelectionStore';
+import {createPausableComputed} from './pausableComputed';
 
 export const SEARCH_DEBOUNCE_MS = 300;
 const COUNT_THROTTLE_MS = 500;
@@ -39,7 +41,9 @@ export class OrderListStore {
   swipedOrderId = null;
   disposers = [];
 
-  constructor(businessStore) {
+  /** While `isVisible` is false, the list keeps its rows and counts and makes no request. */
+  constructor(businessStore, isVisible = true) {
+    this.isVisible = isVisible;
     this.businessStore = businessStore;
     this.orderStore = businessStore.orders;
     this.sync = businessStore.sync;
@@ -47,19 +51,29 @@ export class OrderListStore {
     this.pager = new OlderOrderPager(this.orderStore, this.filter);
     this.unfilteredCounts = new OrderCountSnapshot(businessStore);
     this.countSnapshot = this.unfilteredCounts;
+    const isHidden = () => !this.isVisible;
+    this.pausable = {
+      allOrders: createPausableComputed(isHidden, () => this.orderStore.list),
+      cacheBoundary: createPausableComputed(isHidden, () =>
+        this.findCacheBoundary(),
+      ),
+      counts: createPausableComputed(isHidden, () => this.countOrders(), {
+        equals: compareStructural,
+      }),
+    };
     makeObservable(this, {
+      isVisible: observableRef,
       filter: observableRef,
       isDebouncing: observableRef,
       swipedOrderId: observableRef,
       pager: observableRef,
       countSnapshot: observableRef,
-      cacheBoundary: computed,
       matches: computed,
       orders: computed,
       hasMore: computed,
       items: computedStruct,
-      counts: computedStruct,
       areCountsExact: computed,
+      setVisible: action,
       setFilter: action,
       endDebounce: action,
       setSwipedOrderId: action,
@@ -82,13 +96,7 @@ export class OrderListStore {
    * Cached orders that are older came from searches and have gaps between them.
    */
   get cacheBoundary() {
-    const closedOrders = this.orderStore.list.filter(
-      ({id, syncState, status}) =>
-        CLOSED_STATUSES.includes(
-          syncState ? this.sync.orderCache.get(id)?.status : status,
-        ),
-    );
-    return closedOrders[CACHED_CLOSED_ORDER_COUNT - 1] ?? null;
+    return this.pausable.cacheBoundary.get();
   }
 
   /** Whether the server may hold matches that the cache lacks. */
@@ -112,7 +120,7 @@ export class OrderListStore {
   get matches() {
     const orders = this.filter.isProblemsOnly
       ? this.listProblemOrders()
-      : this.orderStore.list;
+      : this.pausable.allOrders.get();
     return searchOrders(orders, this.query).filter(order =>
       matchesChips(getOrderGroup(order), this.filter),
     );
@@ -138,12 +146,7 @@ export class OrderListStore {
   }
 
   get counts() {
-    const uncachedGroups = this.needsServer
-      ? this.countSnapshot.uncachedGroups.filter(group =>
-          matchesChips(group, this.filter),
-        )
-      : [];
-    return countByTab([...this.matches, ...uncachedGroups]);
+    return this.pausable.counts.get();
   }
 
   /** False while the counts that include closed orders are only lower bounds. */
@@ -152,7 +155,12 @@ export class OrderListStore {
   }
 
   get canRequest() {
-    return this.needsServer && this.sync.isOnline && !this.isDebouncing;
+    return (
+      this.isVisible &&
+      this.needsServer &&
+      this.sync.isOnline &&
+      !this.isDebouncing
+    );
   }
 
   get shouldFetchPage() {
@@ -162,6 +170,25 @@ export class OrderListStore {
     return (
       this.canRequest && this.hasMore && !isLoading && !error && isPageNeeded
     );
+  }
+
+  findCacheBoundary() {
+    const closedOrders = this.orderStore.list.filter(
+      ({id, syncState, status}) =>
+        CLOSED_STATUSES.includes(
+          syncState ? this.sync.orderCache.get(id)?.status : status,
+        ),
+    );
+    return closedOrders[CACHED_CLOSED_ORDER_COUNT - 1] ?? null;
+  }
+
+  countOrders() {
+    const uncachedGroups = this.needsServer
+      ? this.countSnapshot.uncachedGroups.filter(group =>
+          matchesChips(group, this.filter),
+        )
+      : [];
+    return countByTab([...this.matches, ...uncachedGroups]);
   }
 
   listProblemOrders() {
@@ -216,6 +243,10 @@ export class OrderListStore {
   stop() {
     clearTimeout(this.debounceTimer);
     this.disposers.splice(0).forEach(dispose => dispose());
+  }
+
+  setVisible(isVisible) {
+    this.isVisible = isVisible;
   }
 
   setFilter(changes) {

@@ -156,6 +156,38 @@ describe('with more orders than the cache holds', () => {
     ]);
   });
 
+  test('a hidden list requests no counts', async () => {
+    const {server, phone, list} = await startLargeBusiness();
+    jest.useFakeTimers();
+    list.setVisible(false);
+    server.requests = [];
+
+    await phone.store.orders.createOrder(buildSaleRequest());
+    await phone.sync();
+    await jest.advanceTimersByTimeAsync(5000);
+
+    jest.useRealTimers();
+    expect(server.listRequests('GET /orders/counts')).toEqual([]);
+  });
+
+  test('a hidden list shows a new sale only once it is visible again', async () => {
+    const {phone, list} = await startLargeBusiness();
+    const seenCounts = [];
+    const dispose = autorun(() =>
+      seenCounts.push([list.counts.all, list.orders.length]),
+    );
+    phone.setOnline(false);
+    list.setVisible(false);
+    seenCounts.length = 0;
+
+    await phone.store.orders.createOrder(buildSaleRequest());
+    expect(seenCounts).toEqual([]);
+    list.setVisible(true);
+
+    dispose();
+    expect(seenCounts).toEqual([[SALE_COUNT + 2, 2002]]);
+  });
+
   test('counts follow the chips and pending changes after an offline restart', async () => {
     const {phone, sales} = await startLargeBusiness();
     phone.setOnline(false);

@@ -27,7 +27,9 @@ export const OrdersScreen = observer(function OrdersScreen({
 }) {
   const {t} = useTranslation();
   const businessStore = useBusinessStore();
-  const [list] = useState(() => new OrderListStore(businessStore));
+  const [list] = useState(
+    () => new OrderListStore(businessStore, navigation.isFocused()),
+  );
   const {selection} = list;
   const {isActive: isSelecting} = selection;
   const {trackingSheet, ...statusActions} = useStatusActions();
@@ -46,6 +48,13 @@ export const OrdersScreen = observer(function OrdersScreen({
     list.start();
     return () => list.stop();
   }, [list]);
+
+  useFocusEffect(
+    useCallback(() => {
+      list.setVisible(true);
+      return () => list.setVisible(false);
+    }, [list]),
+  );
 
   useLayoutEffect(() => {
     if (params) {

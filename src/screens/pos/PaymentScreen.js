@@ -1,45 +1,25 @@
-import {CommonActions} from '@react-navigation/native';
 import {observer} from 'mobx-react-lite';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, useWindowDimensions} from 'react-native';
-import {
-  Button,
-  ErrorNotice,
-  Header,
-  OptionTile,
-  Row,
-  Screen,
-} from '../../components';
-import {
-  calculateCartTotals,
-  findPaymentError,
-  shouldRoundCash,
-} from '../../domain/cart';
+import {Header, OptionTile, Row, Screen} from '../../components';
+import {calculateCartTotals, shouldRoundCash} from '../../domain/cart';
 import {CURRENCY_BY_COUNTRY, formatMoney} from '../../domain/money';
 import {countUnits} from '../../domain/totals';
 import {useBusinessStore, useServices} from '../../hooks/stores';
-import {useAction} from '../../hooks/useAction';
 import {PAYMENT_APPEARANCES} from '../../theme';
 import {CashPayment} from './CashPayment';
 import {CardPayment, QrPayment} from './CashlessPayments';
-import {useIsTapDelayOver} from './useIsTapDelayOver';
+import {PayButton} from './PayButton';
 
 const PAYMENT_METHODS = ['cash', 'card', 'qr'];
 const COMPACT_WINDOW_HEIGHT = 740;
 
-/** Leaves only the tabs below the success screen, so that Back cannot return to a paid cart. */
-function buildCompletionAction(state, orderId) {
-  const routes = [state.routes[0], {name: 'SaleComplete', params: {orderId}}];
-  return CommonActions.reset({...state, routes, index: 1});
-}
-
-export const PaymentScreen = observer(function PaymentScreen({navigation}) {
+export const PaymentScreen = observer(function PaymentScreen() {
   const {t} = useTranslation();
   const {cart: cartStore, business} = useBusinessStore();
   const {haptics} = useServices();
   const isCompact = useWindowDimensions().height < COMPACT_WINDOW_HEIGHT;
-  const isTapDelayOver = useIsTapDelayOver();
   // A snapshot, because the store's cart is already empty while this screen fades out.
   const [cart] = useState(() => cartStore.current);
   const [paymentMethod, setPaymentMethod] = useState('cash');
@@ -52,17 +32,6 @@ export const PaymentScreen = observer(function PaymentScreen({navigation}) {
   const amount = formatMoney(totals.total, currency);
   const amountTendered = enteredAmount ?? totals.total;
   const payment = {paymentMethod, amountTendered, isCashRounded};
-  const errorCode = findPaymentError(cart, payment);
-  const isCash = paymentMethod === 'cash';
-
-  const sale = useAction(
-    async () => {
-      await cartStore.completeSale(cart.id, payment);
-      haptics.trigger('notificationSuccess');
-      navigation.dispatch(state => buildCompletionAction(state, cart.id));
-    },
-    {onError: null},
-  );
 
   function selectMethod(method) {
     haptics.trigger('selection');
@@ -74,23 +43,7 @@ export const PaymentScreen = observer(function PaymentScreen({navigation}) {
       header={<Header title={t('pos.payment.title')} />}
       contentStyle={[styles.content, isCompact && styles.compactContent]}
       isFooterPlain
-      footer={
-        <>
-          <ErrorNotice
-            error={
-              errorCode === 'total_too_large' ? {code: errorCode} : sale.error
-            }
-          />
-          <Button
-            icon={isCash ? undefined : 'check'}
-            label={t(isCash ? 'pos.pay' : 'pos.payment.received', {amount})}
-            isDisabled={errorCode !== null}
-            disabled={errorCode !== null || !isTapDelayOver}
-            isLoading={sale.isRunning}
-            onPress={sale.run}
-          />
-        </>
-      }>
+      footer={<PayButton cart={cart} payment={payment} amount={amount} />}>
       <Row role="radiogroup" aria-label={t('pos.payment.method')}>
         {PAYMENT_METHODS.map(method => (
           <OptionTile
@@ -103,7 +56,7 @@ export const PaymentScreen = observer(function PaymentScreen({navigation}) {
           />
         ))}
       </Row>
-      {isCash && (
+      {paymentMethod === 'cash' && (
         <CashPayment
           totals={totals}
           currency={currency}

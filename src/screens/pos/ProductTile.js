@@ -15,6 +15,8 @@ import {STOCK_COLORS} from './stockColors';
 export const TILE_MARGIN = 5;
 const PICTURE_HEIGHT = 108;
 
+const allowBreakAfterCurrency = price => price.replace(/\d/, '\u200b$&');
+
 /** A change to another product's stock or cart line causes no render. */
 function useTileState(product) {
   const {cart, products} = useBusinessStore();
@@ -42,6 +44,7 @@ export const ProductTile = observer(function ProductTile({product, onSelect}) {
     t(`common.stock.${stockLevel}`, {stock: formatNumber(stock)});
   const {min, max} = getPriceRange(product);
   const price = formatMoney(min, product.currency);
+  const isLongPrice = isLongAmount(price);
   const pricePrefix = min < max ? `${t('pos.sell.from')} ` : '';
   const label = [
     product.name,
@@ -70,31 +73,35 @@ export const ProductTile = observer(function ProductTile({product, onSelect}) {
           {product.name}
         </Text>
         <Text
-          variant={isLongAmount(price) ? 'micro' : 'small'}
+          variant={isLongPrice ? 'micro' : 'small'}
           color="textMuted"
-          numberOfLines={pricePrefix ? 2 : 1}
+          numberOfLines={1 + Number(min < max) + Number(isLongPrice)}
           adjustsFontSizeToFit>
-          <Text variant="micro" color="textMuted">
-            {pricePrefix}
-          </Text>
-          {price}
+          {min < max && (
+            <Text variant="micro" color="textMuted">
+              {pricePrefix}
+            </Text>
+          )}
+          {isLongPrice ? allowBreakAfterCurrency(price) : price}
         </Text>
       </Column>
-      <View style={styles.badges}>
-        {qty > 0 && (
-          <AnimatedCount key={product.id} count={qty} style={styles.count} />
-        )}
-        {stockText && (
-          <View style={styles.stock}>
-            <Text
-              variant="micro"
-              weight="semibold"
-              color={STOCK_COLORS[stockLevel]}>
-              {stockText}
-            </Text>
-          </View>
-        )}
-      </View>
+      {(qty > 0 || stockText) && (
+        <View style={styles.badges}>
+          {qty > 0 && (
+            <AnimatedCount key={product.id} count={qty} style={styles.count} />
+          )}
+          {stockText && (
+            <View style={styles.stock}>
+              <Text
+                variant="micro"
+                weight="semibold"
+                color={STOCK_COLORS[stockLevel]}>
+                {stockText}
+              </Text>
+            </View>
+          )}
+        </View>
+      )}
     </Touchable>
   );
 });

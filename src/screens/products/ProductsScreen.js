@@ -14,7 +14,7 @@ import {
   SyncBanner,
 } from '../../components';
 import {formatNumber} from '../../domain/money';
-import {hasSoldOutVariation, sortProducts} from '../../domain/productList';
+import {sortProducts} from '../../domain/productList';
 import {findByCode} from '../../domain/products';
 import {searchProducts} from '../../domain/search';
 import {useBusinessStore} from '../../hooks/stores';
@@ -40,9 +40,7 @@ export const ProductsScreen = observer(function ProductsScreen({
   const productsByFilter = {
     all: products.list,
     low: products.lowStock,
-    soldOut: products.lowStock.filter(product =>
-      hasSoldOutVariation(product, getStock),
-    ),
+    soldOut: products.soldOut,
   };
   const visibleProducts = sortProducts(
     searchProducts(productsByFilter[filter], query),
