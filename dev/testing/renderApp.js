@@ -1,6 +1,7 @@
 import {render, screen, userEvent} from '@testing-library/react-native';
 import {App} from '../../src/App';
 import {startSignedInPhone} from './createTestPhone';
+import './idleCallbacks';
 
 /** Renders the whole app on `phone`, from what its storage holds. Returns a `userEvent` instance. */
 export async function renderApp(phone) {

@@ -40,9 +40,7 @@ export const RootNavigator = observer(function RootNavigator() {
       key={`${profile?.user.id}/${businessStore?.business.id}`}
       value={businessStore}>
       <ConfirmProvider>
-        <NavigationContainer
-          theme={buildNavigationTheme(theme)}
-          documentTitle={{enabled: false}}>
+        <NavigationContainer theme={buildNavigationTheme(theme)}>
           <Stack.Navigator screenOptions={{headerShown: false}}>
             {selectRoutes(session).map(({name, component, options}) => (
               <Stack.Screen

@@ -7,10 +7,17 @@ import {SellScreen} from '../screens/pos/SellScreen';
 import {ProductsScreen} from '../screens/products/ProductsScreen';
 import {MenuScreen} from '../screens/settings/MenuScreen';
 import {TabBar} from './TabBar';
+import {TabPreloader} from './TabPreloader';
 
 const Tabs = createBottomTabNavigator();
 
 const renderTabBar = props => <TabBar {...props} />;
+const renderLayout = ({state, navigation, children}) => (
+  <>
+    {children}
+    <TabPreloader state={state} navigation={navigation} />
+  </>
+);
 
 export function TabNavigator() {
   const {connectivity} = useRootStore();
@@ -22,6 +29,7 @@ export function TabNavigator() {
     <Tabs.Navigator
       initialRouteName={initialRouteName}
       backBehavior="initialRoute"
+      layout={renderLayout}
       tabBar={renderTabBar}
       screenOptions={{headerShown: false}}>
       {isOwner && <Tabs.Screen name="Dashboard" component={DashboardScreen} />}
