@@ -63,7 +63,16 @@ function compileBundle(bundlePath) {
       'hermes-compiler/hermesc',
       HERMESC_BY_HOST[process.platform],
     ),
-    ['-emit-binary', '-O', '-w', '-out', bytecodePath, bundlePath],
+    // As in the native builds, the debug information goes to a source map.
+    [
+      '-emit-binary',
+      '-O',
+      '-w',
+      '-output-source-map',
+      '-out',
+      bytecodePath,
+      bundlePath,
+    ],
     {stdio: 'inherit'},
   );
   return bytecodePath;
