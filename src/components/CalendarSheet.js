@@ -1,10 +1,10 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {View} from 'react-native';
+import {useWindowDimensions, View} from 'react-native';
 import {EARLIEST_DATE, getPeriodStart, listMonthWeeks} from '../domain/periods';
 import {useToday} from '../hooks/stores';
 import {formatDate} from '../i18n/dates';
-import {createThemedStyles, MIN_TOUCH_SIZE, radii} from '../theme';
+import {createThemedStyles, GUTTER, MIN_TOUCH_SIZE, radii} from '../theme';
 import {Button, IconButton} from './Button';
 import {Sheet} from './Sheet';
 import {Row} from './Stack';
@@ -13,6 +13,7 @@ import {Touchable} from './Touchable';
 
 // The grid keeps the height of the longest month, so that the arrows stay under the finger.
 const MAX_WEEK_COUNT = 6;
+const MIN_GRID_WIDTH = 7 * MIN_TOUCH_SIZE;
 
 /** Picks a local date up to today. It calls `onSelect(date)`, then `onClose`. */
 export function CalendarSheet({title, value, onSelect, onClose}) {
@@ -22,6 +23,8 @@ export function CalendarSheet({title, value, onSelect, onClose}) {
   const [monthStart, setMonthStart] = useState(getPeriodStart('month', value));
   const currentMonthStart = getPeriodStart('month', today);
   const weeks = listMonthWeeks(monthStart);
+  // On a small phone the grid extends into the gutter, so that each day is a full touch target.
+  const spareWidth = useWindowDimensions().width - 2 * GUTTER - MIN_GRID_WIDTH;
 
   function selectDate(date) {
     onSelect(date);
@@ -58,7 +61,7 @@ export function CalendarSheet({title, value, onSelect, onClose}) {
           onPress={() => selectDate(today)}
         />
       }>
-      <View>
+      <View style={{marginHorizontal: Math.min(spareWidth / 2, 0)}}>
         <Row gap={0}>
           {renderStepButton(
             'chevron-double-left',

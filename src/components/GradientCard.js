@@ -1,6 +1,7 @@
 import {useTranslation} from 'react-i18next';
 import {useWindowDimensions, View} from 'react-native';
 import {COUNTRY_BY_CURRENCY, formatMoney} from '../domain/money';
+import {useIsNarrow} from '../hooks/useIsNarrow';
 import {
   createThemedStyles,
   GUTTER,
@@ -14,7 +15,6 @@ import {Text} from './Text';
 import {Touchable} from './Touchable';
 
 const PADDING = 18;
-const NO_BREAK_SPACE = '\u00A0';
 // The mean advance of a bold amount's characters, as a fraction of the font size.
 const CHARACTER_WIDTH_RATIO = 0.6;
 
@@ -69,6 +69,7 @@ function CurrencyLine({currency, orderCount, amount, onPress}) {
   const {t} = useTranslation();
   const styles = useStyles();
   const country = t(`common.countries.${COUNTRY_BY_CURRENCY[currency]}`);
+  const separator = useIsNarrow() ? '\n' : ' · ';
   const hasFigures = amount !== undefined;
   const countText = t('common.orderCount', {count: orderCount});
   return (
@@ -81,9 +82,7 @@ function CurrencyLine({currency, orderCount, amount, onPress}) {
         {currency}
       </Text>
       <Text variant="small" color="onGradientMuted" style={styles.lineDetail}>
-        {hasFigures
-          ? `${country} · ${countText.replaceAll(' ', NO_BREAK_SPACE)}`
-          : country}
+        {hasFigures ? [country, countText].join(separator) : country}
       </Text>
       {hasFigures && (
         <Text weight="semibold" color="onGradient" isTabular>

@@ -80,7 +80,7 @@ export function AddButton({label, onPress}) {
 }
 
 const styles = StyleSheet.create({
-  header: {minHeight: 52, paddingHorizontal: 8},
+  header: {minHeight: 52, paddingHorizontal: 8, paddingVertical: 4},
   titles: {flexGrow: 1, flexShrink: 1, paddingHorizontal: 4},
   // The spacers even out the two sides to centre the title, and shrink before the title does.
   spacer: {flexShrink: 100_000},

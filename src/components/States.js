@@ -1,6 +1,6 @@
 import {observer} from 'mobx-react-lite';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet} from 'react-native';
+import {StyleSheet, useWindowDimensions} from 'react-native';
 import {useAction} from '../hooks/useAction';
 import {describeError} from '../i18n';
 import {CARD_GAP, GUTTER} from '../theme';
@@ -10,6 +10,9 @@ import {ListSkeleton} from './Skeleton';
 import {Column} from './Stack';
 import {Text} from './Text';
 import {IconTile} from './Tiles';
+
+// In a lower window the state is tighter, so that its first button shows without scrolling.
+const MIN_REGULAR_HEIGHT = 640;
 
 /** Says why there is nothing here and what to do next. `children` are its buttons. */
 export function EmptyState({
@@ -21,9 +24,15 @@ export function EmptyState({
   children,
   style,
 }) {
+  const isCompact = useWindowDimensions().height < MIN_REGULAR_HEIGHT;
   return (
-    <Column gap={6} align="center" style={[styles.state, style]}>
-      {artwork ?? <IconTile icon={icon} tone={tone} size={72} isRound />}
+    <Column
+      gap={6}
+      align="center"
+      style={[styles.state, isCompact && styles.compact, style]}>
+      {artwork ?? (
+        <IconTile icon={icon} tone={tone} size={isCompact ? 52 : 72} isRound />
+      )}
       <Text role="heading" variant="title2" align="center" style={styles.title}>
         {title}
       </Text>
@@ -95,6 +104,7 @@ export const ResourceView = observer(function ResourceView({
 
 const styles = StyleSheet.create({
   state: {paddingHorizontal: GUTTER, paddingVertical: 32},
+  compact: {paddingVertical: 12},
   title: {marginTop: 10},
   message: {maxWidth: 300},
   actions: {alignSelf: 'stretch', marginTop: 12},

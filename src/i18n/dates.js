@@ -16,8 +16,8 @@ function formatLocalTime(localTime, pattern) {
   return format(localTime, pattern, {locale: LOCALES[i18n.language]});
 }
 
-/** Formats an ISO time with a date-fns pattern; by default `4:12 pm`. */
-export function formatTime(time, pattern = 'h:mm aaa') {
+/** Formats an ISO time with a date-fns pattern; by default `4:12 pm`, which never wraps. */
+export function formatTime(time, pattern = 'h:mm\u00A0aaa') {
   return formatLocalTime(toLocalTime(time), pattern);
 }
 
@@ -48,10 +48,15 @@ export function formatDayHeading(localDate, today) {
   return `${dayName}, ${formatShortDate(localDate, today)}`;
 }
 
+/** Returns the day of an ISO time: `Today` or `12 Jan`. */
+export function formatDay(time, today) {
+  const localDate = getLocalDate(time);
+  return (
+    getRelativeDayName(localDate, today) ?? formatShortDate(localDate, today)
+  );
+}
+
 /** Returns `Today, 2:14 pm` or `12 Jan, 6:40 pm`. */
 export function formatDateTime(time, today) {
-  const localDate = getLocalDate(time);
-  const day =
-    getRelativeDayName(localDate, today) ?? formatShortDate(localDate, today);
-  return `${day}, ${formatTime(time)}`;
+  return `${formatDay(time, today)}, ${formatTime(time)}`;
 }

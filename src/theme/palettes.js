@@ -53,7 +53,7 @@ export const lightPalette = {
   },
   gradients: {
     revenue: ['#0040A8', '#005BD0', '#007AFF'],
-    welcome: ['#DCEBFF', '#F9F9FF'],
+    welcome: ['#DFEDFF', '#F9F9FF'],
     amountPanel: ['#EAF3FF', '#FFFFFF'],
     success: ['#DAF4E5', '#F9F9FF'],
   },
@@ -83,7 +83,7 @@ export const darkPalette = {
     surface: '#191E2B',
     selectedBackground: '#16263D',
     inputBackground: '#222838',
-    segmentTrack: '#1D2331',
+    segmentTrack: '#222838',
     segmentThumb: '#363D4E',
     divider: '#283042',
     border: '#363F54',

@@ -65,8 +65,8 @@ function MetricCard({label, value, style, children}) {
 
 const styles = StyleSheet.create({
   cards: {alignItems: 'stretch'},
-  card: {flexShrink: 1, justifyContent: 'space-between', paddingHorizontal: 15},
-  countCard: {flexGrow: 1},
+  card: {flexShrink: 1, paddingHorizontal: 15},
+  countCard: {flexGrow: 1, flexShrink: 0},
   averageCard: {flexGrow: 1.2},
   wrapping: {flexWrap: 'wrap'},
 });

@@ -102,7 +102,7 @@ function ToDoTile({label, count, icon, tone, onPress}) {
 const styles = StyleSheet.create({
   title: {paddingHorizontal: 15, paddingTop: 13},
   tiles: {flexWrap: 'wrap', alignItems: 'stretch', padding: 11},
-  halfRowTile: {minWidth: '46%'},
+  halfRowTile: {flexBasis: '46%'},
   tile: {
     flexGrow: 1,
     minWidth: 72,

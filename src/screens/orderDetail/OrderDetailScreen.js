@@ -8,20 +8,19 @@ import {
   IconButton,
   ResourceView,
   Screen,
-  Skeleton,
-  SkeletonBlock,
   Text,
 } from '../../components';
 import {getOrderLabel} from '../../domain/orders';
 import {useBusinessStore, useToday} from '../../hooks/stores';
+import {useIsNarrow} from '../../hooks/useIsNarrow';
 import {useRemoteResource} from '../../hooks/useRemoteResource';
-import {formatDateTime} from '../../i18n/dates';
-import {CARD_GAP, radii} from '../../theme';
+import {formatDateTime, formatDay} from '../../i18n/dates';
 import {getCustomerLabel} from '../orders/orderTexts';
 import {useStatusActions} from '../orders/useStatusActions';
 import {CustomerCard} from './CustomerCard';
 import {HistoryCard} from './HistoryCard';
 import {ItemsCard} from './ItemsCard';
+import {OrderDetailSkeleton} from './OrderDetailSkeleton';
 import {MoreSheet, ShareSheet} from './OrderMenus';
 import {OrderNotices} from './OrderNotices';
 import {ProgressCard} from './ProgressCard';
@@ -49,13 +48,7 @@ function UncachedOrder({orderId}) {
   const resource = useRemoteResource(
     useCallback(() => orders.fetchOrder(orderId), [orderId, orders]),
   );
-  const skeleton = (
-    <Skeleton style={{gap: CARD_GAP}}>
-      {[216, 136, 300].map(height => (
-        <SkeletonBlock key={height} height={height} radius={radii.card} />
-      ))}
-    </Skeleton>
-  );
+  const skeleton = <OrderDetailSkeleton />;
   return (
     <Screen header={<Header title={t('orderDetail.loadingTitle')} />}>
       <ResourceView resource={resource} skeleton={skeleton}>
@@ -106,13 +99,14 @@ function OrderDetail({order}) {
 function OrderHeader({order, isScrolled, statusActions}) {
   const {t} = useTranslation();
   const today = useToday();
+  const formatCreationTime = useIsNarrow() ? formatDay : formatDateTime;
   const [openSheetName, setOpenSheetName] = useState(null);
   const closeSheet = () => setOpenSheetName(null);
   const subtitleParts = isScrolled
     ? [getCustomerLabel(order, t), t(`common.statuses.${order.status}`)]
     : [
         t(`common.sources.${order.source}`),
-        formatDateTime(order.createdAt, today),
+        formatCreationTime(order.createdAt, today),
       ];
 
   return (

@@ -56,6 +56,7 @@ const StockHistory = observer(function StockHistory({product, variation}) {
     variation.id,
   );
   const refreshControl = useRefreshControl(() => resource.load());
+  const sku = variation.sku ?? product.sku ?? t('products.noSku');
   const stock = products.getStock(variation);
 
   return (
@@ -81,10 +82,8 @@ const StockHistory = observer(function StockHistory({product, variation}) {
                 left={
                   <ProductPicture productId={product.id} name={product.name} />
                 }
-                title={[product.name, variation.label]
-                  .filter(Boolean)
-                  .join(' · ')}
-                subtitle={variation.sku ?? product.sku ?? t('products.noSku')}
+                title={product.name}
+                subtitle={[variation.label, sku].filter(Boolean).join(' · ')}
                 right={
                   <StockLabel
                     stock={stock}

@@ -31,10 +31,10 @@ export function IssuedSecret({secret}) {
         message={t('channels.secrets.shownOnceMessage')}
       />
       <Column gap={4} style={styles.panel}>
-        <Text variant="caption" color="onInverse" style={styles.label}>
+        <Text variant="caption" color="onBannerMuted">
           {t(`${textKey}.label`)}
         </Text>
-        <Text selectable variant="button" color="onInverse">
+        <Text selectable variant="button" color="onBanner">
           {value}
         </Text>
       </Column>
@@ -62,9 +62,8 @@ const useStyles = createThemedStyles(({colors}) => ({
   panel: {
     padding: 12,
     borderRadius: radii.field,
-    backgroundColor: colors.inverseSurface,
+    backgroundColor: colors.banner,
   },
-  label: {opacity: 0.75},
   actions: {flexWrap: 'wrap'},
   action: {flexGrow: 1, minWidth: '47%', minHeight: 48},
 }));
