@@ -1,149 +1,181 @@
-// `npm run capture -- [--only PREFIX] [--variant NAME]`: screenshots every scene in e2e/captures/.
-import {mkdir, readdir, readFile} from 'node:fs/promises';
+// `npm run capture -- [--only PREFIX] [--language en|ms]`: screenshots and audits every scene in e2e/captures/.
+import {readdir} from 'node:fs/promises';
 import path from 'node:path';
 import {parseArgs} from 'node:util';
 import {chromium} from '@playwright/test';
 import {ROOT_DIRECTORY} from '../dev/stack/paths.mjs';
 import playwrightConfig from '../playwright.config.mjs';
-import {Account} from './support/Account.mjs';
+import {auditPage} from './support/auditPage.mjs';
 import {saveContactSheets} from './support/contactSheets.mjs';
 import setUpStack from './support/globalSetup.mjs';
-import {Phone} from './support/Phone.mjs';
 import {Preview} from './support/Preview.mjs';
+import {SceneRunner} from './support/SceneRunner.mjs';
 import {loadTranslator} from './support/translations.mjs';
 
 const SCENE_DIRECTORY = path.join(ROOT_DIRECTORY, 'e2e/captures');
 const OUTPUT_DIRECTORY = path.join(ROOT_DIRECTORY, '.local/captures');
-// Covers a sheet's slide and the pictures' first download.
-const SETTLE_MS = 900;
-const SCENE_TIMEOUT_MS = 20_000;
-const VARIANTS = {
-  light: {locale: 'en-GB'},
-  dark: {locale: 'en-GB', colorScheme: 'dark'},
-  'small-malay': {
-    locale: 'ms-MY',
-    viewport: {width: 320, height: 568},
-    insets: {top: 20, bottom: 0},
+// A scene is set up once per language. The audit sees the last variant, so it covers both themes.
+const SETUPS_BY_LANGUAGE = {
+  en: {
+    contextOptions: {locale: 'en-GB'},
+    variants: [
+      {name: 'light'},
+      {name: 'large-text', fontScale: 1.3},
+      {name: 'dark', colorScheme: 'dark'},
+    ],
   },
-  'large-text': {locale: 'en-GB', fontScale: 1.3},
+  ms: {
+    contextOptions: {
+      locale: 'ms-MY',
+      viewport: {width: 320, height: 568},
+      insets: {top: 20, bottom: 0},
+    },
+    variants: [{name: 'small-malay'}],
+  },
 };
 
-async function loadScenes(prefix) {
+const getImagePath = (directoryName, scene) =>
+  path.join(OUTPUT_DIRECTORY, directoryName, `${scene.name}.png`);
+
+async function loadScenes(prefixes) {
   const fileNames = await readdir(SCENE_DIRECTORY);
   const modules = await Promise.all(
     fileNames.map(name => import(path.join(SCENE_DIRECTORY, name))),
   );
   return modules
     .flatMap(({scenes}) => scenes)
-    .filter(({name}) => name.startsWith(prefix));
+    .filter(({name}) => prefixes.some(prefix => name.startsWith(prefix)));
 }
 
-async function getAccount(kind, apiUrl) {
-  if (kind === 'emptyOwner') {
-    return Account.createOwner(apiUrl);
-  }
-  const logins = JSON.parse(
-    await readFile(path.join(ROOT_DIRECTORY, 'dev/demo/logins.json')),
-  );
-  const login = logins.find(({role}) => role === kind);
-  return login && Account.signIn(apiUrl, login);
-}
-
-/** A browser has no text-size setting, so this enlarges each text as the phone's setting would. */
+/**
+ * Runs in the page. A browser has no text-size setting, so this enlarges each text as the phone's
+ * setting would. Returns the function that restores the sizes.
+ */
 function enlargeText(fontScale) {
-  const elements = [
-    ...document.querySelectorAll('[dir=auto], input, textarea'),
-  ];
-  const sizes = elements.map(element => {
+  const keyframesByElement = [
+    ...document.querySelectorAll(
+      '[dir=auto], [dir=auto] span, input, textarea',
+    ),
+  ].flatMap(element => {
     const {fontSize, lineHeight, fontFamily} = getComputedStyle(element);
-    return {
-      element,
-      fontSize,
-      lineHeight,
-      isIcon: fontFamily.includes('Icons'),
+    const keyframe = {
+      fontSize: `${parseFloat(fontSize) * fontScale}px`,
+      lineHeight: `${parseFloat(lineHeight) * fontScale}px`,
     };
+    return fontFamily.includes('Icons') ? [] : [[element, keyframe]];
   });
-  for (const {element, fontSize, lineHeight} of sizes.filter(
-    ({isIcon}) => !isIcon,
-  )) {
-    element.style.fontSize = `${parseFloat(fontSize) * fontScale}px`;
-    element.style.lineHeight = `${parseFloat(lineHeight) * fontScale}px`;
-  }
-}
-
-/** Resolves with whether the scene ran without an error. The screenshot is saved either way. */
-async function captureScene(
-  browser,
-  preview,
-  scene,
-  {fontScale, ...contextOptions},
-  imagePath,
-) {
-  const t = await loadTranslator(contextOptions.locale.slice(0, 2));
-  const account = await getAccount(scene.account, preview.apiUrl);
-  const phone = await Phone.open(browser, preview, contextOptions);
-  phone.page.setDefaultTimeout(SCENE_TIMEOUT_MS);
-  try {
-    if (account) {
-      await phone.signIn(account);
-    }
-    await scene.show(phone, {t, account});
-    await phone.page.waitForTimeout(SETTLE_MS);
-    if (fontScale) {
-      await phone.page.evaluate(enlargeText, fontScale);
-    }
-  } catch (error) {
-    phone.pageErrors.push(error.message);
-  }
-  await phone.page.screenshot({path: imagePath});
-  await phone.context.close();
-  console.log(
-    phone.pageErrors.length > 0 ? 'FAILED' : 'saved',
-    path.relative(ROOT_DIRECTORY, imagePath),
-    ...phone.pageErrors,
+  // An animation overrides the inline styles without changing them.
+  const animations = keyframesByElement.map(([element, keyframe]) =>
+    element.animate(keyframe, {fill: 'forwards'}),
   );
-  return phone.pageErrors.length === 0;
+  return () => animations.forEach(animation => animation.cancel());
 }
 
-async function captureScenes(previewUrl, {only, variant: variantNames}) {
+/** Runs in the page. The first frame delivers media and layout events, and the next paints their result. */
+const waitForFrames = () =>
+  new Promise(resolve =>
+    requestAnimationFrame(() => requestAnimationFrame(resolve)),
+  );
+
+/** Sets the `fontScale` that the app's layouts read. */
+async function setFontScale(page, fontScale) {
+  await page.evaluate(value => {
+    window.fontScale = value;
+    window.visualViewport.dispatchEvent(new Event('resize'));
+  }, fontScale);
+  await page.evaluate(waitForFrames);
+}
+
+async function saveVariant(page, scene, {name, colorScheme, fontScale}) {
+  if (colorScheme) {
+    await page.emulateMedia({colorScheme});
+  }
+  let restoreText;
+  if (fontScale) {
+    await setFontScale(page, fontScale);
+    restoreText = await page.evaluateHandle(enlargeText, fontScale);
+  }
+  await page.evaluate(waitForFrames);
+  await page.screenshot({path: getImagePath(name, scene), caret: 'initial'});
+  if (fontScale) {
+    await restoreText.evaluate(restore => restore());
+    await setFontScale(page, 1);
+  }
+}
+
+/** Resolves with the scene's problems: a failed step, uncaught errors and audit findings. */
+async function captureScene(runner, scene, variants) {
+  try {
+    await runner.showScene(scene);
+    const {page, pageErrors} = runner.phone;
+    for (const variant of variants) {
+      await saveVariant(page, scene, variant);
+    }
+    const findings = await auditPage(page);
+    await runner.resetPhone();
+    return [...pageErrors.splice(0), ...findings];
+  } catch (error) {
+    await Promise.allSettled(
+      variants.map(({name}) =>
+        runner.phone?.page.screenshot({path: getImagePath(name, scene)}),
+      ),
+    );
+    await runner.closePhone();
+    return [error.message];
+  }
+}
+
+async function captureLanguage(browser, preview, scenes, language) {
+  const {contextOptions, variants} = SETUPS_BY_LANGUAGE[language];
+  const t = await loadTranslator(language);
+  const runner = new SceneRunner(browser, preview, contextOptions, t);
+  let failureCount = 0;
+  for (const scene of scenes) {
+    const problems = await captureScene(runner, scene, variants);
+    const status = problems.length > 0 ? 'FAILED' : 'passed';
+    console.log(
+      [`${status} ${language} ${scene.name}`, ...new Set(problems)].join(
+        '\n  ',
+      ),
+    );
+    failureCount += Math.sign(problems.length);
+  }
+  await runner.closePhone();
+  for (const {name} of variants) {
+    await saveContactSheets(
+      browser,
+      scenes.map(scene => getImagePath(name, scene)),
+      path.join(OUTPUT_DIRECTORY, 'sheets', name),
+    );
+  }
+  console.log(
+    `${language}: ${failureCount} of ${scenes.length} scenes failed.`,
+  );
+  if (failureCount > 0) {
+    process.exitCode = 1;
+  }
+}
+
+async function captureScenes(previewUrl, {only, language: languages}) {
   const preview = await Preview.load(previewUrl);
   const scenes = await loadScenes(only);
   const browser = await chromium.launch(playwrightConfig.use.launchOptions);
-  for (const variantName of variantNames) {
-    const directory = path.join(OUTPUT_DIRECTORY, variantName);
-    await mkdir(directory, {recursive: true});
-    const imagePaths = scenes.map(({name}) =>
-      path.join(directory, `${name}.png`),
-    );
-    for (const [index, scene] of scenes.entries()) {
-      if (
-        !(await captureScene(
-          browser,
-          preview,
-          scene,
-          VARIANTS[variantName],
-          imagePaths[index],
-        ))
-      ) {
-        process.exitCode = 1;
-      }
-    }
-    const sheetPrefix = path.join(
-      OUTPUT_DIRECTORY,
-      `${variantName}-${only || 'all'}`,
-    );
-    console.log(
-      'Contact sheets:',
-      ...(await saveContactSheets(browser, imagePaths, sheetPrefix)),
-    );
-  }
+  await Promise.all(
+    languages.map(language =>
+      captureLanguage(browser, preview, scenes, language),
+    ),
+  );
   await browser.close();
 }
 
 const {values: options} = parseArgs({
   options: {
-    only: {type: 'string', default: ''},
-    variant: {type: 'string', multiple: true, default: Object.keys(VARIANTS)},
+    only: {type: 'string', multiple: true, default: ['']},
+    language: {
+      type: 'string',
+      multiple: true,
+      default: Object.keys(SETUPS_BY_LANGUAGE),
+    },
   },
 });
 

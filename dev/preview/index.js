@@ -1,12 +1,24 @@
 // The preview's entry point: the real app, with stand-ins for the phone.
-import {AppRegistry} from 'react-native';
+import {AppRegistry, Dimensions} from 'react-native';
 import {App} from '../../src/App';
 import {createBrowserServices} from './browserServices';
 
 const rootTag = document.getElementById('root');
-const services = createBrowserServices(rootTag.dataset.apiUrl);
-// End-to-end tests inspect and drive the stand-ins through this.
-window.services = services;
+
+/** End-to-end tests drive the stand-ins through `window.services`, and can remount the app. */
+function mountApp() {
+  const services = createBrowserServices(rootTag.dataset.apiUrl);
+  const root = AppRegistry.runApplication('Jualan', {
+    rootTag,
+    initialProps: {services},
+  });
+  Object.assign(window, {services, mountApp, unmountApp: () => root.unmount()});
+}
+
+// A browser has no text-size setting, so the captures set `window.fontScale` and send a resize event.
+Dimensions.addEventListener('change', dimensions => {
+  dimensions.window.fontScale = window.fontScale ?? 1;
+});
 
 AppRegistry.registerComponent('Jualan', () => App);
-AppRegistry.runApplication('Jualan', {rootTag, initialProps: {services}});
+mountApp();

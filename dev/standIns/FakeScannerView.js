@@ -17,5 +17,10 @@ export function FakeScannerView({onScan, style}) {
 
 const styles = StyleSheet.create({
   view: {justifyContent: 'center'},
-  input: {color: '#FFFFFF', fontFamily: 'Inter-Regular', textAlign: 'center'},
+  input: {
+    minHeight: 44,
+    color: '#FFFFFF',
+    fontFamily: 'Inter-Regular',
+    textAlign: 'center',
+  },
 });

@@ -66,4 +66,25 @@ export const scenes = [
       await phone.tap(t('auth.forgotPassword.hasCode'));
     },
   },
+  {
+    name: 'auth-recovery',
+    account: null,
+    show: phone =>
+      phone.page.evaluate(() => {
+        window.unmountApp();
+        window.mountApp();
+        window.services.keychain.getToken = () =>
+          Promise.reject(new Error('The keychain is locked.'));
+      }),
+  },
+  {
+    name: 'auth-wrong-password',
+    account: null,
+    async show(phone, {t}) {
+      await phone.getField(t('common.email')).fill(generateEmail());
+      await phone.getField(t('common.password')).fill(PASSWORD);
+      await phone.tap(t('auth.signIn.submit'));
+      await phone.page.getByRole('alert').waitFor();
+    },
+  },
 ];

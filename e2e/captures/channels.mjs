@@ -1,3 +1,4 @@
+import {failRequests} from '../support/captureSteps.mjs';
 import {
   connectShop,
   connectWooCommerce,
@@ -166,6 +167,53 @@ const showsByName = {
     await getRow(phone, 'SPX Express').click();
     await phone.getField(t('channels.couriers.fields.appId')).fill('spx');
     await phone.tap(t('common.save'));
+  },
+  async 'courier-removal'(phone, {t}) {
+    await openCouriers(phone, t);
+    await getRow(phone, 'J&T Express').click();
+    await phone.tap(t('channels.couriers.remove'));
+  },
+  async 'couriers-loading'(phone, {t}) {
+    await phone.page.route('**/couriers/accounts', () => {});
+    await openMenuItem(phone, t, 'Couriers');
+  },
+  async 'couriers-error'(phone, {t}) {
+    await failRequests(phone, '**/couriers/accounts');
+    await openMenuItem(phone, t, 'Couriers');
+    await phone.getButton(t('common.retry')).waitFor();
+  },
+  async 'shopee-import'(phone, {t, account}) {
+    await connectShop(account);
+    await openChannels(phone, t);
+    await getRow(phone, t('channels.shopee.import.title')).click();
+  },
+  async 'shopee-disconnect'(phone, {t, account}) {
+    await connectShop(account);
+    await openChannels(phone, t);
+    await phone.tap(t('channels.disconnectName', {name: 'Shopee'}));
+  },
+  async 'website-disconnect'(phone, {t, account}) {
+    await connectWooCommerce(account);
+    await openChannels(phone, t);
+    await getRow(phone, 'WooCommerce').click();
+    await phone.tap(t('channels.disconnectName', {name: 'WooCommerce'}));
+  },
+  async 'dismiss-delivery'(phone, {t, account}) {
+    const webhook = await connectWooCommerce(account);
+    await postWooCommerceOrder(webhook, {currency: 'USD'});
+    await openChannels(phone, t);
+    await getRow(phone, t('channels.failures.count', {count: 1})).click();
+    await phone.tap(t('channels.failures.dismiss'));
+  },
+  async 'listings-empty'(phone, {t, account}) {
+    await overrideResponse(phone, '/unmatched-listings*', page => ({
+      ...page,
+      items: [],
+    }));
+    await addShopOrders(account);
+    await openChannels(phone, t);
+    await getRow(phone, t('channels.listings.count', {count: 3})).click();
+    await phone.getText(t('channels.listings.emptyTitle')).waitFor();
   },
 };
 

@@ -71,4 +71,24 @@ export const scenes = [
       await getCustomerRow(phone, '.+').first().waitFor();
     },
   },
+  {
+    name: 'customers-no-match',
+    account: 'owner',
+    async show(phone, {t}) {
+      await openCustomers(phone, t);
+      await phone.page.getByRole('searchbox').fill('Zulkarnain 404');
+      await phone.getText(t('customers.noMatch.title')).waitFor();
+    },
+  },
+  {
+    name: 'customers-detail-offline',
+    account: 'owner',
+    async show(phone, {t}) {
+      await openCustomers(phone, t);
+      await getCustomerRow(phone, '.+').first().waitFor();
+      await phone.setOffline(true);
+      await getCustomerRow(phone, '.+').first().click();
+      await phone.getText(t('customers.detail.savedOnly')).waitFor();
+    },
+  },
 ];

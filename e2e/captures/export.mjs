@@ -22,4 +22,12 @@ export const scenes = [
       await phone.tap(t('dashboard.export.orders.action'));
     },
   },
+  {
+    name: 'export-calendar',
+    account: 'emptyOwner',
+    async show(phone, {t}) {
+      await openExport(phone, {t});
+      await phone.getText(t('dashboard.export.from')).click();
+    },
+  },
 ];

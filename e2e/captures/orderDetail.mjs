@@ -1,10 +1,11 @@
 import {randomUUID} from 'node:crypto';
+import {scrollToEnd} from '../support/captureSteps.mjs';
 import {
   LARGE_AMOUNT,
   LARGE_AMOUNT_TEXT,
-  LONG_CUSTOMER_NAME,
+  LONG_PERSON_NAME,
   LONG_PRODUCT_NAME,
-} from '../support/captureSteps.mjs';
+} from '../support/longValues.mjs';
 import {
   addPhoto,
   createPackedOrder,
@@ -15,6 +16,7 @@ import {
   refuseNextUpload,
   shipOffline,
 } from '../support/orderDetailSteps.mjs';
+import {openEditOrder} from '../support/orderFormSteps.mjs';
 import {searchOrders} from '../support/orderListSteps.mjs';
 import {addToCart, openCart} from '../support/posSteps.mjs';
 
@@ -116,12 +118,31 @@ export const scenes = [
     },
   },
   {
+    name: 'detail-viewer-delete',
+    account: 'emptyOwner',
+    async show(phone, {t, account}) {
+      await openPackedOrder(phone, {t, account});
+      await addPhoto(phone, t);
+      const state = t('orderDetail.proofs.states.uploaded');
+      await phone.tap(t('orderDetail.proofs.photoLabel', {number: 1, state}));
+      await phone.tap(t('orderDetail.viewer.delete'));
+    },
+  },
+  {
+    name: 'detail-end',
+    account: 'owner',
+    async show(phone, context) {
+      await openTrackedOrder(phone, context);
+      await scrollToEnd(phone);
+    },
+  },
+  {
     name: 'detail-long-values',
     account: 'emptyOwner',
     async show(phone, {t, account}) {
       const sale = await account.createSale({
         ...CUSTOMER,
-        customerName: LONG_CUSTOMER_NAME,
+        customerName: LONG_PERSON_NAME,
         items: [{nameSnapshot: LONG_PRODUCT_NAME, unitPrice: LARGE_AMOUNT}],
         amountTendered: 200_000_000,
       });
@@ -195,6 +216,33 @@ export const scenes = [
       await phone
         .getText(t('orderDetail.payment.saved'))
         .waitFor({state: 'hidden'});
+    },
+  },
+  {
+    name: 'sync-queue-discard',
+    account: 'emptyOwner',
+    async show(phone, {t, account}) {
+      await openPackedOrder(phone, {t, account});
+      await refuseNextUpload(phone);
+      await addPhoto(phone, t);
+      await phone.tap(t('common.back'));
+      await openSyncQueue(phone, t);
+      await phone.tap(t('sync.discard.label'));
+    },
+  },
+  {
+    name: 'sync-queue-overwrite',
+    account: 'emptyOwner',
+    async show(phone, {t, account}) {
+      const order = await account.createOrder(CUSTOMER);
+      await openEditOrder(phone, order, t);
+      await phone.setOffline(true);
+      await phone.getField(t('orderForm.notes.label')).fill('Call first');
+      await phone.tap(t('common.saveChanges'));
+      await editOrder(account, order, {notes: 'Gift'});
+      await phone.setOffline(false);
+      await phone.tap(t('orderDetail.notices.openQueue'));
+      await phone.tap(t('sync.fixes.overwrite'));
     },
   },
 ];

@@ -1,9 +1,9 @@
 import {randomUUID} from 'node:crypto';
 import {
   LARGE_AMOUNT,
-  LONG_CUSTOMER_NAME,
+  LONG_PERSON_NAME,
   LONG_PRODUCT_NAME,
-} from '../support/captureSteps.mjs';
+} from '../support/longValues.mjs';
 import {
   chooseOption,
   NURUL,
@@ -111,7 +111,7 @@ export const scenes = [
     async show(phone, {t, account}) {
       const order = await account.createOrder({
         ...NURUL,
-        customerName: LONG_CUSTOMER_NAME,
+        customerName: LONG_PERSON_NAME,
         items: [{nameSnapshot: LONG_PRODUCT_NAME, unitPrice: LARGE_AMOUNT}],
       });
       await openEditOrder(phone, order, t);
@@ -140,6 +140,15 @@ export const scenes = [
         notes: 'Gift',
       });
       await phone.getButton(t('orderForm.conflicts.loadLatest')).waitFor();
+    },
+  },
+  {
+    name: 'order-form-discard',
+    account: 'emptyOwner',
+    async show(phone, {t}) {
+      await openNewOrder(phone, t);
+      await phone.getField(t('orderForm.customer.name')).fill('Jasmine Koh');
+      await phone.tap(t('common.back'));
     },
   },
 ];

@@ -1,8 +1,5 @@
-import {
-  LARGE_AMOUNT,
-  LONG_CUSTOMER_NAME,
-  restartFirstLoad,
-} from '../support/captureSteps.mjs';
+import {restartFirstLoad} from '../support/captureSteps.mjs';
+import {LARGE_AMOUNT, LONG_PERSON_NAME} from '../support/longValues.mjs';
 import {
   getOrderRow,
   getStatusTab,
@@ -20,7 +17,7 @@ async function openOrders(phone, t) {
 /** Creates the newest order of an empty business, moves it through `statuses` and shows it. */
 async function showOrder(phone, {t, account}, ...statuses) {
   await account.createOrder({
-    customerName: LONG_CUSTOMER_NAME,
+    customerName: LONG_PERSON_NAME,
     items: [{unitPrice: LARGE_AMOUNT}],
   });
   const order = await account.createOrder({
@@ -160,6 +157,40 @@ export const scenes = [
       await showOrder(phone, context, 'pending');
       await selectAllOrders(phone, context.t);
       await phone.tap(context.t('orders.bulk.advance', {count: 2}));
+    },
+  },
+  {
+    name: 'orders-bulk-cancel',
+    account: 'emptyOwner',
+    async show(phone, context) {
+      await showOrder(phone, context);
+      await selectAllOrders(phone, context.t);
+      await phone.tap(context.t('orders.bulk.cancel', {count: 2}));
+    },
+  },
+  {
+    name: 'orders-bulk-tracking',
+    account: 'emptyOwner',
+    async show(phone, {t, account}) {
+      for (const customerName of ['Farah', 'Daniel', LONG_PERSON_NAME]) {
+        const order = await account.createOrder({customerName});
+        await account.moveOrder(order, 'pending');
+      }
+      await openOrders(phone, t);
+      await phone.page
+        .getByRole('tab', {name: `${t('common.statuses.pending')}, 3`})
+        .waitFor();
+      await selectAllOrders(phone, t);
+      const status = t('common.statuses.in_transit');
+      await phone.tap(t('orders.bulk.advanceTo', {count: 3, status}));
+      await phone.tap(t('orders.bulk.report.addTracking'));
+    },
+  },
+  {
+    name: 'orders-undo',
+    account: 'emptyOwner',
+    async show(phone, context) {
+      await swipeOrder(phone, await showOrder(phone, context), 'right');
     },
   },
 ];

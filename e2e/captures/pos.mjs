@@ -1,9 +1,9 @@
+import {restartFirstLoad, scrollToEnd} from '../support/captureSteps.mjs';
 import {
   LARGE_AMOUNT,
   LARGE_AMOUNT_TEXT,
   LONG_PRODUCT_NAME,
-  restartFirstLoad,
-} from '../support/captureSteps.mjs';
+} from '../support/longValues.mjs';
 import {
   addToCart,
   createQrPicture,
@@ -149,6 +149,7 @@ export const scenes = [
   createScene('cart-discount-error', 'owner', async (phone, t) => {
     await openDemoCart(phone, t);
     await phone.getField(t('pos.discount.amount')).fill('99');
+    await scrollToEnd(phone);
   }),
   createScene('cart-customer', 'owner', async (phone, t) => {
     await openDemoCart(phone, t);
@@ -201,4 +202,26 @@ export const scenes = [
       await phone.setOffline(true);
     },
   ),
+  createScene(
+    'qr-settings-removal',
+    'emptyOwner',
+    async (phone, t, account) => {
+      await uploadPaymentQr(phone, t, account);
+      await phone.tap(t('pos.paymentQr.remove'));
+    },
+  ),
+  createScene('sheet-scanner', 'staff', async (phone, t) => {
+    await openSell(phone, t);
+    await phone.tap(t('common.scanner.title'));
+  }),
+  createScene('cart-clear', 'emptyOwner', async (phone, t, account) => {
+    await openLongCart(phone, t, account);
+    await phone.tap(t('pos.cart.clear'));
+  }),
+  createScene('held-delete', 'emptyOwner', async (phone, t, account) => {
+    await openLongCart(phone, t, account);
+    await phone.tap(t('pos.cart.hold'));
+    await phone.tap(t('pos.held.count', {count: 1}));
+    await phone.tap(t('pos.held.delete', {name: LONG_PRODUCT_NAME}));
+  }),
 ];

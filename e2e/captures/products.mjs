@@ -1,3 +1,4 @@
+import {restartFirstLoad} from '../support/captureSteps.mjs';
 import {LARGE_AMOUNT, LONG_PRODUCT_NAME} from '../support/longValues.mjs';
 import {
   buildCsvFile,
@@ -87,6 +88,18 @@ export const scenes = [
       await openDetail(phone, t, 'Tote Bag');
       await waitForText(phone, t('products.sales.units'));
     },
+    async 'detail-loading'(phone, t) {
+      await holdRequests(phone, '**/products/*/sales');
+      await openDetail(phone, t, 'Tote Bag');
+      await phone.page.getByRole('progressbar').scrollIntoViewIfNeeded();
+    },
+    async 'detail-offline'(phone, t) {
+      await openList(phone, t);
+      await getProductRow(phone, 'Batik Scarf').waitFor();
+      await phone.setOffline(true);
+      await openDetail(phone, t, 'Tote Bag');
+      await phone.getButton(t('common.retry')).scrollIntoViewIfNeeded();
+    },
     async 'form-edit'(phone, t) {
       await openEditForm(phone, t, 'Tote Bag');
     },
@@ -136,6 +149,7 @@ export const scenes = [
     },
   }),
   ...defineScenes('staff', {
+    'list-staff': openList,
     'detail-staff': (phone, t) => openDetail(phone, t, 'Pandan Candle'),
   }),
   ...defineScenes('emptyOwner', {
@@ -177,6 +191,16 @@ export const scenes = [
       await openDetail(phone, t, (await account.createProduct()).name);
       await phone.tap(t('products.history.title'));
       await waitForText(phone, t('products.history.emptyTitle'));
+    },
+    'list-loading': (phone, t) =>
+      restartFirstLoad(phone, t('common.tabs.Products'), () => {}),
+    'list-error': (phone, t) =>
+      restartFirstLoad(phone, t('common.tabs.Products'), route =>
+        route.abort(),
+      ),
+    async 'form-errors'(phone, t) {
+      await openNewForm(phone, t);
+      await phone.tap(t('products.form.save'));
     },
     'form-new': openNewForm,
     async 'form-camera-denied'(phone, t) {

@@ -1,4 +1,5 @@
 import {randomUUID} from 'node:crypto';
+import {Account} from '../support/Account.mjs';
 import {LONG_PERSON_NAME, LONG_PRODUCT_NAME} from '../support/longValues.mjs';
 import {addToCart, openCart} from '../support/posSteps.mjs';
 import {
@@ -48,6 +49,14 @@ async function queueStaffSale(phone, t, owner) {
   return staff;
 }
 
+async function openUnsentSales(phone, {t, account}) {
+  const staff = await queueStaffSale(phone, t, account);
+  // Signing out on the phone has revoked the token of `account`.
+  await removeStaff(await Account.signIn(account.apiUrl, account));
+  await phone.signIn(staff);
+  await phone.tap(t('settings.unsentSales.view'));
+}
+
 export const scenes = [
   {
     name: 'settings-menu',
@@ -82,6 +91,41 @@ export const scenes = [
   buildMenuScene('language', translateLabel('settings.language.title')),
   buildMenuScene('business', translateLabel('settings.business.title')),
   buildMenuScene('account', getAccountLabel),
+  buildMenuScene('appearance', translateLabel('settings.appearance.title')),
+  buildMenuScene(
+    'account-sign-out-everywhere',
+    getAccountLabel,
+    'settings.signOutEverywhere.label',
+  ),
+  {
+    name: 'settings-account-name',
+    account: 'staff',
+    async show(phone, {t, account}) {
+      await openMenuItem(phone, account.email);
+      await phone.getText(t('settings.account.name')).click();
+    },
+  },
+  {
+    name: 'settings-account-deletion-confirm',
+    account: 'emptyOwner',
+    async show(phone, {t, account}) {
+      await openMenuItem(phone, account.email);
+      await phone.tap(t('settings.deletion.title'));
+      await phone
+        .getField(t('settings.password.current'))
+        .fill(account.password);
+      await phone.tap(t('settings.deletion.submit'));
+    },
+  },
+  {
+    name: 'settings-invite-revocation',
+    account: 'emptyOwner',
+    async show(phone, {t, account}) {
+      await account.post('/invites', {id: randomUUID()});
+      await openMenuItem(phone, t('settings.menu.Staff'));
+      await phone.tap(t('settings.invites.revoke'));
+    },
+  },
   buildMenuScene(
     'account-password',
     getAccountLabel,
@@ -169,11 +213,14 @@ export const scenes = [
   {
     name: 'settings-unsent-sales',
     account: 'emptyOwner',
-    async show(phone, {t, account}) {
-      const staff = await queueStaffSale(phone, t, account);
-      await removeStaff(account);
-      await phone.signIn(staff);
-      await phone.tap(t('settings.unsentSales.view'));
+    show: openUnsentSales,
+  },
+  {
+    name: 'settings-unsent-sales-discard',
+    account: 'emptyOwner',
+    async show(phone, context) {
+      await openUnsentSales(phone, context);
+      await phone.tap(context.t('settings.unsentSales.discard'));
     },
   },
 ];

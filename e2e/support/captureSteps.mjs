@@ -2,15 +2,6 @@ import {expect} from '@playwright/test';
 
 const LOAD_TIMEOUT_MS = 20_000;
 
-export const LARGE_AMOUNT = 123_456_789;
-export const LARGE_AMOUNT_TEXT = 'RM1,234,567.89';
-// Both names have the maximum length, 120 characters.
-export const LONG_PRODUCT_NAME =
-  'Kain Songket Terengganu Tenunan Tangan Benang Emas Corak Pucuk Rebung Edisi Terhad Sempena Hari Raya Aidilfitri Keluarga';
-export const LONG_CUSTOMER_NAME = 'Siti Nur Aisyah binti Abdul Rahman '
-  .repeat(4)
-  .slice(0, 120);
-
 /** Restarts on the tab `tabName` with an empty cache, whose first load `handleRoute` answers. */
 export async function restartFirstLoad(phone, tabName, handleRoute) {
   await phone.openTab(tabName);
@@ -29,4 +20,21 @@ export async function restartFirstLoad(phone, tabName, handleRoute) {
   });
   await phone.restart();
   await phone.openTab(tabName);
+}
+
+/** Answers the requests that match `pattern` with status 500. */
+export function failRequests(phone, pattern) {
+  return phone.page.route(pattern, route =>
+    route.fulfill({
+      status: 500,
+      headers: {'Access-Control-Allow-Origin': '*'},
+      json: {code: 'internal_error', message: 'The request failed.'},
+    }),
+  );
+}
+
+export async function scrollToEnd(phone) {
+  const {width, height} = phone.page.viewportSize();
+  await phone.page.mouse.move(width / 2, height / 2);
+  await phone.page.mouse.wheel(0, 10 * height);
 }

@@ -6,3 +6,4 @@ export const LONG_PERSON_NAME =
     .repeat(2)
     .trim();
 export const LARGE_AMOUNT = 123456789;
+export const LARGE_AMOUNT_TEXT = 'RM1,234,567.89';
