@@ -128,7 +128,7 @@ export function TrackingSheet({
             )}
             <Button
               isFlexible
-              icon="truck-outline"
+              icon={hasNextOrder ? undefined : 'truck-outline'}
               label={t(
                 hasNextOrder
                   ? 'orders.tracking.saveNext'
