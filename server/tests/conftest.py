@@ -18,6 +18,7 @@ from jualan.migrate import build_alembic_config
 from jualan.periods import get_current_time, get_day_start_time, get_local_date
 from tests.support.accounts import create_owner, create_staff
 from tests.support.databases import create_temporary_database
+from tests.support.documents import assert_no_stale_document
 from tests.support.processes import run_api_server
 
 # Fixed examples and no deadline. `--hypothesis-profile=default` draws new examples.
@@ -42,6 +43,12 @@ def _delete_rows(database_url):
     tables = reversed(SQLModel.metadata.sorted_tables)
     with get_engine().begin() as connection:
         connection.execute(text(";".join(f'DELETE FROM "{table.name}"' for table in tables)))
+
+
+@pytest.fixture(autouse=True)
+def _check_documents(_delete_rows):
+    yield
+    assert_no_stale_document()
 
 
 @pytest.fixture

@@ -46,12 +46,13 @@ def populate_business(owner):
     items = [build_item(product), build_item()]
     order = create_order(owner, items=items, customerName=MARKER, customerPhone="012-345 6789")
     [customer] = read_json(owner.get("/customers"))["items"]
+    add_shopee_rows(owner.business_id, items[1]["id"])
+    # After the direct update of the line, because a proof stores the order's document again.
     proof = read_json(post_proof(owner, order))
     read_json(save_credentials(owner, "jnt"))
     for platform in ("woocommerce", "shopify", "custom"):
         website = connect_website(owner, platform)
     website.post({"externalRef": MARKER})
-    add_shopee_rows(owner.business_id, items[1]["id"])
     create_staff(owner.client, owner)
     revoked_invite = create_invite(owner)
     owner.delete(f"/invites/{revoked_invite['id']}").raise_for_status()
