@@ -5,6 +5,7 @@ import {useServices} from '../hooks/stores';
 import {useAction} from '../hooks/useAction';
 import {createThemedStyles, radii} from '../theme';
 import {Button, IconButton} from './Button';
+import {OpenSettingsButton} from './OpenSettingsButton';
 import {Sheet} from './Sheet';
 import {EmptyState} from './States';
 
@@ -89,15 +90,13 @@ function Viewfinder({onScan}) {
 
 function CameraDenied() {
   const {t} = useTranslation();
-  const {links} = useServices();
-  const settings = useAction(() => links.openSettings());
   return (
     <EmptyState
       icon="camera-off-outline"
       tone="amber"
       title={t('common.scanner.deniedTitle')}
       message={t('common.scanner.deniedMessage')}>
-      <Button label={t('common.openSettings')} onPress={settings.run} />
+      <OpenSettingsButton />
     </EmptyState>
   );
 }

@@ -1,6 +1,6 @@
 import {Fragment} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Card, Column, Divider, Footnote, Row, Text} from '../../components';
+import {Card, Divider, Figure, Footnote, Row} from '../../components';
 import {formatMoney, formatNumber} from '../../domain/money';
 import {createThemedStyles} from '../../theme';
 
@@ -47,17 +47,6 @@ export function SpendCard({customer}) {
         <Footnote>{t('customers.detail.excluded')}</Footnote>
       )}
     </>
-  );
-}
-
-function Figure({label, value, style}) {
-  return (
-    <Column accessible aria-label={`${label}, ${value}`} gap={2} style={style}>
-      <Text variant="caption" color="textMuted">
-        {label}
-      </Text>
-      <Text variant="title2">{value}</Text>
-    </Column>
   );
 }
 

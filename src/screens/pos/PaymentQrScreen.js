@@ -9,6 +9,8 @@ import {
   Footnote,
   Header,
   Notice,
+  OfflineNotice,
+  OpenSettingsButton,
   Screen,
 } from '../../components';
 import {useBusinessStore, useServices} from '../../hooks/stores';
@@ -19,13 +21,12 @@ import {PaymentQrImage} from './PaymentQrImage';
 export const PaymentQrScreen = observer(function PaymentQrScreen() {
   const {t} = useTranslation();
   const businessStore = useBusinessStore();
-  const {photos, links} = useServices();
+  const {photos} = useServices();
   const confirm = useConfirm();
   const [isLibraryDenied, setIsLibraryDenied] = useState(false);
   const hasQr = Boolean(businessStore.business.paymentQrUrl);
   const {isOnline} = businessStore.sync;
 
-  const settings = useAction(() => links.openSettings());
   const upload = useAction(
     async () => {
       const {status, file} = await photos.pickPhoto('library', {
@@ -64,24 +65,13 @@ export const PaymentQrScreen = observer(function PaymentQrScreen() {
           onPress={upload.run}
         />
       }>
-      {!isOnline && (
-        <Notice
-          tone="amber"
-          icon="cloud-off-outline"
-          message={t('pos.paymentQr.offline')}
-        />
-      )}
+      <OfflineNotice message={t('pos.paymentQr.offline')} />
       {isLibraryDenied && (
         <Notice
           tone="amber"
           icon="image-off-outline"
           message={t('pos.paymentQr.libraryDenied')}>
-          <Button
-            isCompact
-            variant="outline"
-            label={t('common.openSettings')}
-            onPress={settings.run}
-          />
+          <OpenSettingsButton isCompact variant="outline" />
         </Notice>
       )}
       <ErrorNotice error={upload.error} />

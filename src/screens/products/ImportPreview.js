@@ -6,13 +6,14 @@ import {
   Badge,
   Card,
   Column,
-  Divider,
+  Figure,
   Footnote,
   Icon,
   ListRow,
   Notice,
   OptionCard,
   Row,
+  RowGroup,
   SectionTitle,
   SwitchRow,
   Text,
@@ -127,14 +128,12 @@ export function ImportCounts({counts}) {
       <Card>
         <Row style={styles.counts}>
           {Object.keys(ACTION_TONES).map(action => (
-            <Column key={action} accessible isFlexible gap={2}>
-              <Text variant="caption" color="textMuted">
-                {t(`products.import.actions.${action}`)}
-              </Text>
-              <Text variant="title2">
-                {formatNumber(counts.products[action])}
-              </Text>
-            </Column>
+            <Figure
+              key={action}
+              isFlexible
+              label={t(`products.import.actions.${action}`)}
+              value={formatNumber(counts.products[action])}
+            />
           ))}
         </Row>
       </Card>
@@ -160,14 +159,11 @@ function PartialList({title, items, totalCount, renderItem}) {
           })
         }
       />
-      <Card padding={0}>
+      <RowGroup dividerInset={14}>
         {items.map((item, index) => (
-          <Fragment key={index}>
-            {index > 0 && <Divider inset={14} />}
-            {renderItem(item)}
-          </Fragment>
+          <Fragment key={index}>{renderItem(item)}</Fragment>
         ))}
-      </Card>
+      </RowGroup>
     </>
   );
 }

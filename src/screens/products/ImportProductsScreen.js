@@ -9,7 +9,7 @@ import {
   Header,
   IconTile,
   ListRow,
-  Notice,
+  OfflineNotice,
   Screen,
 } from '../../components';
 import {formatNumber} from '../../domain/money';
@@ -66,13 +66,7 @@ export const ImportProductsScreen = observer(function ImportProductsScreen({
     <Screen
       header={header}
       footer={<ImportFooter store={store} onChooseFile={picking.run} />}>
-      {!businessStore.sync.isOnline && (
-        <Notice
-          tone="amber"
-          icon="cloud-off-outline"
-          message={t('products.import.offline')}
-        />
-      )}
+      <OfflineNotice message={t('products.import.offline')} />
       {file && (
         <Card padding={0}>
           <ListRow

@@ -9,6 +9,7 @@ import {
   ErrorNotice,
   FormField,
   Header,
+  OfflineNotice,
   Row,
   Screen,
   SwitchRow,
@@ -22,7 +23,6 @@ import {useValidatedForm} from '../../hooks/useValidatedForm';
 import {BarcodeField} from './BarcodeField';
 import {DeleteProductButton} from './DeleteProductButton';
 import {MissingProductScreen} from './MissingProductScreen';
-import {OfflineNotice} from './OfflineNotice';
 import {PictureField} from './PictureField';
 import {StockFields} from './StockFields';
 import {useProductSaver} from './useProductSaver';
@@ -99,7 +99,7 @@ const ProductForm = observer(function ProductForm({product, barcode, onClose}) {
           />
         </>
       }>
-      {!saving.error && <OfflineNotice />}
+      {!saving.error && <OfflineNotice message={t('products.offline')} />}
       <Card padding={12} gap={8}>
         <PictureField product={product} value={picture} onChange={setPicture} />
         <FormField

@@ -3,6 +3,7 @@ import {View} from 'react-native';
 import {
   Card,
   Column,
+  Figure,
   ResourceView,
   Row,
   SectionTitle,
@@ -60,25 +61,16 @@ function SalesFigures({report}) {
   const styles = useStyles();
   return (
     <Row gap={40} style={styles.figures}>
-      <Column accessible gap={2}>
-        <Text variant="caption" color="textMuted">
-          {t('products.sales.units')}
-        </Text>
-        <Text variant="title2">{formatNumber(report.unitCount)}</Text>
-      </Column>
-      <Column accessible gap={2}>
-        <Text variant="caption" color="textMuted">
-          {t('products.sales.revenue')}
-        </Text>
-        <Text variant="title2">
-          {formatMoney(report.revenue, report.currency)}
-        </Text>
-        {report.otherCurrencies.map(({currency, revenue}) => (
-          <Text key={currency} variant="small" color="textMuted">
-            {formatMoney(revenue, currency)}
-          </Text>
-        ))}
-      </Column>
+      <Figure
+        label={t('products.sales.units')}
+        value={formatNumber(report.unitCount)}
+      />
+      <Figure
+        label={t('products.sales.revenue')}
+        value={[report, ...report.otherCurrencies]
+          .map(({revenue, currency}) => formatMoney(revenue, currency))
+          .join('\n')}
+      />
     </Row>
   );
 }

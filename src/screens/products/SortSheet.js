@@ -1,27 +1,18 @@
 import {useTranslation} from 'react-i18next';
-import {Column, OptionCard, Sheet} from '../../components';
+import {ChoiceSheet} from '../../components';
 import {SORT_ORDERS} from '../../domain/productList';
 
-export function SortSheet({value, onChange, onClose}) {
+export function SortSheet(props) {
   const {t} = useTranslation();
-
-  function selectSortOrder(sortOrder) {
-    onChange(sortOrder);
-    onClose();
-  }
-
+  const options = SORT_ORDERS.map(value => ({
+    value,
+    label: t(`products.sort.${value}`),
+  }));
   return (
-    <Sheet title={t('products.sort.title')} onClose={onClose}>
-      <Column role="radiogroup" gap={8}>
-        {SORT_ORDERS.map(sortOrder => (
-          <OptionCard
-            key={sortOrder}
-            title={t(`products.sort.${sortOrder}`)}
-            isSelected={sortOrder === value}
-            onPress={() => selectSortOrder(sortOrder)}
-          />
-        ))}
-      </Column>
-    </Sheet>
+    <ChoiceSheet
+      title={t('products.sort.title')}
+      options={options}
+      {...props}
+    />
   );
 }

@@ -6,15 +6,15 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 import {
   Button,
-  Column,
   ErrorNotice,
+  Figure,
   FormField,
   Icon,
   Notice,
+  OfflineNotice,
   Row,
   SegmentedControl,
   Sheet,
-  Text,
 } from '../../components';
 import {formatNumber} from '../../domain/money';
 import {stockField} from '../../domain/productForm';
@@ -23,7 +23,6 @@ import {showToast} from '../../hooks/useAction';
 import {useFormSubmission} from '../../hooks/useFormSubmission';
 import {useValidatedForm} from '../../hooks/useValidatedForm';
 import {StockAdjuster} from '../../models/StockAdjuster';
-import {OfflineNotice} from './OfflineNotice';
 
 const QUANTITY_MODES = {
   add: {kind: 'add', sign: 1},
@@ -104,7 +103,11 @@ export const StockAdjustmentSheet = observer(function StockAdjustmentSheet({
           onPress={saving.run}
         />
       }>
-      {saving.error ? <ErrorNotice error={saving.error} /> : <OfflineNotice />}
+      {saving.error ? (
+        <ErrorNotice error={saving.error} />
+      ) : (
+        <OfflineNotice message={t('products.offline')} />
+      )}
       {isUntracking ? (
         <Notice
           tone="amber"
@@ -160,14 +163,14 @@ export const StockAdjustmentSheet = observer(function StockAdjustmentSheet({
 
 function StockFigure({label, stock}) {
   return (
-    <Column accessible isFlexible align="center" style={styles.figure}>
-      <Text variant="caption" color="textMuted">
-        {label}
-      </Text>
-      <Text variant="title2" color={stock < 0 ? 'danger' : undefined}>
-        {stock === null ? '–' : formatNumber(stock)}
-      </Text>
-    </Column>
+    <Figure
+      label={label}
+      value={stock === null ? '–' : formatNumber(stock)}
+      color={stock < 0 ? 'danger' : undefined}
+      isFlexible
+      align="center"
+      style={styles.figure}
+    />
   );
 }
 

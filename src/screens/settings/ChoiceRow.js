@@ -1,14 +1,9 @@
 import {useState} from 'react';
-import {Column, IconRow, OptionCard, Sheet} from '../../components';
+import {ChoiceSheet, IconRow} from '../../components';
 
 /** A row that opens a sheet of `options`, each `{value, label}`. */
 export function ChoiceRow({icon, title, options, value, onChange}) {
   const [isOpen, setIsOpen] = useState(false);
-
-  function selectOption(option) {
-    setIsOpen(false);
-    onChange(option.value);
-  }
 
   return (
     <>
@@ -19,18 +14,13 @@ export function ChoiceRow({icon, title, options, value, onChange}) {
         onPress={() => setIsOpen(true)}
       />
       {isOpen && (
-        <Sheet title={title} onClose={() => setIsOpen(false)}>
-          <Column role="radiogroup" gap={8}>
-            {options.map(option => (
-              <OptionCard
-                key={option.value}
-                title={option.label}
-                isSelected={option.value === value}
-                onPress={() => selectOption(option)}
-              />
-            ))}
-          </Column>
-        </Sheet>
+        <ChoiceSheet
+          title={title}
+          options={options}
+          value={value}
+          onChange={onChange}
+          onClose={() => setIsOpen(false)}
+        />
       )}
     </>
   );

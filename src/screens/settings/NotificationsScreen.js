@@ -7,6 +7,7 @@ import {
   Header,
   IconTile,
   Notice,
+  OpenSettingsButton,
   RowGroup,
   Screen,
   SectionTitle,
@@ -28,7 +29,6 @@ export const NotificationsScreen = observer(function NotificationsScreen() {
     }
   });
   const testing = useAction(() => alerts.showTestAlert());
-  const settingsOpening = useAction(() => services.links.openSettings());
 
   useEffect(() => {
     alerts.requestInitialPermission();
@@ -56,12 +56,7 @@ export const NotificationsScreen = observer(function NotificationsScreen() {
           icon="bell-off-outline"
           title={t('settings.notifications.deniedTitle')}
           message={t('settings.notifications.deniedMessage')}>
-          <Button
-            variant="outline"
-            isCompact
-            label={t('common.openSettings')}
-            onPress={settingsOpening.run}
-          />
+          <OpenSettingsButton variant="outline" isCompact />
         </Notice>
       )}
       <RowGroup>

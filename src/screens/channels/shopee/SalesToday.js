@@ -1,7 +1,7 @@
 import {observer} from 'mobx-react-lite';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
-import {Column, Row, Text} from '../../../components';
+import {Figure, Row} from '../../../components';
 import {listSalesToday} from '../../../domain/channels';
 import {formatMoney, formatNumber} from '../../../domain/money';
 import {useBusinessStore} from '../../../hooks/stores';
@@ -14,30 +14,19 @@ export const SalesToday = observer(function SalesToday({status}) {
     <Row gap={12} style={styles.figures}>
       <Figure
         label={t('channels.shopee.ordersToday')}
-        values={[formatNumber(orderCount)]}
+        value={formatNumber(orderCount)}
+        style={styles.figure}
       />
       <Figure
         label={t('channels.shopee.salesToday')}
-        values={sales.map(row => formatMoney(row.revenue, row.currency))}
+        value={sales
+          .map(row => formatMoney(row.revenue, row.currency))
+          .join('\n')}
+        style={styles.figure}
       />
     </Row>
   );
 });
-
-function Figure({label, values}) {
-  return (
-    <Column accessible gap={2} style={styles.figure}>
-      <Text variant="caption" color="textMuted">
-        {label}
-      </Text>
-      {values.map(value => (
-        <Text key={value} variant="title2" isTabular>
-          {value}
-        </Text>
-      ))}
-    </Column>
-  );
-}
 
 const styles = StyleSheet.create({
   figures: {
