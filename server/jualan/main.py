@@ -12,7 +12,6 @@ from jualan.analytics.router import router as analytics_router
 from jualan.auth.router import router as auth_router
 from jualan.businesses.router import router as businesses_router
 from jualan.config import get_settings
-from jualan.customers.history import router as customer_history_router
 from jualan.customers.router import router as customers_router
 from jualan.daily_summary.router import router as daily_summary_router
 from jualan.errors import ErrorResponse, register_error_handlers
@@ -76,7 +75,6 @@ for router in (
     proofs_router,
     shipments_router,
     customers_router,
-    customer_history_router,
     daily_summary_router,
     imports_router,
     exports_router,

@@ -18,6 +18,8 @@ from tests.support.factories import (
     read_json,
 )
 
+pytestmark = pytest.mark.usefixtures("clock")
+
 LIST_PATHS = [
     "/orders",
     "/orders?q=aisyah",

@@ -30,7 +30,7 @@ from jualan.periods import (
 )
 from jualan.reads import read_pool
 
-SELECT_BUSINESS_FACTS = select(
+SELECT_COUNTRY_AND_HAS_ORDERS = select(
     col(Business.default_country),
     exists().where(col(OrderCounter.business_id) == Business.id).label("has_orders"),
 ).where(col(Business.id) == bindparam("business_id"))
@@ -118,7 +118,9 @@ async def fetch_analytics(
 ) -> Analytics:
     now = get_current_time()
     start_date = get_period_start(period, day or get_local_date(now))
-    businesses = await read_pool.fetch_rows(SELECT_BUSINESS_FACTS, {"business_id": business_id})
+    businesses = await read_pool.fetch_rows(
+        SELECT_COUNTRY_AND_HAS_ORDERS, {"business_id": business_id}
+    )
     if not businesses:
         raise BusinessNotFoundError(business_id)
     [(default_country, has_orders)] = businesses

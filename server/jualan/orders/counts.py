@@ -8,8 +8,8 @@ from sqlmodel import col
 from jualan.analytics.models import OrderCounter
 from jualan.businesses.models import Business
 from jualan.businesses.queries import BusinessNotFoundError, fetch_business
-from jualan.orders.filters import fetch_matches, match_unpaid
-from jualan.orders.schemas import OrderCountBreakdown, OrderCounts, OrderFilter, OrderGroupCount
+from jualan.orders.matches import fetch_matches, match_unpaid
+from jualan.orders.schemas import OrderCountBreakdown, OrderCountQuery, OrderCounts, OrderGroupCount
 from jualan.reads import read_pool
 from jualan.tables import get_table
 
@@ -26,7 +26,7 @@ SELECT_STORED_COUNTS = SELECT_REVISION.add_columns(
 ).select_from(get_table(Business).outerjoin(get_table(OrderCounter)))
 
 
-async def fetch_stored_counts(business_id: UUID, order_filter: OrderFilter) -> OrderCountBreakdown:
+async def fetch_stored_counts(business_id: UUID, query: OrderCountQuery) -> OrderCountBreakdown:
     rows = await read_pool.fetch_rows(SELECT_STORED_COUNTS, {"business_id": business_id})
     if not rows:
         raise BusinessNotFoundError(business_id)
@@ -34,8 +34,8 @@ async def fetch_stored_counts(business_id: UUID, order_filter: OrderFilter) -> O
         OrderGroupCount(status=status, source=source, is_unpaid=is_unpaid, order_count=order_count)
         for _, status, source, is_unpaid, order_count in rows
         if order_count
-        and (source in order_filter.source or not order_filter.source)
-        and (is_unpaid or not order_filter.is_unpaid)
+        and (source in query.source or not query.source)
+        and (is_unpaid or not query.is_unpaid)
     ]
     return OrderCountBreakdown(revision=rows[0].revision, groups=groups)
 
@@ -45,12 +45,10 @@ def select_group_columns(orders: FromClause) -> list[ColumnElement[Any]]:
     return [revision, orders.c.status, orders.c.source, match_unpaid(orders).label("is_unpaid")]
 
 
-async def fetch_search_counts(business_id: UUID, order_filter: OrderFilter) -> OrderCountBreakdown:
+async def fetch_search_counts(business_id: UUID, query: OrderCountQuery) -> OrderCountBreakdown:
     # A match carries the revision of its own snapshot. Without a match, this earlier one stands.
     revision = (await fetch_business(business_id)).revision
-    rows = await fetch_matches(
-        select_group_columns, business_id, order_filter, MAX_SEARCH_COUNT + 1
-    )
+    rows = await fetch_matches(select_group_columns, business_id, query, MAX_SEARCH_COUNT + 1)
     groups = [
         OrderGroupCount(status=status, source=source, is_unpaid=is_unpaid, order_count=order_count)
         for (_, status, source, is_unpaid), order_count in Counter(rows).items()
@@ -58,15 +56,15 @@ async def fetch_search_counts(business_id: UUID, order_filter: OrderFilter) -> O
     return OrderCountBreakdown(revision=rows[0].revision if rows else revision, groups=groups)
 
 
-async def count_orders(business_id: UUID, order_filter: OrderFilter) -> OrderCounts:
-    fetch_counts = fetch_search_counts if order_filter.q else fetch_stored_counts
-    breakdown = await fetch_counts(business_id, order_filter)
+async def count_orders(business_id: UUID, query: OrderCountQuery) -> OrderCounts:
+    fetch_counts = fetch_search_counts if query.q else fetch_stored_counts
+    breakdown = await fetch_counts(business_id, query)
     counts: Counter[str] = Counter()
     for group in breakdown.groups:
         counts[group.status] += group.order_count
     return OrderCounts(
         all=counts.total(),
-        is_capped=bool(order_filter.q) and counts.total() > MAX_SEARCH_COUNT,
-        breakdown=breakdown if order_filter.with_breakdown else None,
+        is_capped=bool(query.q) and counts.total() > MAX_SEARCH_COUNT,
+        breakdown=breakdown if query.with_breakdown else None,
         **counts,
     )

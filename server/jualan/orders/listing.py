@@ -6,7 +6,7 @@ from sqlalchemy import ColumnElement, FromClause
 
 from jualan.cursors import Cursor
 from jualan.orders.documents import select_stored_document
-from jualan.orders.filters import fetch_matches
+from jualan.orders.matches import fetch_matches
 from jualan.orders.queries import fetch_order_document, fetch_order_documents
 from jualan.orders.schemas import OrderListQuery, OrderPublic
 from jualan.responses import encode_object

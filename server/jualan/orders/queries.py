@@ -24,11 +24,15 @@ SELECT_ORDER = SELECT_ORDERS.where(col(Order.id) == bindparam("order_id"))
 # PostgreSQL cannot count the ids in a JSON array, so it keeps one plan for any number of them.
 ORDER_IDS = (
     func.json_array_elements_text(cast(bindparam("order_ids", type_=Text), JSON))
-    .table_valued("value")
-    .alias("listed_id")
+    .table_valued("value", with_ordinality="position")
+    .render_derived("listed_id")
 )
 SELECT_LISTED_ORDER = SELECT_ORDERS.where(col(Order.id) == cast(ORDER_IDS.c.value, Uuid))
-SELECT_LISTED_ORDERS = select(SELECT_LISTED_ORDER.label("document")).select_from(ORDER_IDS)
+SELECT_LISTED_ORDERS = (
+    select(SELECT_LISTED_ORDER.label("document"))
+    .select_from(ORDER_IDS)
+    .order_by(ORDER_IDS.c.position)
+)
 
 
 class OrderNotFoundError(NotFoundError):

@@ -46,10 +46,8 @@ class OrderRecord:
 
 
 def load_order(transaction: BusinessTransaction, order_id: UUID) -> OrderRecord:
-    session, key = (
-        transaction.session,
-        {"business_id": transaction.business.id, "order_id": order_id},
-    )
+    session = transaction.session
+    key = {"business_id": transaction.business.id, "order_id": order_id}
     row = session.exec(SELECT_ORDER_WITH_SHIPMENT, params=key).first()
     if row is None:
         raise OrderNotFoundError(order_id)

@@ -7,10 +7,10 @@ from jualan.auth.dependencies import CurrentMember, MemberCaller
 from jualan.businesses.transaction import begin_business_transaction
 from jualan.orders import counts, creation, editing, listing, payments, queries, status
 from jualan.orders.schemas import (
+    OrderCountQuery,
     OrderCounts,
     OrderCreate,
     OrderEdit,
-    OrderFilter,
     OrderListQuery,
     OrderPage,
     OrderPublic,
@@ -30,9 +30,9 @@ async def list_orders(member: CurrentMember, request: Request) -> Response:
     return build_json_response(await listing.list_orders(member.business_id, query))
 
 
-@router.get("/counts", openapi_extra=describe_query(OrderFilter))
+@router.get("/counts", openapi_extra=describe_query(OrderCountQuery))
 async def count_orders(member: CurrentMember, request: Request) -> OrderCounts:
-    return await counts.count_orders(member.business_id, parse_query(OrderFilter, request))
+    return await counts.count_orders(member.business_id, parse_query(OrderCountQuery, request))
 
 
 @router.get("/{order_id}", response_model=OrderPublic)

@@ -22,6 +22,7 @@ from jualan.shipments.schemas import ShipmentPublic, ShipmentWrite
 MAX_LINE_COUNT = 500
 MAX_LINE_NAME_LENGTH = 255
 MAX_QUANTITY = 99_999
+DEFAULT_PAGE_SIZE = 50
 MAX_PAGE_SIZE = 500
 
 LineName = Annotated[
@@ -96,7 +97,7 @@ class OrderCriteria(Schema):
     is_unpaid: bool = Field(False, description="Only unpaid orders that count as revenue.")
 
 
-class OrderFilter(OrderCriteria):
+class OrderCountQuery(OrderCriteria):
     with_breakdown: bool = Field(False, description="Adds `breakdown` to the counts.")
 
 
@@ -106,7 +107,7 @@ class OrderListQuery(OrderCriteria):
     starting_after: UUID | None = Field(
         None, description="Only orders older than this order, which need not match the filter."
     )
-    limit: Annotated[int, Field(ge=1, le=MAX_PAGE_SIZE)] = 50
+    limit: Annotated[int, Field(ge=1, le=MAX_PAGE_SIZE)] = DEFAULT_PAGE_SIZE
 
 
 class OrderItemPublic(Schema):

@@ -53,6 +53,11 @@ SELECT_SEARCHED_TEXTS = (
 )
 
 
+class ProductNotFoundError(NotFoundError):
+    def __init__(self, product_id: UUID) -> None:
+        super().__init__(f"Product {product_id} does not exist.")
+
+
 def get_product(
     session: Session, business_id: UUID, product_id: UUID, *, include_deleted: bool = False
 ) -> ProductPublic:
@@ -61,7 +66,7 @@ def get_product(
     document: str | None = session.connection().scalar(SELECT_PRODUCT, parameters)
     product = ProductPublic.model_validate_json(document) if document else None
     if product is None or (product.is_deleted and not include_deleted):
-        raise NotFoundError(f"Product {product_id} does not exist.")
+        raise ProductNotFoundError(product_id)
     return product
 
 

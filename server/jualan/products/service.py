@@ -3,9 +3,10 @@ from uuid import UUID
 from sqlmodel import col, or_, select
 
 from jualan.businesses.transaction import BusinessTransaction
-from jualan.errors import InvalidFieldError, NotFoundError
+from jualan.errors import InvalidFieldError
 from jualan.money import CURRENCY_BY_COUNTRY
 from jualan.products.models import Product, Variation
+from jualan.products.queries import ProductNotFoundError
 from jualan.products.schemas import ProductCreate, ProductWrite, VariationWrite
 from jualan.products.stock import record_movement
 
@@ -16,7 +17,7 @@ VARIATION_FIELDS = {"label", "price", "sku", "barcode"}
 def load_product(transaction: BusinessTransaction, product_id: UUID) -> Product:
     product = transaction.session.get(Product, (transaction.business.id, product_id))
     if product is None or product.is_deleted:
-        raise NotFoundError(f"Product {product_id} does not exist.")
+        raise ProductNotFoundError(product_id)
     return product
 
 
@@ -117,6 +118,6 @@ def set_product_image(
 def delete_product(transaction: BusinessTransaction, product_id: UUID) -> None:
     product = transaction.session.get(Product, (transaction.business.id, product_id))
     if product is None:
-        raise NotFoundError(f"Product {product_id} does not exist.")
+        raise ProductNotFoundError(product_id)
     product.is_deleted = True
     stamp_product(transaction, product)

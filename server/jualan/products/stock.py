@@ -127,15 +127,14 @@ def move_stock_for_edit(
     stamp_products(transaction, variations)
 
 
-def restore_stock(
-    transaction: BusinessTransaction, order_id: UUID, restored_at: datetime | None = None
-) -> None:
-    moved_at = restored_at or transaction.now
+def restore_stock(transaction: BusinessTransaction, order_id: UUID, restored_at: datetime) -> None:
     taken_quantities = get_taken_quantities(transaction, order_id)
     variations = load_tracked_variations(transaction, taken_quantities)
     for variation in variations:
         if quantity := taken_quantities[variation.id]:
-            record_order_movement(transaction, variation, "restore", quantity, order_id, moved_at)
+            record_order_movement(
+                transaction, variation, "restore", quantity, order_id, restored_at
+            )
     stamp_products(transaction, variations)
 
 

@@ -1,7 +1,7 @@
 import pytest
 from sqlalchemy import text
 
-from jualan import store_documents
+from jualan import backfill_documents
 from jualan.database import get_engine
 from tests.support.documents import list_documents
 from tests.support.factories import create_order, get_order, list_orders, move_order, read_json
@@ -62,12 +62,12 @@ def test_change_feed_encodes_an_order_without_a_usable_document(owner, invalidat
     assert read_json(owner.get("/changes", params={"cursor": cursor}))["orders"] == [order]
 
 
-def test_command_stores_every_document(owner, other_owner, invalidate_documents, monkeypatch):
-    monkeypatch.setattr(store_documents, "BATCH_REVISION_COUNT", 2)
+def test_backfill_stores_every_document(owner, other_owner, invalidate_documents, monkeypatch):
+    monkeypatch.setattr(backfill_documents, "BATCH_REVISION_COUNT", 2)
     for account in (owner, owner, owner, other_owner):
         create_order(account)
     invalidate_documents()
 
-    store_documents.store_all_documents()
+    backfill_documents.backfill_documents()
 
     assert [stored == encoded for stored, encoded in list_documents()] == [True] * 4

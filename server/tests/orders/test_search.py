@@ -100,7 +100,7 @@ def test_tracking_number_from_a_status_change_is_found(owner):
 def test_newest_matches_come_first_however_many_orders_are_scanned(
     owner, monkeypatch, scanned_order_count
 ):
-    monkeypatch.setattr("jualan.orders.filters.MAX_SCANNED_ORDER_COUNT", scanned_order_count)
+    monkeypatch.setattr("jualan.orders.matches.MAX_SCANNED_ORDER_COUNT", scanned_order_count)
     orders = [create_order(owner, customerName=name) for name in ("Siti", "Siti", "Siti", "Wong")]
 
     page = read_json(owner.get("/orders", params={"q": "si", "limit": 1}))

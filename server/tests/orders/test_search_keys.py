@@ -4,8 +4,8 @@ from hypothesis import strategies as st
 from sqlalchemy import func, select
 
 from jualan.database import get_engine
-from jualan.orders.filters import select_matches
 from jualan.orders.listing import select_list_columns
+from jualan.orders.matches import select_matches
 from jualan.orders.search_conditions import build_search_parameters
 from jualan.statements import render_statement
 from tests.support.factories import create_order, list_orders

@@ -46,13 +46,15 @@ CONDITIONS: dict[str, ColumnElement[bool]] = {
 }
 
 
-def build_parameters(business_id: UUID, criteria: OrderCriteria, **others: Any) -> Parameters:
+def build_parameters(
+    business_id: UUID, criteria: OrderCriteria, **condition_values: Any
+) -> Parameters:
     """Return the parameters of the conditions that apply. Empty values apply none."""
     parameters = {
         "business_id": business_id,
         "sources": criteria.source,
         "is_unpaid": criteria.is_unpaid,
-        **others,
+        **condition_values,
     }
     if criteria.q:
         parameters |= build_search_parameters(criteria.q)
@@ -87,14 +89,14 @@ async def fetch_matches(
     business_id: UUID,
     criteria: OrderCriteria,
     limit: int,
-    **others: Any,
+    **condition_values: Any,
 ) -> list[Any]:
-    """Return the newest `limit` matches of `criteria` and of the `CONDITIONS` named in `others`.
+    """Return the newest `limit` matches of `criteria` and of the named `CONDITIONS`.
 
     A search index returns every match of a term, unordered. A common term instead fills `limit`
     from the newest orders, whatever the history's size.
     """
-    parameters = build_parameters(business_id, criteria, limit=limit, **others)
+    parameters = build_parameters(business_id, criteria, limit=limit, **condition_values)
     if criteria.q and sum(map(str.isdigit, criteria.q)) < MIN_IDENTIFIER_DIGIT_COUNT:
         scan_limit = min(limit * SCANNED_ORDERS_PER_ROW, MAX_SCANNED_ORDER_COUNT)
         rows = await execute_matches(select_columns, parameters | {"scan_limit": scan_limit})
