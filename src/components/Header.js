@@ -50,7 +50,7 @@ export function Header({title, subtitle, left = <BackButton />, right}) {
   );
 }
 
-export function BackButton({onPress}) {
+function BackButton() {
   const {t} = useTranslation();
   const navigation = useNavigation();
   return (
@@ -58,7 +58,7 @@ export function BackButton({onPress}) {
       icon="chevron-left"
       size={30}
       label={t('common.back')}
-      onPress={onPress ?? navigation.goBack}
+      onPress={navigation.goBack}
     />
   );
 }

@@ -7,11 +7,11 @@ import Animated, {
 } from 'react-native-reanimated';
 import {useServices} from '../hooks/stores';
 import {createThemedStyles, MIN_TOUCH_SIZE, radii} from '../theme';
+import {SELECTION_SPRING} from './Motion';
 import {Text} from './Text';
 import {Touchable} from './Touchable';
 
 const THUMB_INSET = 3;
-const SPRING = {duration: 200, dampingRatio: 0.9};
 
 /** `options` are `{value, label}`. */
 export function SegmentedControl({options, value, onChange, label, style}) {
@@ -26,7 +26,7 @@ export function SegmentedControl({options, value, onChange, label, style}) {
   }));
 
   useEffect(() => {
-    thumbIndex.value = withSpring(selectedIndex, SPRING);
+    thumbIndex.value = withSpring(selectedIndex, SELECTION_SPRING);
   }, [selectedIndex, thumbIndex]);
 
   function selectOption(option) {

@@ -5,7 +5,7 @@ import {useAction} from '../hooks/useAction';
 import {describeError} from '../i18n';
 import {CARD_GAP, GUTTER} from '../theme';
 import {Button} from './Button';
-import {Notice} from './Notice';
+import {StaleNotice} from './Notice';
 import {ListSkeleton} from './Skeleton';
 import {Column} from './Stack';
 import {Text} from './Text';
@@ -79,7 +79,6 @@ export const ResourceView = observer(function ResourceView({
   skeleton = <ListSkeleton />,
   children,
 }) {
-  const {t} = useTranslation();
   const {data, error} = resource;
   if (data === undefined) {
     return error ? (
@@ -90,13 +89,7 @@ export const ResourceView = observer(function ResourceView({
   }
   return (
     <Column gap={CARD_GAP}>
-      {error && (
-        <Notice
-          tone="amber"
-          icon="cloud-off-outline"
-          message={t('common.staleData')}
-        />
-      )}
+      {error && <StaleNotice />}
       {children(data)}
     </Column>
   );

@@ -1,4 +1,5 @@
 export * from './ActionList';
+export * from './AddPhotoSheet';
 export * from './AddressLine';
 export * from './Badge';
 export * from './BarChart';

@@ -60,3 +60,10 @@ export function formatDay(time, today) {
 export function formatDateTime(time, today) {
   return `${formatDay(time, today)}, ${formatTime(time)}`;
 }
+
+/** As `formatDateTime`, without the day if it is `today`. */
+export function formatRecentTime(time, today) {
+  return getLocalDate(time) === today
+    ? formatTime(time)
+    : formatDateTime(time, today);
+}

@@ -2,10 +2,17 @@ import {useNavigation} from '@react-navigation/native';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, useWindowDimensions, View} from 'react-native';
-import {Card, CardTitle, Icon, Row, Text, Touchable} from '../../components';
+import {
+  AddPhotoSheet,
+  Card,
+  CardTitle,
+  Icon,
+  Row,
+  Text,
+  Touchable,
+} from '../../components';
 import {useBusinessStore} from '../../hooks/stores';
 import {createThemedStyles, MAX_FONT_SCALE, radii, useTheme} from '../../theme';
-import {AddPhotoSheet} from './AddPhotoSheet';
 import {ProofImage} from './ProofImage';
 
 const PHOTO_SIZE = 76;

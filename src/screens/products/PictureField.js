@@ -7,6 +7,7 @@ import {
   IconButton,
   IconTile,
   Notice,
+  OpenSettingsButton,
   ProductPicture,
   Row,
   Text,
@@ -21,9 +22,8 @@ const SOURCE_ICONS = {camera: 'camera-outline', library: 'image-outline'};
 /** `value` is a picked file, null for no picture, or undefined for the saved one of `product`. */
 export function PictureField({product, value, onChange}) {
   const {t} = useTranslation();
-  const {photos, links} = useServices();
+  const {photos} = useServices();
   const [deniedSource, setDeniedSource] = useState(null);
-  const settings = useAction(() => links.openSettings());
   const picking = useAction(async source => {
     const {status, file} = await photos.pickPhoto(source);
     setDeniedSource(status === 'denied' ? source : null);
@@ -92,12 +92,7 @@ export function PictureField({product, value, onChange}) {
           tone="amber"
           icon="camera-off-outline"
           message={t(`products.picture.denied.${deniedSource}`)}>
-          <Button
-            variant="outline"
-            isCompact
-            label={t('common.openSettings')}
-            onPress={settings.run}
-          />
+          <OpenSettingsButton variant="outline" isCompact />
         </Notice>
       )}
     </>

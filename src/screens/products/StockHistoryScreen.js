@@ -12,11 +12,11 @@ import {
   Footnote,
   Header,
   ListRow,
-  Notice,
   ProductPicture,
   ResourceView,
   Screen,
   SectionTitle,
+  StaleNotice,
   StockLabel,
   useBottomInset,
   useRefreshControl,
@@ -97,13 +97,7 @@ const StockHistory = observer(function StockHistory({product, variation}) {
                 {t('products.history.pendingMessage')}
               </Footnote>
             )}
-            {movements.length > 0 && resource.error && (
-              <Notice
-                tone="amber"
-                icon="cloud-off-outline"
-                message={t('common.staleData')}
-              />
-            )}
+            {movements.length > 0 && resource.error && <StaleNotice />}
             {movements.length > 0 && (
               <SectionTitle
                 title={t('products.history.movements')}

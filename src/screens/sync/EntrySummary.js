@@ -3,9 +3,8 @@ import {observer} from 'mobx-react-lite';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 import {Column, IconTile, Row, Text, Touchable} from '../../components';
-import {getLocalDate} from '../../domain/time';
 import {useBusinessStore, useToday} from '../../hooks/stores';
-import {formatDateTime, formatTime} from '../../i18n/dates';
+import {formatRecentTime} from '../../i18n/dates';
 import {getEntryAmount, getEntryAppearance, getEntryTitle} from './entryTexts';
 
 /** What an entry changes, for whom and when. It opens the order. `tone` overrides the entry's own. */
@@ -24,9 +23,7 @@ export const EntrySummary = observer(function EntrySummary({
   const amount = getEntryAmount(entry, order);
   const details = [
     order?.customerName,
-    getLocalDate(createdAt) === today
-      ? formatTime(createdAt)
-      : formatDateTime(createdAt, today),
+    formatRecentTime(createdAt, today),
     payload.paymentMethod &&
       t(`common.paymentMethods.${payload.paymentMethod}`),
   ];

@@ -16,10 +16,9 @@ import {
   useBottomInset,
   useRefreshControl,
 } from '../../components';
-import {getLocalDate} from '../../domain/time';
 import {useBusinessStore, useToday} from '../../hooks/stores';
 import {useAction} from '../../hooks/useAction';
-import {formatDateTime, formatTime} from '../../i18n/dates';
+import {formatRecentTime} from '../../i18n/dates';
 import {CARD_GAP, GUTTER, radii, useTheme} from '../../theme';
 import {PendingRow} from './PendingRow';
 import {ProblemCard} from './ProblemCard';
@@ -44,10 +43,7 @@ export const SyncQueueScreen = observer(function SyncQueueScreen() {
   const subtitle =
     lastSyncedAt &&
     t('sync.lastSynced', {
-      time:
-        getLocalDate(lastSyncedAt) === today
-          ? formatTime(lastSyncedAt)
-          : formatDateTime(lastSyncedAt, today),
+      time: formatRecentTime(lastSyncedAt, today),
     });
 
   function renderItem({item}) {

@@ -1,14 +1,12 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {
-  ActionList,
-  Button,
-  EmptyState,
-  ErrorNotice,
-  Sheet,
-} from '../../components';
-import {useServices} from '../../hooks/stores';
-import {useAction} from '../../hooks/useAction';
+import {useServices} from '../hooks/stores';
+import {useAction} from '../hooks/useAction';
+import {ActionList} from './ActionList';
+import {Button} from './Button';
+import {ErrorNotice} from './Notice';
+import {Sheet} from './Sheet';
+import {EmptyState} from './States';
 
 /** Picks a photo, and closes once `onPick(file)` has resolved. If it rejects, the sheet shows why. */
 export function AddPhotoSheet({onPick, onClose}) {
