@@ -85,7 +85,8 @@ def decode_json(body: bytes) -> Any:
         raise PayloadError("invalid_json", "The body is not valid JSON.") from error
 
 
-def validate_payload(model: type[Model], payload: Any) -> Model:
+def validate_payload(model: type[Model], payload: Any, external_ref: str | None = None) -> Model:
+    """`external_ref` names the order in a failure, so that a corrected delivery replaces it."""
     try:
         return model.model_validate(payload)
     except ValidationError as error:
@@ -94,7 +95,9 @@ def validate_payload(model: type[Model], payload: Any) -> Model:
             for detail in error.errors()[:MAX_REPORTED_FIELD_COUNT]
         }
         message = "; ".join(f"{field_name}: {reason}" for field_name, reason in fields.items())
-        raise PayloadError("invalid_order", message, fields=fields) from error
+        raise PayloadError(
+            "invalid_order", message, external_ref=external_ref, fields=fields
+        ) from error
 
 
 def is_deletion_notice(payload: Any) -> bool:

@@ -92,9 +92,12 @@ class Fulfillment(BaseModel):
     tracking_number: PlatformText = ""
 
 
-class ShopifyOrder(BaseModel):
+class ShopifyReference(BaseModel):
     id: PlatformId
     order_number: PlatformId
+
+
+class ShopifyOrder(BaseModel):
     test: bool = False
     currency: PlatformText
     created_at: PlatformTime
@@ -147,12 +150,13 @@ def parse_order(body: bytes) -> ParsedOrder | None:
     payload = decode_json(body)
     if is_deletion_notice(payload):
         return None
-    order = validate_payload(ShopifyOrder, payload)
+    reference = validate_payload(ShopifyReference, payload)
+    # `id` is unique across shops; `order_number` is what the seller searches for.
+    external_ref = f"{REF_PREFIX}{reference.id}:{reference.order_number}"
+    order = validate_payload(ShopifyOrder, payload, external_ref)
     if order.test:
         return None
 
-    # `id` is unique across shops; `order_number` is what the seller searches for.
-    external_ref = f"{REF_PREFIX}{order.id}:{order.order_number}"
     currency = require_currency(order.currency, external_ref)
     lines = [
         build_line(item.name, item.sku, item.price, item.quantity)

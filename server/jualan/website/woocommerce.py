@@ -83,8 +83,11 @@ class LineItem(BaseModel):
     subtotal: MajorUnits
 
 
-class WooCommerceOrder(BaseModel):
+class WooCommerceReference(BaseModel):
     id: PlatformId
+
+
+class WooCommerceOrder(BaseModel):
     status: PlatformText
     currency: PlatformText
     date_created_gmt: PlatformTime
@@ -142,11 +145,12 @@ def parse_order(body: bytes, site_host: str) -> ParsedOrder | None:
     payload = decode_json(body)
     if is_deletion_notice(payload):
         return None
-    order = validate_payload(WooCommerceOrder, payload)
+    reference = validate_payload(WooCommerceReference, payload)
+    external_ref = REF_PREFIX + join_text(":", site_host, str(reference.id))
+    order = validate_payload(WooCommerceOrder, payload, external_ref)
     if order.status in ABANDONED_STATUSES:
         return None
 
-    external_ref = REF_PREFIX + join_text(":", site_host, str(order.id))
     currency = require_currency(order.currency, external_ref)
     lines = [convert_line(item) for item in order.line_items if item.quantity]
     recipient = order.shipping if order.shipping.address_1 else order.billing

@@ -93,6 +93,22 @@ def test_later_import_clears_failure_of_same_order(owner, woocommerce):
     assert get_channel(owner)["failures"] == []
 
 
+def test_invalid_shopify_order_is_listed_with_its_number(owner, shopify):
+    shopify.post(build_shopify_order(id=99, order_number=1001, created_at="yesterday"))
+
+    [failure] = get_channel(owner)["failures"]
+    assert (failure["reason"], failure["externalRef"]) == ("invalid_order", "shopify:99:1001")
+
+
+def test_corrected_delivery_clears_invalid_order(owner, woocommerce):
+    woocommerce.post(build_woocommerce_order(date_created_gmt="yesterday"))
+    assert get_channel(owner)["failures"][0]["reason"] == "invalid_order"
+
+    woocommerce.post(build_woocommerce_order())
+
+    assert get_channel(owner)["failures"] == []
+
+
 def test_worker_imports_delivery_left_by_database_outage(owner, woocommerce):
     response = post_with_failing_import(woocommerce, OperationalError("", {}, Exception()))
     assert (response.status_code, list_orders(owner)) == (200, [])
