@@ -41,7 +41,7 @@ export class OrderListStore {
   swipedOrderId = null;
   disposers = [];
 
-  /** While `isVisible` is false, the list keeps its rows and counts and makes no request. */
+  /** While `isVisible` is false, the list keeps its rows and counts, and changes cause no request. */
   constructor(businessStore, isVisible = true) {
     this.isVisible = isVisible;
     this.businessStore = businessStore;
@@ -60,6 +60,16 @@ export class OrderListStore {
       counts: createPausableComputed(isHidden, () => this.countOrders(), {
         equals: compareStructural,
       }),
+      // Changes whenever the counts must be fetched again; false while they cannot be.
+      countRequestKey: createPausableComputed(
+        isHidden,
+        () =>
+          this.canRequest && [
+            this.countSnapshot,
+            this.sync.revision,
+            this.sync.orderCache.rowsById.size,
+          ],
+      ),
     };
     makeObservable(this, {
       isVisible: observableRef,
@@ -155,12 +165,7 @@ export class OrderListStore {
   }
 
   get canRequest() {
-    return (
-      this.isVisible &&
-      this.needsServer &&
-      this.sync.isOnline &&
-      !this.isDebouncing
-    );
+    return this.needsServer && this.sync.isOnline && !this.isDebouncing;
   }
 
   get shouldFetchPage() {
@@ -168,7 +173,12 @@ export class OrderListStore {
     const isPageNeeded =
       this.orders.length < requestedCount || (this.query !== '' && !lastOrder);
     return (
-      this.canRequest && this.hasMore && !isLoading && !error && isPageNeeded
+      this.isVisible &&
+      this.canRequest &&
+      this.hasMore &&
+      !isLoading &&
+      !error &&
+      isPageNeeded
     );
   }
 
@@ -210,12 +220,7 @@ export class OrderListStore {
         {fireImmediately: true},
       ),
       reaction(
-        () =>
-          this.canRequest && [
-            this.countSnapshot,
-            sync.revision,
-            sync.orderCache.rowsById.size,
-          ],
+        () => this.pausable.countRequestKey.get(),
         isNeeded =>
           isNeeded && Promise.allSettled([this.countSnapshot.refresh()]),
         {

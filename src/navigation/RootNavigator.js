@@ -5,6 +5,7 @@ import {
 } from '@react-navigation/native';
 import {createNativeStackNavigator} from '@react-navigation/native-stack';
 import {observer} from 'mobx-react-lite';
+import {useReducedMotion} from 'react-native-reanimated';
 import {ConfirmProvider} from '../components';
 import {BusinessStoreContext, useRootStore} from '../hooks/stores';
 import {AlertHost} from '../screens/settings/AlertHost';
@@ -33,6 +34,7 @@ function buildNavigationTheme({colors, isDark}) {
 export const RootNavigator = observer(function RootNavigator() {
   const {session} = useRootStore();
   const theme = useTheme();
+  const animation = useReducedMotion() ? 'fade' : 'default';
   const {profile, businessStore} = session;
   return (
     // The key gives each user and business a new navigation history.
@@ -41,7 +43,7 @@ export const RootNavigator = observer(function RootNavigator() {
       value={businessStore}>
       <ConfirmProvider>
         <NavigationContainer theme={buildNavigationTheme(theme)}>
-          <Stack.Navigator screenOptions={{headerShown: false}}>
+          <Stack.Navigator screenOptions={{headerShown: false, animation}}>
             {selectRoutes(session).map(({name, component, options}) => (
               <Stack.Screen
                 key={name}

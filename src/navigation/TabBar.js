@@ -1,7 +1,7 @@
 import {observer} from 'mobx-react-lite';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
-import {Icon, Text, Touchable} from '../components';
+import {Icon, SpringInView, Text, Touchable} from '../components';
 import {useBusinessStore, useServices} from '../hooks/stores';
 import {createThemedStyles} from '../theme';
 
@@ -44,15 +44,13 @@ export function TabBar({state, descriptors, navigation, insets}) {
           <Touchable
             key={route.key}
             role="tab"
+            isScaled={false}
             aria-label={label}
             aria-selected={isSelected}
             onPress={() => selectTab(route)}
             style={styles.tab}>
-            <View
-              style={[
-                styles.iconFrame,
-                isSelected && styles.selectedIconFrame,
-              ]}>
+            <View style={styles.iconFrame}>
+              {isSelected && <SpringInView style={styles.highlight} />}
               <Icon
                 name={TAB_ICONS[route.name] + (isSelected ? '' : '-outline')}
                 size={24}
@@ -108,9 +106,14 @@ const useStyles = createThemedStyles(({colors}) => ({
     justifyContent: 'center',
     width: 52,
     height: 32,
-    borderRadius: 12,
   },
-  selectedIconFrame: {backgroundColor: colors.tonalBackground},
+  highlight: {
+    position: 'absolute',
+    width: '100%',
+    height: '100%',
+    borderRadius: 12,
+    backgroundColor: colors.tonalBackground,
+  },
   badge: {
     position: 'absolute',
     top: -3,

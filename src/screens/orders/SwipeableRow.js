@@ -131,7 +131,7 @@ export function SwipeableRow({
   }));
 
   return (
-    <GestureDetector gesture={gesture} touchAction="pan-y">
+    <GestureDetector gesture={gesture}>
       <View style={styles.row}>
         <Animated.View style={contentStyle}>{children}</Animated.View>
         {areActionsMounted && (

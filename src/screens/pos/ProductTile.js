@@ -55,6 +55,8 @@ export const ProductTile = observer(function ProductTile({product, onSelect}) {
 
   return (
     <Touchable
+      // An animated component per tile would slow every search keystroke.
+      isScaled={false}
       aria-label={label.filter(Boolean).join(', ')}
       onPress={() => onSelect(product)}
       style={[

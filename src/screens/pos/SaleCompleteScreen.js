@@ -1,12 +1,6 @@
 import {observer} from 'mobx-react-lite';
-import {useEffect} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
-import Animated, {
-  useAnimatedStyle,
-  useSharedValue,
-  withSpring,
-} from 'react-native-reanimated';
 import {
   Button,
   Card,
@@ -16,6 +10,7 @@ import {
   Icon,
   Row,
   Screen,
+  SpringInView,
   Text,
 } from '../../components';
 import {formatMoney} from '../../domain/money';
@@ -109,19 +104,12 @@ export const SaleCompleteScreen = observer(function SaleCompleteScreen({
 
 function CheckMark() {
   const styles = useStyles();
-  const scale = useSharedValue(0.4);
-  const scaleStyle = useAnimatedStyle(() => ({
-    transform: [{scale: scale.value}],
-  }));
-  useEffect(() => {
-    scale.value = withSpring(1, CHECK_SPRING);
-  }, [scale]);
   return (
-    <Animated.View style={[styles.halo, scaleStyle]}>
+    <SpringInView spring={CHECK_SPRING} style={styles.halo}>
       <View style={styles.check}>
         <Icon name="check-bold" size={38} color="surface" />
       </View>
-    </Animated.View>
+    </SpringInView>
   );
 }
 
