@@ -98,6 +98,12 @@ export class ChangeFeed {
     ]);
     this.productCache.removeStaleRows();
     this.orderCache.removeStaleRows();
+    // Saving takes several writes, and a load that looks finished should survive a restart.
+    // `advancePosition` repeats a save that fails here.
+    await Promise.allSettled([
+      this.productCache.save(),
+      this.orderCache.save(),
+    ]);
     await this.advancePosition(page);
   }
 
