@@ -48,3 +48,21 @@ export function findByCode(products, code) {
   }
   return null;
 }
+
+/**
+ * Returns `{variation, line}` for adding one `product` to an order in `currency`. `line` is null if
+ * the seller must first choose a variation or type a price.
+ */
+export function planLine(product, knownVariation, currency) {
+  const variation = hasOptions(product)
+    ? knownVariation
+    : product.variations[0];
+  if (!variation || product.currency !== currency) {
+    return {variation, line: null};
+  }
+  const unitPrice = getVariationPrice(product, variation);
+  return {
+    variation,
+    line: {...describeLine(product, variation), unitPrice, qty: 1},
+  };
+}

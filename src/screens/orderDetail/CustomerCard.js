@@ -19,7 +19,7 @@ import {
 import {useBusinessStore} from '../../hooks/stores';
 import {useExternalActions} from '../../hooks/useExternalActions';
 import {useIsNarrow} from '../../hooks/useIsNarrow';
-import {getCustomerLabel} from '../orders/orderTexts';
+import {getCustomerLabel} from '../../i18n/orderTexts';
 import {buildCustomerMessage} from './customerMessage';
 
 // A longer name needs the avatar's width.

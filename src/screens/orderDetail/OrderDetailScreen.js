@@ -15,7 +15,7 @@ import {useBusinessStore, useToday} from '../../hooks/stores';
 import {useIsNarrow} from '../../hooks/useIsNarrow';
 import {useRemoteResource} from '../../hooks/useRemoteResource';
 import {formatDateTime, formatDay} from '../../i18n/dates';
-import {getCustomerLabel} from '../orders/orderTexts';
+import {getCustomerLabel} from '../../i18n/orderTexts';
 import {useStatusActions} from '../orders/useStatusActions';
 import {CustomerCard} from './CustomerCard';
 import {HistoryCard} from './HistoryCard';

@@ -1,11 +1,6 @@
 import {useRef, useState} from 'react';
-import {
-  describeLine,
-  getVariationPrice,
-  hasOptions,
-} from '../../domain/products';
-import {CustomLineSheet} from '../pos/CustomLineSheet';
-import {VariationSheet} from '../pos/VariationSheet';
+import {CustomLineSheet, VariationSheet} from '../../components';
+import {planLine} from '../../domain/products';
 import {ProductPickerSheet} from './ProductPickerSheet';
 
 /** Leads from the product picker to one line, then calls `onAdd` with it and `onClose`. */
@@ -15,18 +10,15 @@ export function AddItemSheets({currency, onAdd, onClose}) {
   const pickerRef = useRef(null);
   const sheetProps = {currency, onAdd, onClose};
 
-  /** `variation` is known if its code was scanned. */
-  async function selectProduct(product, variation) {
-    const knownVariation = hasOptions(product)
-      ? variation
-      : product.variations[0];
-    if (knownVariation && product.currency === currency) {
-      const unitPrice = getVariationPrice(product, knownVariation);
-      onAdd({...describeLine(product, knownVariation), unitPrice, qty: 1});
+  /** `knownVariation` is set if its code was scanned. */
+  async function selectProduct(product, knownVariation) {
+    const {variation, line} = planLine(product, knownVariation, currency);
+    if (line) {
+      onAdd(line);
       onClose();
     } else {
       await pickerRef.current.dismiss();
-      setChoice({product, initialVariation: knownVariation});
+      setChoice({product, initialVariation: variation});
     }
   }
 

@@ -6,9 +6,8 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {SectionTitle, useRefreshControl} from '../../components';
 import {LIST_DRAW_DISTANCE} from '../../components/listDrawDistance';
-import {getLocalDate} from '../../domain/time';
 import {useBusinessStore, useToday} from '../../hooks/stores';
-import {formatDateTime, formatDayHeading, formatTime} from '../../i18n/dates';
+import {formatDayHeading, formatRecentTime} from '../../i18n/dates';
 import {GUTTER} from '../../theme';
 import {BulkReport} from './BulkReport';
 import {EmptyList, ListFooter, SavedResultsNote} from './OrderListStates';
@@ -93,10 +92,7 @@ const DayHeading = observer(function DayHeading({date, orderCount, isFirst}) {
 
   function getDetail() {
     if (isFirst && !sync.isOnline && sync.lastSyncedAt) {
-      const isToday = getLocalDate(sync.lastSyncedAt) === today;
-      const time = isToday
-        ? formatTime(sync.lastSyncedAt)
-        : formatDateTime(sync.lastSyncedAt, today);
+      const time = formatRecentTime(sync.lastSyncedAt, today);
       return t('orders.lastSynced', {time});
     }
     return orderCount && t('common.orderCount', {count: orderCount});

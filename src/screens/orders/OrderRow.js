@@ -20,9 +20,9 @@ import {useBusinessStore, useServices} from '../../hooks/stores';
 import {useComputed} from '../../hooks/useComputed';
 import {useIsNarrow} from '../../hooks/useIsNarrow';
 import {formatTime} from '../../i18n/dates';
+import {getCustomerLabel} from '../../i18n/orderTexts';
 import {createThemedStyles} from '../../theme';
 import {FailedChange, OrderBadges, useOrderBadges} from './OrderRowNotes';
-import {getCustomerLabel} from './orderTexts';
 import {SwipeableRow} from './SwipeableRow';
 
 const TEXT_INSET = 64;

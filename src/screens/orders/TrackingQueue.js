@@ -1,7 +1,6 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Button} from '../../components';
-import {TrackingSheet} from './TrackingSheet';
+import {Button, TrackingSheet} from '../../components';
 import {useQueueMoves} from './useQueueMoves';
 
 /** A button whose sheet asks for the shipment of each of `orders` in turn, and moves it to In Transit. */

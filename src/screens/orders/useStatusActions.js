@@ -1,11 +1,11 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
+import {TrackingSheet} from '../../components';
 import {formatMoney} from '../../domain/money';
 import {getOrderLabel} from '../../domain/orders';
 import {getNextStatus} from '../../domain/orderStatus';
 import {useAction} from '../../hooks/useAction';
 import {useConfirm} from '../../hooks/useConfirm';
-import {TrackingSheet} from './TrackingSheet';
 import {useQueueMoves} from './useQueueMoves';
 
 const VOID_ICONS = {

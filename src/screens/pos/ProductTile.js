@@ -2,7 +2,13 @@ import {observer} from 'mobx-react-lite';
 import {useCallback} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
-import {Column, ProductPicture, Text, Touchable} from '../../components';
+import {
+  Column,
+  ProductPicture,
+  STOCK_COLORS,
+  Text,
+  Touchable,
+} from '../../components';
 import {formatMoney, formatNumber} from '../../domain/money';
 import {getPriceRange, getStockLevel} from '../../domain/products';
 import {useBusinessStore} from '../../hooks/stores';
@@ -10,7 +16,6 @@ import {useComputed} from '../../hooks/useComputed';
 import {createThemedStyles, radii} from '../../theme';
 import {isLongAmount} from './AmountPanel';
 import {AnimatedCount} from './AnimatedCount';
-import {STOCK_COLORS} from './stockColors';
 
 export const TILE_MARGIN = 5;
 const PICTURE_HEIGHT = 108;

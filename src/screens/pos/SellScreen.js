@@ -1,28 +1,23 @@
 import {useCallback, useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet} from 'react-native';
+import {Keyboard, StyleSheet} from 'react-native';
 import {
   Column,
+  CustomLineSheet,
   Header,
   IconButton,
   Screen,
   SearchField,
   SyncBanner,
+  VariationSheet,
 } from '../../components';
-import {
-  describeLine,
-  findByCode,
-  getVariationPrice,
-  hasOptions,
-} from '../../domain/products';
+import {findByCode, planLine} from '../../domain/products';
 import {useBusinessStore, useServices} from '../../hooks/stores';
 import {showToast} from '../../hooks/useAction';
 import {GUTTER} from '../../theme';
 import {CartBar} from './CartBar';
-import {CustomLineSheet} from './CustomLineSheet';
 import {HeldCartsButton} from './HeldCartsButton';
 import {ProductGrid} from './ProductGrid';
-import {VariationSheet} from './VariationSheet';
 
 /** Not an observer, so that a change to the cart does not render the grid again. */
 export function SellScreen() {
@@ -44,18 +39,16 @@ export function SellScreen() {
 
   const addProduct = useCallback(
     (product, knownVariation) => {
-      const variation = hasOptions(product)
-        ? knownVariation
-        : product.variations[0];
-      if (!variation || product.currency !== cart.currency) {
+      const {variation, line} = planLine(
+        product,
+        knownVariation,
+        cart.currency,
+      );
+      if (line) {
+        addLine(line);
+      } else {
         setVariationRequest({product, initialVariation: variation});
-        return;
       }
-      addLine({
-        ...describeLine(product, variation),
-        unitPrice: getVariationPrice(product, variation),
-        qty: 1,
-      });
     },
     [addLine, cart],
   );
@@ -70,12 +63,14 @@ export function SellScreen() {
     addProduct(match.product, match.variation);
   }
 
-  // A Bluetooth scanner types its code into the field and presses Enter.
+  // A Bluetooth scanner types a code and presses Enter, so a match keeps the focus for the next code.
   function handleSearchSubmit() {
     const match = findByCode(products.sellable, query);
     if (match) {
       setQuery('');
       addProduct(match.product, match.variation);
+    } else {
+      Keyboard.dismiss();
     }
   }
 
@@ -104,6 +99,7 @@ export function SellScreen() {
           onChangeText={setQuery}
           placeholder={t('pos.sell.search')}
           onScan={handleScan}
+          submitBehavior="submit"
           onSubmitEditing={handleSearchSubmit}
         />
       </Column>

@@ -97,3 +97,13 @@ test('a sale that cannot be stored shows an error and stays on Payment', async (
   expect(screen.getByRole('heading', {name: 'Payment'})).toBeOnTheScreen();
   expect(phone.server.orders.size).toBe(0);
 });
+
+test('a code from a Bluetooth scanner adds its product without blurring the field', async () => {
+  const {user} = await openSellWith({barcode: '9551234567890'});
+  const searchField = screen.getByRole('searchbox');
+
+  await user.type(searchField, '9551234567890', {submitEditing: true});
+
+  expect(getTile('Tote Bag')).toHaveAccessibleName(/1 in cart$/);
+  expect(searchField).toHaveProp('submitBehavior', 'submit');
+});

@@ -1,10 +1,9 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {AddPhotoSheet} from '../../components';
+import {AddPhotoSheet, TrackingSheet} from '../../components';
 import {useBusinessStore} from '../../hooks/stores';
 import {useAction} from '../../hooks/useAction';
 import {useConfirm} from '../../hooks/useConfirm';
-import {TrackingSheet} from '../orders/TrackingSheet';
 
 const FIX_NAMES = {
   changeStatus: {tracking_number_required: 'addNumber'},

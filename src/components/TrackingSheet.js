@@ -3,35 +3,30 @@ import {useRef} from 'react';
 import {useController} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {
-  Button,
-  Column,
-  CourierPicker,
-  ErrorNotice,
-  FieldError,
-  Footnote,
-  Icon,
-  Row,
-  ScanButton,
-  Sheet,
-  SourceTile,
-  StatusBadge,
-  Text,
-  TextField,
-} from '../../components';
-import {
   isSelfDelivery,
   SELF_DELIVERY_COURIERS,
   suggestCourier,
-} from '../../domain/couriers';
-import {trackingNumberField} from '../../domain/fields';
-import {formatMoney} from '../../domain/money';
-import {getOrderLabel} from '../../domain/orders';
-import {useRootStore} from '../../hooks/stores';
-import {useAction} from '../../hooks/useAction';
-import {useIsNarrow} from '../../hooks/useIsNarrow';
-import {useValidatedForm} from '../../hooks/useValidatedForm';
-import {createThemedStyles, radii} from '../../theme';
-import {getCustomerLabel} from './orderTexts';
+} from '../domain/couriers';
+import {trackingNumberField} from '../domain/fields';
+import {formatMoney} from '../domain/money';
+import {getOrderLabel} from '../domain/orders';
+import {useRootStore} from '../hooks/stores';
+import {useAction} from '../hooks/useAction';
+import {useIsNarrow} from '../hooks/useIsNarrow';
+import {useValidatedForm} from '../hooks/useValidatedForm';
+import {getCustomerLabel} from '../i18n/orderTexts';
+import {createThemedStyles, radii} from '../theme';
+import {StatusBadge} from './Badge';
+import {Button} from './Button';
+import {CourierPicker} from './CourierPicker';
+import {Icon} from './Icon';
+import {ErrorNotice, Footnote} from './Notice';
+import {ScanButton} from './ScanButton';
+import {Sheet} from './Sheet';
+import {Column, Row} from './Stack';
+import {Text} from './Text';
+import {FieldError, TextField} from './TextField';
+import {SourceTile} from './Tiles';
 
 const shipmentSchema = Joi.object({
   courier: Joi.string().empty(null).required(),

@@ -1,6 +1,8 @@
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
-import {Row, Stepper, Text} from '../../components';
+import {Row} from './Stack';
+import {Stepper} from './Stepper';
+import {Text} from './Text';
 
 export function QuantityRow(stepperProps) {
   const {t} = useTranslation();

@@ -2,34 +2,32 @@ import Joi from 'joi';
 import {observer} from 'mobx-react-lite';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {
-  Button,
-  Column,
-  FormField,
-  OptionCard,
-  ProductPicture,
-  Sheet,
-  Text,
-} from '../../components';
-import {amountField} from '../../domain/fields';
+import {amountField} from '../domain/fields';
 import {
   formatAmountInput,
   formatMoney,
   formatNumber,
   getCurrencySymbol,
   parseAmount,
-} from '../../domain/money';
+} from '../domain/money';
 import {
   describeLine,
   getStockLevel,
   getVariationPrice,
   hasOptions,
-} from '../../domain/products';
-import {useBusinessStore} from '../../hooks/stores';
-import {useAction} from '../../hooks/useAction';
-import {useValidatedForm} from '../../hooks/useValidatedForm';
+} from '../domain/products';
+import {useBusinessStore} from '../hooks/stores';
+import {useAction} from '../hooks/useAction';
+import {useValidatedForm} from '../hooks/useValidatedForm';
+import {Button} from './Button';
+import {OptionCard} from './Choices';
+import {ProductPicture} from './Pictures';
 import {QuantityRow} from './QuantityRow';
+import {Sheet} from './Sheet';
+import {Column} from './Stack';
 import {STOCK_COLORS} from './stockColors';
+import {Text} from './Text';
+import {FormField} from './TextField';
 
 const priceSchema = Joi.object({unitPrice: amountField});
 

@@ -1,12 +1,14 @@
 import Joi from 'joi';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Button, FormField, Sheet} from '../../components';
-import {amountField, nameField} from '../../domain/fields';
-import {getCurrencySymbol} from '../../domain/money';
-import {useAction} from '../../hooks/useAction';
-import {useValidatedForm} from '../../hooks/useValidatedForm';
+import {amountField, nameField} from '../domain/fields';
+import {getCurrencySymbol} from '../domain/money';
+import {useAction} from '../hooks/useAction';
+import {useValidatedForm} from '../hooks/useValidatedForm';
+import {Button} from './Button';
 import {QuantityRow} from './QuantityRow';
+import {Sheet} from './Sheet';
+import {FormField} from './TextField';
 
 const lineSchema = Joi.object({
   nameSnapshot: nameField,
