@@ -11,7 +11,7 @@ function createServer() {
 }
 
 test('a screen reader steps through the values of the chart', async () => {
-  const {phone} = await renderSignedInApp(createServer());
+  await renderSignedInApp(createServer());
   const chart = await screen.findByRole('slider', {name: 'Revenue by hour'});
   expect(chart).toHaveAccessibilityValue({text: '1–2 am · 1 order, RM52.00'});
 
@@ -20,6 +20,15 @@ test('a screen reader steps through the values of the chart', async () => {
   });
 
   expect(chart).toHaveAccessibilityValue({text: '2–3 am · 1 order, RM18.00'});
+});
+
+test('selecting another bar gives the selection haptic', async () => {
+  const {phone} = await renderSignedInApp(createServer());
+
+  fireEvent(await screen.findByRole('slider'), 'accessibilityAction', {
+    nativeEvent: {actionName: 'increment'},
+  });
+
   expect(phone.services.calls.haptics).toEqual(['selection']);
 });
 

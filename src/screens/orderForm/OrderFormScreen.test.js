@@ -69,3 +69,17 @@ test('choosing a customer without an address clears the previous customer’s', 
 
   expect(screen.getByLabelText('Address')).toHaveDisplayValue('');
 });
+
+test('a discount above the subtotal gives the error haptic', async () => {
+  const server = new FakeServer();
+  server.addProduct({name: 'Tote Bag'});
+  const {phone, user} = await openNewOrder(server);
+  await user.press(getButton('Add item'));
+  await user.press(screen.getByText('Tote Bag'));
+  await user.paste(screen.getByLabelText('Discount'), '26');
+
+  await user.press(getButton('Save order'));
+
+  await screen.findByText('The discount can’t be more than the subtotal.');
+  expect(phone.services.calls.haptics).toContain('notificationError');
+});

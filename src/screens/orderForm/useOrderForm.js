@@ -94,6 +94,7 @@ export function useOrderForm({orderId, customer}) {
     ) {
       const message = t('errors.discount_too_large');
       form.setError('discount', {message}, {shouldFocus: true});
+      haptics.trigger('notificationError');
       reportInvalidFields();
       return;
     }

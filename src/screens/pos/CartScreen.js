@@ -1,12 +1,10 @@
 import {observer} from 'mobx-react-lite';
-import {Fragment} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 import {useKeyboardState} from 'react-native-keyboard-controller';
 import {
   Button,
   Card,
-  Divider,
   EmptyState,
   ErrorNotice,
   Header,
@@ -14,6 +12,7 @@ import {
   ListRow,
   OrderTotals,
   Row,
+  RowGroup,
   Screen,
 } from '../../components';
 import {calculateCartTotals, findCartError} from '../../domain/cart';
@@ -115,20 +114,18 @@ export const CartScreen = observer(function CartScreen({navigation}) {
           </Row>
         </>
       }>
-      <Card padding={0}>
-        {items.map((item, index) => (
-          <Fragment key={item.id}>
-            {index > 0 && <Divider inset={isNarrow ? 12 : TEXT_INSET} />}
-            <CartLine
-              item={item}
-              hasPicture={!isNarrow}
-              shortageStock={
-                cart.shortages.find(shortage => shortage.item === item)?.stock
-              }
-            />
-          </Fragment>
+      <RowGroup dividerInset={isNarrow ? 12 : TEXT_INSET}>
+        {items.map(item => (
+          <CartLine
+            key={item.id}
+            item={item}
+            hasPicture={!isNarrow}
+            shortageStock={
+              cart.shortages.find(shortage => shortage.item === item)?.stock
+            }
+          />
         ))}
-      </Card>
+      </RowGroup>
       <Card padding={0}>
         <ListRow
           left={
