@@ -5,6 +5,7 @@ import {useIsNarrow} from '../hooks/useIsNarrow';
 import {
   createThemedStyles,
   GUTTER,
+  MAX_FONT_SCALE,
   MIN_TOUCH_SIZE,
   radii,
   typography,
@@ -46,11 +47,12 @@ export function GradientCard({currencyLines = [], onSelectCurrency, children}) {
 
 /** The card's main amount, in a font size that fits one line. */
 export function HeadlineAmount({text, variant = 'display'}) {
-  const {width} = useWindowDimensions();
+  const {width, fontScale} = useWindowDimensions();
+  const textScale = Math.min(fontScale, MAX_FONT_SCALE);
   const availableWidth = width - 2 * (GUTTER + PADDING);
   const fontSize = Math.min(
     typography[variant].fontSize,
-    availableWidth / (text.length * CHARACTER_WIDTH_RATIO),
+    availableWidth / (text.length * CHARACTER_WIDTH_RATIO * textScale),
   );
   return (
     <Text

@@ -57,5 +57,5 @@ const styles = StyleSheet.create({
   bar: {marginVertical: 3},
   segment: {minWidth: 4, height: 10, borderRadius: 5},
   swatch: {width: 10, height: 10, borderRadius: 3},
-  texts: {flexWrap: 'wrap'},
+  texts: {flexWrap: 'wrap', columnGap: 8},
 });

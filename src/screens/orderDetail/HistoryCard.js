@@ -1,8 +1,11 @@
 import {useTranslation} from 'react-i18next';
-import {StyleSheet} from 'react-native';
+import {StyleSheet, useWindowDimensions} from 'react-native';
 import {Card, CardTitle, Row, StatusBadge, Text} from '../../components';
 import {useToday} from '../../hooks/stores';
 import {formatDateTime} from '../../i18n/dates';
+import {MAX_FONT_SCALE} from '../../theme';
+
+const STATUS_WIDTH = 82;
 
 function describeActor({actorKind, byName}, source, t) {
   if (actorKind === 'channel') {
@@ -17,12 +20,13 @@ function describeActor({actorKind, byName}, source, t) {
 export function HistoryCard({order}) {
   const {t} = useTranslation();
   const today = useToday();
+  const textScale = Math.min(useWindowDimensions().fontScale, MAX_FONT_SCALE);
   return (
     <Card gap={10}>
       <CardTitle title={t('orderDetail.history.title')} />
       {[...order.statusEvents].reverse().map(event => (
         <Row key={event.id}>
-          <Row style={styles.status}>
+          <Row style={{minWidth: STATUS_WIDTH * textScale}}>
             <StatusBadge status={event.to} />
           </Row>
           <Row isFlexible gap={0} style={styles.texts}>
@@ -40,7 +44,6 @@ export function HistoryCard({order}) {
 }
 
 const styles = StyleSheet.create({
-  status: {minWidth: 82},
   texts: {flexWrap: 'wrap', columnGap: 8},
   actor: {flexGrow: 1, flexShrink: 1},
 });

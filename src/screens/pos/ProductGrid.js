@@ -6,6 +6,7 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet, useWindowDimensions, View} from 'react-native';
 import {
   Button,
+  Card,
   EmptyState,
   ErrorState,
   Skeleton,
@@ -132,7 +133,13 @@ function GridSkeleton({columnCount}) {
     <Skeleton style={styles.skeleton}>
       {Array.from({length: columnCount * SKELETON_ROW_COUNT}, (_, index) => (
         <View key={index} style={cellStyle}>
-          <SkeletonBlock height={162} radius={radii.card} />
+          <Card padding={4}>
+            <SkeletonBlock height={104} radius={radii.field} />
+            <View style={styles.skeletonTexts}>
+              <SkeletonBlock width="75%" height={12} />
+              <SkeletonBlock width="50%" height={12} />
+            </View>
+          </Card>
         </View>
       ))}
     </Skeleton>
@@ -145,4 +152,5 @@ const styles = StyleSheet.create({
     paddingBottom: radii.sheet + TILE_MARGIN,
   },
   skeleton: {flexDirection: 'row', flexWrap: 'wrap'},
+  skeletonTexts: {gap: 8, padding: 8},
 });

@@ -18,7 +18,6 @@ import {isLongAmount} from './AmountPanel';
 import {AnimatedCount} from './AnimatedCount';
 
 export const TILE_MARGIN = 5;
-const PICTURE_HEIGHT = 108;
 
 const allowBreakAfterCurrency = price => price.replace(/\d/, '\u200b$&');
 
@@ -132,7 +131,12 @@ const useStyles = createThemedStyles(({colors, tones, shadows}) => ({
     borderColor: tones.amber.text,
     boxShadow: `inset 0 0 0 1px ${tones.amber.text}`,
   },
-  picture: {width: '100%', height: PICTURE_HEIGHT, borderRadius: radii.field},
+  picture: {
+    width: '100%',
+    height: 'auto',
+    aspectRatio: 1,
+    borderRadius: radii.field,
+  },
   texts: {paddingLeft: 4, paddingRight: 2, paddingTop: 7, paddingBottom: 6},
   badges: {
     position: 'absolute',
