@@ -3,7 +3,7 @@
 from datetime import UTC, datetime
 from typing import Annotated, Any
 
-from pydantic import AwareDatetime, BeforeValidator, Field, Strict, field_validator
+from pydantic import AwareDatetime, BeforeValidator, Field, Strict, ValidationError, field_validator
 
 from jualan.errors import InvalidFieldError
 from jualan.money import CURRENCY_BY_COUNTRY, Amount, Country
@@ -41,8 +41,18 @@ class WebsiteOrderItem(Schema):
     qty: Quantity
 
 
-class WebsiteOrder(OrderContact):
+class WebsiteOrderReference(Schema):
     external_ref: Annotated[Code, BeforeValidator(convert_to_text)]
+
+    @field_validator("external_ref")
+    @classmethod
+    def refuse_reserved_prefix(cls, external_ref: str) -> str:
+        if external_ref.startswith(RESERVED_REF_PREFIXES):
+            raise ValueError(f"must not start with {' or '.join(RESERVED_REF_PREFIXES)}")
+        return external_ref
+
+
+class WebsiteOrder(WebsiteOrderReference, OrderContact):
     country: Country
     items: list[WebsiteOrderItem] = Field(min_length=1, max_length=MAX_LINE_COUNT)
     discount: MinorUnits = 0
@@ -54,13 +64,6 @@ class WebsiteOrder(OrderContact):
     shipment: ShipmentWrite | None = None
     created_at: Time | None = None
     updated_at: Time | None = Field(None, description="Required to change an existing order.")
-
-    @field_validator("external_ref")
-    @classmethod
-    def refuse_reserved_prefix(cls, external_ref: str) -> str:
-        if external_ref.startswith(RESERVED_REF_PREFIXES):
-            raise ValueError(f"must not start with {' or '.join(RESERVED_REF_PREFIXES)}")
-        return external_ref
 
 
 def build_request_schema() -> Any:
@@ -97,8 +100,16 @@ def get_total(order: WebsiteOrder, lines: list[ChannelLine]) -> int:
         ) from error
 
 
+def find_external_ref(payload: Any) -> str | None:
+    try:
+        return WebsiteOrderReference.model_validate(payload).external_ref
+    except ValidationError:
+        return None
+
+
 def parse_order(body: bytes, received_at: datetime) -> ParsedOrder:
-    order = validate_payload(WebsiteOrder, decode_json(body))
+    payload = decode_json(body)
+    order = validate_payload(WebsiteOrder, payload, find_external_ref(payload))
     lines = [
         ChannelLine(
             name_snapshot=item.name,

@@ -122,3 +122,17 @@ def test_replaced_key_stops_working(owner, website):
 
     assert website.post(build_custom_order()).status_code == 401
     assert replacement.post(build_custom_order()).is_success
+
+
+def test_invalid_order_is_listed_with_its_reference(owner, website):
+    website.post(build_custom_order(externalRef="A-12", country="Malaysia"))
+
+    assert [failure["externalRef"] for failure in get_channel(owner)["failures"]] == ["A-12"]
+
+
+def test_corrected_order_clears_its_failure(owner, website):
+    assert website.post(build_custom_order(country="Malaysia")).status_code == 422
+
+    website.post(build_custom_order())
+
+    assert get_channel(owner)["failures"] == []
