@@ -14,7 +14,7 @@ import {getItemName} from '../../domain/orders';
 import {useBusinessStore} from '../../hooks/stores';
 import {isLongAmount} from './AmountPanel';
 
-const PICTURE_SIZE = 56;
+const PICTURE_SIZE = 48;
 export const TEXT_INSET = PICTURE_SIZE + 24;
 
 /** `shortageStock` is the variation's stock if the cart holds more than that, otherwise undefined. */
@@ -75,6 +75,6 @@ export const CartLine = observer(function CartLine({
 const styles = StyleSheet.create({
   line: {paddingHorizontal: 12, paddingVertical: 14},
   details: {flexWrap: 'wrap'},
-  texts: {flexGrow: 1, flexShrink: 1, flexBasis: 110},
+  texts: {flexGrow: 1, flexShrink: 1, flexBasis: 96},
   wideTexts: {flexBasis: 170},
 });
