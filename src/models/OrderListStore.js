@@ -60,11 +60,13 @@ export class OrderListStore {
       counts: createPausableComputed(isHidden, () => this.countOrders(), {
         equals: compareStructural,
       }),
-      // Changes whenever the counts must be fetched again; false while they cannot be.
+      // Changes whenever the counts must be fetched again; false while they cannot be, or
+      // while events would outdate the response.
       countRequestKey: createPausableComputed(
         isHidden,
         () =>
-          this.canRequest && [
+          this.canRequest &&
+          !this.sync.isDebouncingEvents && [
             this.countSnapshot,
             this.sync.revision,
             this.sync.orderCache.rowsById.size,

@@ -170,6 +170,22 @@ describe('with more orders than the cache holds', () => {
     expect(server.listRequests('GET /orders/counts')).toEqual([]);
   });
 
+  test('a burst of events causes one request for counts', async () => {
+    const {server, phone} = await startLargeBusiness();
+    jest.useFakeTimers();
+    server.requests = [];
+
+    for (let index = 0; index < 70; index += 1) {
+      server.saveOrder(buildOrder());
+      phone.store.sync.handleSocketMessage({type: 'order.created'});
+      await jest.advanceTimersByTimeAsync(100);
+    }
+    await jest.advanceTimersByTimeAsync(5000);
+
+    jest.useRealTimers();
+    expect(server.listRequests('GET /orders/counts')).toHaveLength(1);
+  });
+
   test('a hidden list shows a new sale only once it is visible again', async () => {
     const {phone, list} = await startLargeBusiness();
     const seenCounts = [];

@@ -1,4 +1,4 @@
-import {computed, makeObservable, reaction} from 'mobx';
+import {action, computed, makeObservable, observableRef, reaction} from 'mobx';
 import {ChangeFeed} from '../services/sync/ChangeFeed';
 import {ConfirmedStockChanges} from '../services/sync/ConfirmedStockChanges';
 import {EventSocket} from '../services/sync/EventSocket';
@@ -20,6 +20,8 @@ export class SyncStore {
   holdTimers = new Set();
   /** Functions called with each page of changes that arrives after the first load. */
   pageListeners = new Set();
+  /** True while events keep arriving, so that the caches are about to change again. */
+  isDebouncingEvents = false;
 
   constructor(businessStore) {
     const {root, client, cacheStorage, localStorage} = businessStore;
@@ -67,12 +69,15 @@ export class SyncStore {
       onMessage: message => this.handleSocketMessage(message),
     });
     makeObservable(this, {
+      isDebouncingEvents: observableRef,
       isOnline: computed,
       isLoaded: computed,
       revision: computed,
       pendingEntries: computed,
       failedEntries: computed,
       conflictEntries: computed,
+      schedulePull: action,
+      endDebounce: action,
     });
   }
 
@@ -163,15 +168,21 @@ export class SyncStore {
   }
 
   schedulePull() {
-    const {task} = this.feed;
-    task.schedule(MAX_EVENT_DELAY_MS);
+    this.feed.task.schedule(MAX_EVENT_DELAY_MS);
+    this.isDebouncingEvents = true;
     clearTimeout(this.debounceTimer);
-    this.debounceTimer = setTimeout(() => {
-      // On a slow network, each entry of a long outbox would otherwise cause its own request.
-      if (!this.sender.isSendingOrders) {
-        task.requestRun();
-      }
-    }, EVENT_DEBOUNCE_MS);
+    this.debounceTimer = setTimeout(
+      () => this.endDebounce(),
+      EVENT_DEBOUNCE_MS,
+    );
+  }
+
+  endDebounce() {
+    this.isDebouncingEvents = false;
+    // On a slow network, each entry of a long outbox would otherwise cause its own request.
+    if (!this.sender.isSendingOrders) {
+      this.feed.task.requestRun();
+    }
   }
 
   /** Stores `changes` in the outbox and starts sending them without waiting for the network. */
