@@ -40,6 +40,6 @@ export class RootStore {
 
   async stop() {
     this.connectivity.stop();
-    await this.session.businessStore?.stop();
+    await this.session.stop();
   }
 }

@@ -19,6 +19,7 @@ export class SessionStore {
   /** The email of a session that the server ended, for the sign-in screen. */
   endedSessionEmail = null;
   isSessionEndExpected = false;
+  isStopped = false;
 
   constructor(root) {
     this.root = root;
@@ -38,6 +39,12 @@ export class SessionStore {
 
   setState(state) {
     Object.assign(this, state);
+  }
+
+  /** Also keeps a business that is still loading from starting. */
+  async stop() {
+    this.isStopped = true;
+    await this.businessStore?.stop();
   }
 
   async restore() {
@@ -236,7 +243,9 @@ export class SessionStore {
       profile,
     );
     await Promise.all([businessStore?.load(), orphanedOutboxes.load()]);
-    if (client === this.client && previousStore === this.businessStore) {
+    const isCurrent =
+      client === this.client && previousStore === this.businessStore;
+    if (isCurrent && !this.isStopped) {
       this.setState({
         profile,
         businessStore,

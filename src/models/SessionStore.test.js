@@ -1,6 +1,7 @@
 import {buildRefusal} from '../../dev/FakeServer';
 import {startSignedInPhone} from '../../dev/testing/createTestPhone';
 import {buildProfile, buildSaleRequest} from '../../dev/testing/factories';
+import {RootStore} from './RootStore';
 
 let phone;
 let server;
@@ -93,4 +94,14 @@ test('a sign-in whose profile write fails settles only once the session has star
   await expect(phone.signIn()).rejects.toMatchObject({code: 'storage_failed'});
 
   expect(phone.store?.client).toBe(phone.root.session.client);
+});
+
+test('a store that is stopped while it loads opens no socket', async () => {
+  await phone.stop();
+  const socketCount = phone.sockets.length;
+  const root = new RootStore(phone.services);
+
+  await Promise.all([root.start(), root.stop()]);
+
+  expect(phone.sockets).toHaveLength(socketCount);
 });
