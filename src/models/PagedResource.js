@@ -31,14 +31,9 @@ export class PagedResource extends RemoteResource {
     if (this.isLoading || !this.data?.nextCursor) {
       return;
     }
-    const requestNumber = ++this.lastRequestNumber;
-    this.setState({isLoading: true});
-    const outcome = await this.appendNextPage(this.data).then(
-      data => ({data, error: null, pageCount: this.pageCount + 1}),
-      error => ({error}),
-    );
-    if (requestNumber === this.lastRequestNumber) {
-      this.setState({...outcome, isLoading: false});
-    }
+    await this.runRequest(async () => ({
+      data: await this.appendNextPage(this.data),
+      pageCount: this.pageCount + 1,
+    }));
   }
 }

@@ -28,15 +28,17 @@ export class RemoteResource {
   }
 
   /** Never rejects; see `error`. */
-  async load() {
+  load() {
+    return this.runRequest(async () => ({data: await this.fetchData()}));
+  }
+
+  /** Applies the state that `request` resolves with, unless a later request has begun. */
+  async runRequest(request) {
     const requestNumber = ++this.lastRequestNumber;
     this.setState({isLoading: true});
-    const outcome = await this.fetchData().then(
-      data => ({data, error: null}),
-      error => ({error}),
-    );
+    const outcome = await request().catch(error => ({error}));
     if (requestNumber === this.lastRequestNumber) {
-      this.setState({...outcome, isLoading: false});
+      this.setState({error: null, ...outcome, isLoading: false});
     }
   }
 }
