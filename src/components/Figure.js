@@ -1,12 +1,12 @@
 import {Column} from './Stack';
 import {Text} from './Text';
 
-/** A labelled number. Amounts in several currencies take a line of `value` each. */
-export function Figure({label, value, color, ...columnProps}) {
+/** A labelled number. `details` are smaller lines below it, such as amounts in other currencies. */
+export function Figure({label, value, details = [], color, ...columnProps}) {
   return (
     <Column
       accessible
-      aria-label={`${label}, ${value}`}
+      aria-label={[label, value, ...details].join(', ')}
       gap={2}
       {...columnProps}>
       <Text variant="caption" color="textMuted">
@@ -15,6 +15,11 @@ export function Figure({label, value, color, ...columnProps}) {
       <Text variant="title2" color={color}>
         {value}
       </Text>
+      {details.map(detail => (
+        <Text key={detail} variant="small" color="textMuted">
+          {detail}
+        </Text>
+      ))}
     </Column>
   );
 }

@@ -38,7 +38,7 @@ export function SalesByChannelCard({analytics: {sources, totals, currency}}) {
       {rows.map(({source, ratio, amountText, backgroundColor}) => (
         <Row key={source} accessible gap={10}>
           <View style={[styles.swatch, {backgroundColor}]} />
-          <Row isFlexible gap={2} justify="space-between" style={styles.texts}>
+          <Row isFlexible gap={4} justify="space-between" style={styles.texts}>
             <Text>{t(`common.sources.${source}`)}</Text>
             <Text variant="small" color="textMuted" isTabular>
               {formatPercent(ratio)}
@@ -57,5 +57,5 @@ const styles = StyleSheet.create({
   bar: {marginVertical: 3},
   segment: {minWidth: 4, height: 10, borderRadius: 5},
   swatch: {width: 10, height: 10, borderRadius: 3},
-  texts: {flexWrap: 'wrap', columnGap: 8},
+  texts: {flexWrap: 'wrap'},
 });

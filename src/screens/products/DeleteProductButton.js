@@ -10,24 +10,12 @@ import {createThemedStyles} from '../../theme';
 
 export function DeleteProductButton({product, onDeleted}) {
   const {t} = useTranslation();
-  const styles = useStyles();
   const navigation = useNavigation();
   const {products} = useBusinessStore();
   const confirm = useConfirm();
   const deletion = useAction(async () => {
     const isConfirmed = await confirm({
-      artwork: (
-        <View>
-          <ProductPicture
-            productId={product.id}
-            name={product.name}
-            size={76}
-          />
-          <View style={styles.mark}>
-            <Icon name="trash-can-outline" size={18} color="onDanger" />
-          </View>
-        </View>
-      ),
+      artwork: <DeletionArtwork product={product} />,
       title: t('products.delete.title', {name: product.name}),
       message: hasOptions(product)
         ? t('products.delete.variationsMessage', {
@@ -53,6 +41,18 @@ export function DeleteProductButton({product, onDeleted}) {
       isDisabled={deletion.isRunning}
       onPress={deletion.run}
     />
+  );
+}
+
+function DeletionArtwork({product}) {
+  const styles = useStyles();
+  return (
+    <View>
+      <ProductPicture productId={product.id} name={product.name} size={76} />
+      <View style={styles.mark}>
+        <Icon name="trash-can-outline" size={18} color="onDanger" />
+      </View>
+    </View>
   );
 }
 

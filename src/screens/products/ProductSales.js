@@ -67,9 +67,10 @@ function SalesFigures({report}) {
       />
       <Figure
         label={t('products.sales.revenue')}
-        value={[report, ...report.otherCurrencies]
-          .map(({revenue, currency}) => formatMoney(revenue, currency))
-          .join('\n')}
+        value={formatMoney(report.revenue, report.currency)}
+        details={report.otherCurrencies.map(({revenue, currency}) =>
+          formatMoney(revenue, currency),
+        )}
       />
     </Row>
   );
