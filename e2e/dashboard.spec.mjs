@@ -171,7 +171,7 @@ test('after a restart without a network, the last figures are dated', async ({
 
   await expect(getRevenue(phone)).toHaveText('RM52.00');
   await expect(
-    phone.getText(/^Last updated: Today, \d+:\d\d [ap]m$/),
+    phone.getText(/^Last updated: Today, \d+:\d\d\s[ap]m$/),
   ).toBeVisible();
   await expect(phone.getText('Live')).toBeHidden();
 });
