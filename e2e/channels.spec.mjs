@@ -8,12 +8,12 @@ import {
   createShippedOrder,
   getLastCopiedText,
   getRow,
-  openMenuItem,
   postShopifyTest,
   postWebsiteOrder,
   postWooCommerceOrder,
 } from './support/channelSteps.mjs';
 import {expect, test as baseTest} from './support/fixtures.mjs';
+import {openMenuItem} from './support/settingsSteps.mjs';
 
 const test = baseTest.extend({
   /** Signs the owner in and opens a Menu item. */

@@ -5,7 +5,6 @@ import {
   createQrPicture,
   openCart,
   openPayment,
-  selectOption,
   sellForExactCash,
 } from './support/posSteps.mjs';
 import {PICTURE_PATH} from './support/productSteps.mjs';
@@ -18,7 +17,7 @@ async function openSell(openPhone, account) {
 
 async function openQrPayment(phone) {
   await openPayment(phone, 'RM25.00');
-  await selectOption(phone, 'QR');
+  await phone.selectOption('QR');
 }
 
 function getQrPicture(phone) {
@@ -82,7 +81,7 @@ test('a sale keeps its customer', async ({owner, openPhone}) => {
   await phone.getField('Phone').fill('012-345 6789');
   await phone.tap('Save');
   await phone.tap('Pay RM25.00');
-  await selectOption(phone, 'Exact');
+  await phone.selectOption('Exact');
   await phone.tap('Pay RM25.00');
 
   await expect

@@ -5,11 +5,7 @@ import {
   getRevenue,
 } from './support/dashboardSteps.mjs';
 import {expect, test} from './support/fixtures.mjs';
-import {
-  addToCart,
-  selectOption,
-  sellForExactCash,
-} from './support/posSteps.mjs';
+import {addToCart, sellForExactCash} from './support/posSteps.mjs';
 
 test('acceptance check 1: a new business has zero revenue and no sales yet', async ({
   openPhone,
@@ -75,7 +71,7 @@ test('a past year is compared with the year before', async ({
   });
   const phone = await openPhone(owner);
 
-  await selectOption(phone, 'Year');
+  await phone.selectOption('Year');
   await phone.tap('Previous year');
 
   await expect(getRevenue(phone)).toHaveText('RM30.00');

@@ -1,7 +1,6 @@
 import {readFile} from 'node:fs/promises';
 import {getLocalDate, getRevenue, pickDate} from './support/dashboardSteps.mjs';
 import {expect, test} from './support/fixtures.mjs';
-import {selectOption} from './support/posSteps.mjs';
 
 async function openExport(phone) {
   await phone.openTab('Menu');
@@ -34,11 +33,11 @@ test('the totals of an export equal the Dashboard’s for the same period', asyn
   await owner.moveOrder(await owner.createSale(), 'returned');
   await owner.createSale({createdAt: `${getLocalDate(-40)}T12:00:00+08:00`});
   const phone = await openPhone(owner);
-  await selectOption(phone, 'Month');
+  await phone.selectOption('Month');
   await expect(getRevenue(phone)).toHaveText('RM131.50');
   await expect(phone.getText('SGD 64.00')).toBeVisible();
   await openExport(phone);
-  await selectOption(phone, 'This month');
+  await phone.selectOption('This month');
 
   const csv = await downloadCsv(phone, 'Export orders');
 

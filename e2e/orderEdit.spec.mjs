@@ -2,7 +2,6 @@ import {randomUUID} from 'node:crypto';
 import {expect, test} from './support/fixtures.mjs';
 import {
   buildProductLine,
-  chooseOption,
   NURUL,
   openEditOrder,
 } from './support/orderFormSteps.mjs';
@@ -92,7 +91,7 @@ test('a website order with an incomplete phone takes a note and a payment', asyn
   await openEditOrder(phone, order);
 
   await phone.getField('Notes (optional)').fill('Ask for the phone');
-  await chooseOption(phone, 'Paid');
+  await phone.selectOption('Paid');
   await phone.tap('Save changes');
 
   await expect

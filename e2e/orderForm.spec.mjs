@@ -1,7 +1,6 @@
 import {expect, test} from './support/fixtures.mjs';
 import {
   buildProductLine,
-  chooseOption,
   NURUL,
   openNewOrder,
   pickProduct,
@@ -16,7 +15,7 @@ test('acceptance check 6: an order for Singapore is in SGD and apart from MYR on
   const phone = await openPhone(owner);
   await openNewOrder(phone);
 
-  await chooseOption(phone, 'Singapore');
+  await phone.selectOption('Singapore');
   await phone.getField('Name').fill('Jasmine Koh');
   await phone.getField('Phone').fill('9123 4567');
   await pickProduct(phone, 'Tote Bag');
@@ -67,8 +66,8 @@ test('an order saved offline survives a restart and syncs with every field', asy
   await phone.tap('Scan a barcode');
   await phone.scanCode('EP123456789MY');
   await phone.getField('Discount').fill('5');
-  await chooseOption(phone, 'Paid');
-  await chooseOption(phone, 'QR');
+  await phone.selectOption('Paid');
+  await phone.selectOption('QR');
   await phone.getField('Notes (optional)').fill('Leave with the guard');
   await phone.tap('Save order');
   await expect(phone.getText('Order saved')).toBeVisible();
@@ -127,7 +126,7 @@ test('another country asks for each price and offers the last one used', async (
   await pickProduct(phone, 'Batik Scarf');
   await phone.getField('Shipping fee').fill('8');
 
-  await chooseOption(phone, 'Singapore');
+  await phone.selectOption('Singapore');
   await phone.tap('Save order');
 
   await expect(phone.getField('Price of Tote Bag')).toHaveValue('12.00');
@@ -148,9 +147,9 @@ test('returning to the first country restores its typed amounts', async ({
   await phone.getField('Price of Tote Bag').fill('20');
   await phone.getField('Shipping fee').fill('8');
 
-  await chooseOption(phone, 'Brunei');
+  await phone.selectOption('Brunei');
   await phone.getField('Price of Tote Bag').fill('7');
-  await chooseOption(phone, 'Malaysia');
+  await phone.selectOption('Malaysia');
   await phone.tap('Save order');
 
   await expect

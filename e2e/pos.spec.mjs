@@ -4,7 +4,6 @@ import {
   getButtonStartingWith,
   openCart,
   openPayment,
-  selectOption,
   sellForExactCash,
   typeOnKeypad,
 } from './support/posSteps.mjs';
@@ -42,7 +41,7 @@ test('acceptance check 2: both variations of a new product can be sold', async (
     ['Blue', 'RM27.00'],
   ]) {
     await addToCart(phone, 'Tote Bag');
-    await selectOption(phone, `${label} ${price}`);
+    await phone.selectOption(`${label} ${price}`);
     await phone.tap(`Add · ${price}`);
   }
 
@@ -175,10 +174,10 @@ test('a percentage discount reaches the order', async ({owner, openPhone}) => {
   const phone = await openSellWithCart(owner, openPhone);
   await openCart(phone);
 
-  await selectOption(phone, '%');
+  await phone.selectOption('%');
   await phone.getField('Percent off').fill('10');
   await phone.tap('Pay RM22.50');
-  await selectOption(phone, 'Card');
+  await phone.selectOption('Card');
   await phone.tap('I’ve received RM22.50');
 
   await expect

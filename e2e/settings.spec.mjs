@@ -1,5 +1,4 @@
 import {expect, test} from './support/fixtures.mjs';
-import {selectOption} from './support/posSteps.mjs';
 import {openMenuItem} from './support/settingsSteps.mjs';
 
 test('Bahasa Melayu applies to the app and to the account’s mail', async ({
@@ -9,7 +8,7 @@ test('Bahasa Melayu applies to the app and to the account’s mail', async ({
   const phone = await openPhone(owner);
   await openMenuItem(phone, 'Language');
 
-  await selectOption(phone, 'Bahasa Melayu');
+  await phone.selectOption('Bahasa Melayu');
 
   await expect(phone.getButton('Log keluar')).toBeVisible();
   await expect
@@ -21,7 +20,7 @@ test('the dark appearance survives a restart', async ({owner, openPhone}) => {
   const phone = await openPhone(owner);
   const heading = phone.page.getByRole('heading', {name: 'Menu'});
   await openMenuItem(phone, 'Appearance');
-  await selectOption(phone, 'Dark');
+  await phone.selectOption('Dark');
   await expect(heading).toHaveCSS('color', 'rgb(245, 247, 252)');
 
   await phone.restart();

@@ -1,4 +1,7 @@
-import {failRequests} from '../support/captureSteps.mjs';
+import {
+  buildRequestStateSteps,
+  holdRequests,
+} from '../support/captureSteps.mjs';
 import {
   connectShop,
   connectWooCommerce,
@@ -6,14 +9,10 @@ import {
   getRow,
   postWooCommerceOrder,
 } from '../support/channelSteps.mjs';
-
-async function openMenuItem(phone, t, routeName) {
-  await phone.openTab(t('common.tabs.Menu'));
-  await phone.tap(t(`settings.menu.${routeName}`));
-}
+import {openMenuItem} from '../support/settingsSteps.mjs';
 
 async function openChannels(phone, t) {
-  await openMenuItem(phone, t, 'Channels');
+  await openMenuItem(phone, t('settings.menu.Channels'));
   await phone.getText(t('channels.instoreSubtitle')).waitFor();
 }
 
@@ -54,19 +53,19 @@ async function openCouriers(phone, t) {
   await overrideResponse(phone, '/couriers/accounts', ({items}) => ({
     items: items.map(item => ({...item, ...overrides[item.provider]})),
   }));
-  await openMenuItem(phone, t, 'Couriers');
+  await openMenuItem(phone, t('settings.menu.Couriers'));
   await getRow(phone, 'DHL').waitFor();
 }
 
 const showsByName = {
   empty: (phone, {t}) => openChannels(phone, t),
   async loading(phone, {t}) {
-    await phone.page.route('**/channels/shopee', () => {});
-    await openMenuItem(phone, t, 'Channels');
+    await holdRequests(phone, '**/channels/shopee');
+    await openMenuItem(phone, t('settings.menu.Channels'));
   },
   async offline(phone, {t}) {
     await phone.setOffline(true);
-    await openMenuItem(phone, t, 'Channels');
+    await openMenuItem(phone, t('settings.menu.Channels'));
     await phone.getButton(t('common.retry')).waitFor();
   },
   async 'not-configured'(phone, {t}) {
@@ -173,15 +172,6 @@ const showsByName = {
     await getRow(phone, 'J&T Express').click();
     await phone.tap(t('channels.couriers.remove'));
   },
-  async 'couriers-loading'(phone, {t}) {
-    await phone.page.route('**/couriers/accounts', () => {});
-    await openMenuItem(phone, t, 'Couriers');
-  },
-  async 'couriers-error'(phone, {t}) {
-    await failRequests(phone, '**/couriers/accounts');
-    await openMenuItem(phone, t, 'Couriers');
-    await phone.getButton(t('common.retry')).waitFor();
-  },
   async 'shopee-import'(phone, {t, account}) {
     await connectShop(account);
     await openChannels(phone, t);
@@ -215,6 +205,55 @@ const showsByName = {
     await getRow(phone, t('channels.listings.count', {count: 3})).click();
     await phone.getText(t('channels.listings.emptyTitle')).waitFor();
   },
+  ...buildRequestStateSteps(
+    'couriers',
+    '**/couriers/accounts',
+    async (phone, {t}, intercept) => {
+      await intercept();
+      await openMenuItem(phone, t('settings.menu.Couriers'));
+    },
+  ),
+  ...buildRequestStateSteps(
+    'listings',
+    '**/unmatched-listings*',
+    async (phone, {t, account}, intercept) => {
+      await addShopOrders(account);
+      await openChannels(phone, t);
+      await intercept();
+      await getRow(phone, t('channels.listings.count', {count: 3})).click();
+    },
+  ),
+  ...buildRequestStateSteps(
+    'failed-orders',
+    '**/channels/shopee',
+    async (phone, {t, account}, intercept) => {
+      await addShopOrders(account);
+      await openChannels(phone, t);
+      await intercept();
+      await getRow(phone, t('channels.failures.count', {count: 1})).click();
+    },
+  ),
+  ...buildRequestStateSteps(
+    'failed-deliveries',
+    '**/channels/website',
+    async (phone, {t, account}, intercept) => {
+      await postWooCommerceOrder(await connectWooCommerce(account), {
+        currency: 'USD',
+      });
+      await openChannels(phone, t);
+      await intercept();
+      await getRow(phone, t('channels.failures.count', {count: 1})).click();
+    },
+  ),
+  ...buildRequestStateSteps(
+    'woocommerce',
+    '**/channels/website',
+    async (phone, {t}, intercept) => {
+      await openChannels(phone, t);
+      await intercept();
+      await getRow(phone, 'WooCommerce').click();
+    },
+  ),
 };
 
 export const scenes = Object.entries(showsByName).map(([name, show]) => ({

@@ -1,3 +1,4 @@
+import {holdRequests} from '../support/captureSteps.mjs';
 import {
   getCustomerRow,
   NURUL,
@@ -49,7 +50,7 @@ export const scenes = [
     name: 'customers-loading',
     account: 'emptyOwner',
     async show(phone, {t}) {
-      await phone.page.route('**/customers?*', () => {});
+      await holdRequests(phone, '**/customers?*');
       await openCustomers(phone, t);
     },
   },

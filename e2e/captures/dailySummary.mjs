@@ -1,3 +1,4 @@
+import {holdRequests} from '../support/captureSteps.mjs';
 import {getLocalDate} from '../support/dashboardSteps.mjs';
 import {LARGE_AMOUNT, LONG_PERSON_NAME} from '../support/longValues.mjs';
 
@@ -81,7 +82,7 @@ export const scenes = [
     name: 'daily-summary-loading',
     account: 'emptyOwner',
     async show(phone, {t}) {
-      await phone.page.route('**/daily-summary?*', () => {});
+      await holdRequests(phone, '**/daily-summary?*');
       await openDailySummary(phone, t);
     },
   },

@@ -5,7 +5,6 @@ import {
   LONG_PRODUCT_NAME,
 } from '../support/longValues.mjs';
 import {
-  chooseOption,
   NURUL,
   openEditOrder,
   openNewOrder,
@@ -49,7 +48,7 @@ export const scenes = [
     account: 'emptyOwner',
     async show(phone, {t, account}) {
       await fillOrder(phone, {t, account});
-      await chooseOption(phone, t('common.countries.SG'));
+      await phone.selectOption(t('common.countries.SG'));
       await scrollToField(
         phone,
         t('orderForm.items.priceOf', {name: 'Tote Bag, Blue'}),
@@ -65,7 +64,7 @@ export const scenes = [
       await phone
         .getField(t('orderForm.delivery.optionalNumber'))
         .fill('NVMY12345678');
-      await chooseOption(phone, t('orderForm.payment.paid'));
+      await phone.selectOption(t('orderForm.payment.paid'));
       await scrollToField(phone, t('orderForm.notes.label'));
     },
   },

@@ -8,7 +8,6 @@ import {
   addToCart,
   createQrPicture,
   openCart,
-  selectOption,
   typeOnKeypad,
 } from '../support/posSteps.mjs';
 
@@ -67,7 +66,7 @@ async function openPaymentQrSettings(phone, t, account) {
   await addToCart(phone, 'Tote Bag');
   await openCart(phone, t('pos.sell.viewCart'));
   await phone.tap(t('pos.pay', {amount: 'RM25.00'}));
-  await selectOption(phone, t('common.paymentMethods.qr'));
+  await phone.selectOption(t('common.paymentMethods.qr'));
   await phone.tap(t('pos.qr.add'));
 }
 
@@ -175,11 +174,11 @@ export const scenes = [
   ),
   createScene('pay-card', 'owner', async (phone, t) => {
     await openDemoPayment(phone, t);
-    await selectOption(phone, t('common.paymentMethods.card'));
+    await phone.selectOption(t('common.paymentMethods.card'));
   }),
   createScene('pay-qr-staff', 'staff', async (phone, t) => {
     await openDemoPayment(phone, t);
-    await selectOption(phone, t('common.paymentMethods.qr'));
+    await phone.selectOption(t('common.paymentMethods.qr'));
   }),
   createScene('pay-qr', 'emptyOwner', async (phone, t, account) => {
     await uploadPaymentQr(phone, t, account);

@@ -1,4 +1,8 @@
-import {restartFirstLoad} from '../support/captureSteps.mjs';
+import {
+  failRequests,
+  holdRequests,
+  restartFirstLoad,
+} from '../support/captureSteps.mjs';
 import {LARGE_AMOUNT, LONG_PRODUCT_NAME} from '../support/longValues.mjs';
 import {
   buildCsvFile,
@@ -16,7 +20,6 @@ const VALID_LINES = [
 ];
 
 const openList = (phone, t) => phone.openTab(t('common.tabs.Products'));
-const holdRequests = (phone, pattern) => phone.page.route(pattern, () => {});
 
 async function openDetail(phone, t, name) {
   await openList(phone, t);
@@ -136,6 +139,11 @@ export const scenes = [
     async 'stock-history-loading'(phone, t) {
       await holdRequests(phone, /stock-movements/);
       await openHistory(phone, t);
+    },
+    async 'stock-history-error'(phone, t) {
+      await failRequests(phone, /stock-movements/);
+      await openHistory(phone, t);
+      await phone.getButton(t('common.retry')).waitFor();
     },
     async 'stock-adjust'(phone, t) {
       await openDetail(phone, t, 'Pandan Candle');

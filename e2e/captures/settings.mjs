@@ -1,5 +1,9 @@
 import {randomUUID} from 'node:crypto';
 import {Account} from '../support/Account.mjs';
+import {
+  buildRequestStateSteps,
+  holdRequests,
+} from '../support/captureSteps.mjs';
 import {LONG_PERSON_NAME, LONG_PRODUCT_NAME} from '../support/longValues.mjs';
 import {addToCart, openCart} from '../support/posSteps.mjs';
 import {
@@ -117,6 +121,17 @@ export const scenes = [
       await phone.tap(t('settings.deletion.submit'));
     },
   },
+  ...Object.entries(
+    buildRequestStateSteps(
+      'settings-account-deletion',
+      '**/account/deletion',
+      async (phone, {t, account}, intercept) => {
+        await openMenuItem(phone, account.email);
+        await intercept();
+        await phone.tap(t('settings.deletion.title'));
+      },
+    ),
+  ).map(([name, show]) => ({name, account: 'owner', show})),
   {
     name: 'settings-invite-revocation',
     account: 'emptyOwner',
@@ -189,7 +204,7 @@ export const scenes = [
     name: 'settings-staff-loading',
     account: 'emptyOwner',
     async show(phone, {t}) {
-      await phone.page.route('**/members', () => {});
+      await holdRequests(phone, '**/members');
       await openMenuItem(phone, t('settings.menu.Staff'));
     },
   },

@@ -75,6 +75,10 @@ export class Phone {
     return this.getButton(buttonName).click();
   }
 
+  selectOption(name) {
+    return this.page.getByRole('radio', {name, exact: true}).click();
+  }
+
   getField(label) {
     return this.page.getByRole('textbox', {name: label, exact: true});
   }

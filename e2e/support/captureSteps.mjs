@@ -22,6 +22,11 @@ export async function restartFirstLoad(phone, tabName, handleRoute) {
   await phone.openTab(tabName);
 }
 
+/** Leaves the requests that match `pattern` unanswered. */
+export function holdRequests(phone, pattern) {
+  return phone.page.route(pattern, () => {});
+}
+
 /** Answers the requests that match `pattern` with status 500. */
 export function failRequests(phone, pattern) {
   return phone.page.route(pattern, route =>
@@ -31,6 +36,21 @@ export function failRequests(phone, pattern) {
       json: {code: 'internal_error', message: 'The request failed.'},
     }),
   );
+}
+
+/**
+ * Returns the `NAME-loading` and `NAME-error` steps of a screen that loads `pattern`.
+ * `openScreen(phone, context, intercept)` awaits `intercept()` just before its last tap.
+ */
+export function buildRequestStateSteps(name, pattern, openScreen) {
+  return {
+    [`${name}-loading`]: (phone, context) =>
+      openScreen(phone, context, () => holdRequests(phone, pattern)),
+    async [`${name}-error`](phone, context) {
+      await openScreen(phone, context, () => failRequests(phone, pattern));
+      await phone.getButton(context.t('common.retry')).waitFor();
+    },
+  };
 }
 
 export async function scrollToEnd(phone) {

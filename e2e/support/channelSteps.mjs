@@ -46,11 +46,6 @@ export async function authorizeInBrowser(phone, buttonName, shop = 'empty') {
   await page.close();
 }
 
-export async function openMenuItem(phone, name) {
-  await phone.openTab('Menu');
-  await phone.tap(name);
-}
-
 /** Finds a row by the start of its name, which goes on with its subtitle. */
 export function getRow(phone, title) {
   return phone.page.getByRole('button', {name: title}).first();

@@ -39,10 +39,6 @@ export function getCustomerRow(phone, name) {
   return phone.page.getByRole('button', {name: new RegExp(`^${name}, \\+`)});
 }
 
-export function chooseOption(phone, name) {
-  return phone.page.getByRole('radio', {name, exact: true}).click();
-}
-
 /** Picks a product in the order form. One with options or in another currency then shows its sheet. */
 export async function pickProduct(phone, name, t = translateToEnglish) {
   await phone.tap(t('orderForm.items.add'));

@@ -23,10 +23,6 @@ export async function openPayment(phone, total) {
   await phone.page.getByRole('heading', {name: 'Payment'}).waitFor();
 }
 
-export function selectOption(phone, name) {
-  return phone.page.getByRole('radio', {name, exact: true}).click();
-}
-
 export async function typeOnKeypad(phone, digits) {
   for (const digit of digits) {
     await phone.tap(digit);

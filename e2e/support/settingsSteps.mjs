@@ -7,7 +7,7 @@ const MAILED_CODE = /^[A-Z0-9]{4} [A-Z0-9]{4}(?=\r?$)/m;
 
 /** Opens a Menu control whose name contains `label`; a row's name also holds its value. */
 export async function openMenuItem(phone, label) {
-  await phone.page.getByRole('tab', {name: 'Menu', exact: true}).click();
+  await phone.openTab('Menu');
   await phone.page.getByRole('button', {name: label}).click();
 }
 
