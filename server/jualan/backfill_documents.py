@@ -2,23 +2,27 @@
 
 from uuid import UUID
 
-from sqlmodel import select
+from sqlmodel import col, select
 
 from jualan.businesses.models import Business
 from jualan.database import begin_transaction, open_read_session
-from jualan.orders.documents import store_documents
+from jualan.orders.documents import build_upsert
+from jualan.orders.models import Order
+from jualan.statements import UNPREPARED
 
 # A batch holds the business's lock, so that it never overwrites the document of a later write.
 BATCH_REVISION_COUNT = 500
 
 
 def backfill_business(business_id: UUID, max_revision: int) -> None:
-    revisions = range(max_revision + 1)
-    for index in revisions[::BATCH_REVISION_COUNT]:
+    for first_revision in range(0, max_revision + 1, BATCH_REVISION_COUNT):
+        last_revision = first_revision + BATCH_REVISION_COUNT - 1
+        statement = build_upsert(col(Order.revision).between(first_revision, last_revision))
         with begin_transaction() as session:
             session.get(Business, business_id, with_for_update=True)
-            batch = revisions[index : index + BATCH_REVISION_COUNT]
-            store_documents(session, business_id, list(batch))
+            session.connection().execute(
+                statement, {"business_id": business_id}, execution_options=UNPREPARED
+            )
 
 
 def backfill_documents() -> None:

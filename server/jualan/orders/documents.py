@@ -9,20 +9,8 @@ from uuid import UUID
 from zlib import crc32
 
 from pydantic_core import to_json
-from sqlalchemy import (
-    ARRAY,
-    BigInteger,
-    ColumnElement,
-    FromClause,
-    Select,
-    Text,
-    any_,
-    bindparam,
-    cast,
-    literal,
-    select,
-)
-from sqlalchemy.dialects.postgresql import insert
+from sqlalchemy import ColumnElement, FromClause, Select, Text, bindparam, cast, literal, select
+from sqlalchemy.dialects.postgresql import Insert, insert
 from sqlmodel import Session, SQLModel, col
 
 from jualan.businesses.transaction import BusinessTransaction
@@ -81,35 +69,39 @@ def select_stored_document(orders: FromClause) -> ColumnElement[str]:
 
 
 ENCODED_DOCUMENT = select_encoded_document()
-# A subquery hides the length from PostgreSQL, which then keeps one plan for the statement.
-REVISIONS = select(bindparam("revisions", type_=ARRAY(BigInteger))).scalar_subquery()
-INSERT_DOCUMENTS = insert(OrderDocument).from_select(
-    ["business_id", "order_id", "revision", "format_checksum", "content"],
-    select(
-        col(Order.business_id),
-        col(Order.id),
-        col(Order.revision),
-        literal(FORMAT_CHECKSUM),
-        ENCODED_DOCUMENT,
-    ).where(
-        col(Order.business_id) == bindparam("business_id"),
-        col(Order.revision) == any_(cast(REVISIONS, ARRAY(BigInteger))),
-    ),
-)
-UPSERT_DOCUMENTS = INSERT_DOCUMENTS.on_conflict_do_update(
-    index_elements=["business_id", "order_id"],
-    set_={
-        name: INSERT_DOCUMENTS.excluded[name] for name in ("revision", "format_checksum", "content")
-    },
-)
 
 
-def store_documents(session: Session, business_id: UUID, revisions: list[int]) -> None:
-    """Store the document of each order whose revision is in `revisions`."""
+def build_upsert(revision_condition: ColumnElement[bool]) -> Insert:
+    """Return the statement that stores the documents of the matching orders of `business_id`."""
+    columns = {
+        "business_id": col(Order.business_id),
+        "order_id": col(Order.id),
+        "revision": col(Order.revision),
+        "format_checksum": literal(FORMAT_CHECKSUM),
+        "content": ENCODED_DOCUMENT,
+    }
+    rows = select(*columns.values()).where(
+        col(Order.business_id) == bindparam("business_id"), revision_condition
+    )
+    statement = insert(OrderDocument).from_select(list(columns), rows)
+    return statement.on_conflict_do_update(
+        index_elements=["business_id", "order_id"],
+        set_={
+            name: statement.excluded[name] for name in ("revision", "format_checksum", "content")
+        },
+    )
+
+
+UPSERT_DOCUMENTS = build_upsert(col(Order.revision) == bindparam("order_revision"))
+
+
+def store_documents(session: Session, business_id: UUID, revision: int) -> None:
+    """Store the document of each order that has `revision`."""
     session.flush()
-    parameters = {"business_id": business_id, "revisions": revisions}
+    parameters = {"business_id": business_id, "order_revision": revision}
+    # SQLAlchemy would compile an upsert again on every execution.
     session.connection().exec_driver_sql(*render_statement(UPSERT_DOCUMENTS, parameters))
 
 
 def store_changed_documents(transaction: BusinessTransaction) -> None:
-    store_documents(transaction.session, transaction.business.id, [transaction.business.revision])
+    store_documents(transaction.session, transaction.business.id, transaction.business.revision)

@@ -51,4 +51,4 @@ def save_changed_timeline(
     else:
         shipment.last_checked_at = transaction.now
         # The order keeps its revision, so its stored document would otherwise count as current.
-        store_documents(transaction.session, transaction.business.id, [record.order.revision])
+        store_documents(transaction.session, transaction.business.id, record.order.revision)
