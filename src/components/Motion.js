@@ -1,13 +1,16 @@
-import {useEffect} from 'react';
+import {useEffect, useRef} from 'react';
 import Animated, {
   css,
   useAnimatedStyle,
   useReducedMotion,
   useSharedValue,
+  withSequence,
   withSpring,
+  withTiming,
 } from 'react-native-reanimated';
 
 export const SELECTION_SPRING = {duration: 200, dampingRatio: 0.9};
+const HALF_PULSE = {duration: 75};
 
 /** Fades in on mount. It does not move, so it also plays under Reduce Motion. */
 export function FadeInView({style, ...props}) {
@@ -29,6 +32,27 @@ export function SpringInView({spring = SELECTION_SPRING, style, ...props}) {
   ) : (
     <Animated.View style={[style, scaleStyle]} {...props} />
   );
+}
+
+/** Grows to `peakScale` and back when `value` changes. Reanimated skips this under Reduce Motion. */
+export function PulseView({value, peakScale, style, ...props}) {
+  const scale = useSharedValue(1);
+  const scaleStyle = useAnimatedStyle(() => ({
+    transform: [{scale: scale.value}],
+  }));
+  const previousValueRef = useRef(value);
+
+  useEffect(() => {
+    if (value !== previousValueRef.current) {
+      previousValueRef.current = value;
+      scale.value = withSequence(
+        withTiming(peakScale, HALF_PULSE),
+        withTiming(1, HALF_PULSE),
+      );
+    }
+  }, [peakScale, scale, value]);
+
+  return <Animated.View style={[style, scaleStyle]} {...props} />;
 }
 
 const styles = css.create({

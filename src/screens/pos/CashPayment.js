@@ -6,6 +6,7 @@ import {
   Column,
   Divider,
   Icon,
+  PulseView,
   Row,
   Text,
   Touchable,
@@ -77,10 +78,12 @@ export function CashPayment({
           <Text variant="small" color="textMuted" style={styles.shrinkable}>
             {t('pos.cash.received')}
           </Text>
-          <Row gap={3}>
-            <LargeAmount isCompact={isCompact}>{tendered}</LargeAmount>
-            <View style={styles.caret} />
-          </Row>
+          <PulseView value={tendered} peakScale={1.04}>
+            <Row gap={3}>
+              <LargeAmount isCompact={isCompact}>{tendered}</LargeAmount>
+              <View style={styles.caret} />
+            </Row>
+          </PulseView>
         </View>
         <ChangeRow
           change={amountTendered - total}
