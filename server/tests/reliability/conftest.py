@@ -13,6 +13,11 @@ def _delete_rows():
     """Overrides the autouse fixture: each test creates its own business."""
 
 
+@pytest.fixture
+def _check_documents():
+    """Overrides the autouse fixture: this process has no connection to the cluster."""
+
+
 @pytest.fixture(scope="module")
 def deployment(tmp_path_factory):
     with run_deployment(tmp_path_factory.mktemp("deployment")) as deployment:
