@@ -48,13 +48,16 @@ async def forward_events(websocket: WebSocket, queue: EventQueue, member: Member
 
 async def send_messages(websocket: WebSocket, token: str) -> None:
     # A disconnect cancels this task, and cancelling a statement would cost its pooled connection.
-    member = await asyncio.shield(authenticate_member(token))
+    with anyio.CancelScope(shield=True):
+        member = await authenticate_member(token)
     with event_hub.subscribe(member.business_id) as queue:
         while True:
-            business = await asyncio.shield(fetch_business(member.business_id))
+            with anyio.CancelScope(shield=True):
+                business = await fetch_business(member.business_id)
             await websocket.send_json({"type": "heartbeat", "revision": business.revision})
             await forward_events(websocket, queue, member)
-            current_member = await asyncio.shield(authenticate_member(token))
+            with anyio.CancelScope(shield=True):
+                current_member = await authenticate_member(token)
             if current_member.business_id != member.business_id:
                 raise UnauthorizedError("The user has moved to another business.")
 
