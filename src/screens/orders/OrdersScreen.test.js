@@ -55,6 +55,10 @@ test('Pickup needs no number, and is remembered for the next order', async () =>
 test.each([
   [{flag: 'cancel_requested'}, /Cancel requested/],
   [{shipByAt: '2020-03-01T04:00:00Z'}, /Late: ship by 1 Mar 2020/],
+  [
+    {flag: 'cancel_requested', shipByAt: '2020-03-01T04:00:00Z'},
+    /Cancel requested, Late: ship by 1 Mar 2020/,
+  ],
 ])('the row of an order with %j says %s', async (overrides, expectedName) => {
   await renderSignedInApp(createServer(overrides));
 
