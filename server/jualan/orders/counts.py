@@ -9,7 +9,7 @@ from jualan.analytics.models import OrderCounter
 from jualan.businesses.models import Business
 from jualan.businesses.queries import BusinessNotFoundError, fetch_business
 from jualan.orders.matches import fetch_matches, match_unpaid
-from jualan.orders.schemas import OrderCountBreakdown, OrderCountQuery, OrderCounts, OrderGroupCount
+from jualan.orders.schemas import OrderCountBreakdown, OrderCounts, OrderCriteria, OrderGroupCount
 from jualan.reads import read_pool
 from jualan.tables import get_table
 
@@ -26,7 +26,7 @@ SELECT_STORED_COUNTS = SELECT_REVISION.add_columns(
 ).select_from(get_table(Business).outerjoin(get_table(OrderCounter)))
 
 
-async def fetch_stored_counts(business_id: UUID, query: OrderCountQuery) -> OrderCountBreakdown:
+async def fetch_stored_counts(business_id: UUID, query: OrderCriteria) -> OrderCountBreakdown:
     rows = await read_pool.fetch_rows(SELECT_STORED_COUNTS, {"business_id": business_id})
     if not rows:
         raise BusinessNotFoundError(business_id)
@@ -45,7 +45,7 @@ def select_group_columns(orders: FromClause) -> list[ColumnElement[Any]]:
     return [revision, orders.c.status, orders.c.source, match_unpaid(orders).label("is_unpaid")]
 
 
-async def fetch_search_counts(business_id: UUID, query: OrderCountQuery) -> OrderCountBreakdown:
+async def fetch_search_counts(business_id: UUID, query: OrderCriteria) -> OrderCountBreakdown:
     # A match carries the revision of its own snapshot. Without a match, this earlier one stands.
     revision = (await fetch_business(business_id)).revision
     rows = await fetch_matches(select_group_columns, business_id, query, MAX_SEARCH_COUNT + 1)
@@ -56,7 +56,9 @@ async def fetch_search_counts(business_id: UUID, query: OrderCountQuery) -> Orde
     return OrderCountBreakdown(revision=rows[0].revision if rows else revision, groups=groups)
 
 
-async def count_orders(business_id: UUID, query: OrderCountQuery) -> OrderCounts:
+async def count_orders(
+    business_id: UUID, query: OrderCriteria, *, with_breakdown: bool = False
+) -> OrderCounts:
     fetch_counts = fetch_search_counts if query.q else fetch_stored_counts
     breakdown = await fetch_counts(business_id, query)
     counts: Counter[str] = Counter()
@@ -65,6 +67,6 @@ async def count_orders(business_id: UUID, query: OrderCountQuery) -> OrderCounts
     return OrderCounts(
         all=counts.total(),
         is_capped=bool(query.q) and counts.total() > MAX_SEARCH_COUNT,
-        breakdown=breakdown if query.with_breakdown else None,
+        breakdown=breakdown if with_breakdown else None,
         **counts,
     )

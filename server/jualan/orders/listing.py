@@ -5,6 +5,7 @@ from pydantic import AwareDatetime, Field
 from sqlalchemy import ColumnElement, FromClause
 
 from jualan.cursors import Cursor
+from jualan.orders.counts import count_orders
 from jualan.orders.documents import select_stored_document
 from jualan.orders.matches import fetch_matches
 from jualan.orders.queries import fetch_order_document, fetch_order_documents
@@ -59,4 +60,5 @@ async def list_orders(
     if None in documents:
         # A separate statement, because planning the encoding takes longer than the whole list.
         documents = await fetch_order_documents(business_id, [row.id for row in page])
-    return encode_object({"items": documents}, nextCursor=next_cursor)
+    counts = await count_orders(business_id, query) if query.with_counts else None
+    return encode_object({"items": documents}, nextCursor=next_cursor, counts=counts)

@@ -32,7 +32,8 @@ async def list_orders(member: CurrentMember, request: Request) -> Response:
 
 @router.get("/counts", openapi_extra=describe_query(OrderCountQuery))
 async def count_orders(member: CurrentMember, request: Request) -> OrderCounts:
-    return await counts.count_orders(member.business_id, parse_query(OrderCountQuery, request))
+    query = parse_query(OrderCountQuery, request)
+    return await counts.count_orders(member.business_id, query, with_breakdown=query.with_breakdown)
 
 
 @router.get("/{order_id}", response_model=OrderPublic)

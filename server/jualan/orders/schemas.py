@@ -108,6 +108,7 @@ class OrderListQuery(OrderCriteria):
         None, description="Only orders older than this order, which need not match the filter."
     )
     limit: Annotated[int, Field(ge=1, le=MAX_PAGE_SIZE)] = DEFAULT_PAGE_SIZE
+    with_counts: bool = Field(default=False, description="Adds `counts` to the page.")
 
 
 class OrderItemPublic(Schema):
@@ -169,11 +170,6 @@ class OrderPublic(Schema):
     proofs: list[ProofPublic]
 
 
-class OrderPage(Schema):
-    items: list[OrderPublic]
-    next_cursor: str | None
-
-
 class StatusChangeResult(Schema):
     applied: bool
     order: OrderPublic
@@ -205,3 +201,11 @@ class OrderCounts(Schema):
     cancelled: int = 0
     is_capped: bool = Field(False, description="True if a search has more matches than counted.")
     breakdown: OrderCountBreakdown | None = None
+
+
+class OrderPage(Schema):
+    items: list[OrderPublic]
+    next_cursor: str | None
+    counts: OrderCounts | None = Field(
+        None, description="With `withCounts`: the matches of `q`, `source` and `isUnpaid`."
+    )

@@ -77,6 +77,20 @@ def test_counts(owner, parameters, expected_counts):
 
 
 @pytest.mark.usefixtures("_orders")
+@pytest.mark.parametrize("criteria", [{}, {"source": "instore"}, {"q": "aisyah"}])
+def test_page_with_counts_has_the_counts_of_every_status(owner, criteria):
+    parameters = {"status": "new", "withCounts": True, **criteria}
+
+    page = read_json(owner.get("/orders", params=parameters))
+
+    assert page["counts"] == read_json(owner.get("/orders/counts", params=criteria))
+
+
+def test_page_has_no_counts_by_default(owner):
+    assert read_json(owner.get("/orders"))["counts"] is None
+
+
+@pytest.mark.usefixtures("_orders")
 def test_search_count_is_capped(owner, monkeypatch):
     monkeypatch.setattr("jualan.orders.counts.MAX_SEARCH_COUNT", 1)
 
