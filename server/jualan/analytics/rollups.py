@@ -6,11 +6,11 @@ from typing import Any, get_args
 from uuid import UUID
 
 from pydantic_core import to_json
-from sqlalchemy import text
 from sqlmodel import Session, SQLModel
 
 from jualan.analytics.models import DailySales, OrderCounter, ProductSales
-from jualan.orders.models import Order, OrderItem
+from jualan.inserts import build_insert_sql, combine_statements
+from jualan.orders.models import OrderBase, OrderItemBase
 from jualan.orders.transitions import VOID_STATUSES
 from jualan.periods import Period, get_local_date, get_period_start
 from jualan.tables import get_table
@@ -19,29 +19,22 @@ ROLLUP_MODELS: tuple[type[SQLModel], ...] = (OrderCounter, DailySales, ProductSa
 
 
 def build_increment_sql(model: type[SQLModel]) -> str:
-    """Return an upsert that adds to every column of `model` outside its primary key.
-
-    Its rows are the JSON array in the parameter named after the table.
-    """
+    """Return an upsert that adds to every column of `model` outside its primary key."""
     table = get_table(model)
-    column_names = table.columns.keys()
     key_names = table.primary_key.columns.keys()
     increments = [
-        f"{name} = {table.name}.{name} + excluded.{name}"
-        for name in column_names
-        if name not in key_names
+        f"{column.name} = {table.name}.{column.name} + excluded.{column.name}"
+        for column in table.columns
+        if not column.primary_key
     ]
     return (
-        f"INSERT INTO {table.name} "
-        f"SELECT * FROM json_populate_recordset(NULL::{table.name}, CAST(:{table.name} AS json)) "
+        f"{build_insert_sql(model)} "
         f"ON CONFLICT ({', '.join(key_names)}) DO UPDATE SET {', '.join(increments)}"
     )
 
 
-# One round trip. It is text because SQLAlchemy compiles `on_conflict_do_update` on every execution.
-INCREMENT_ROLLUPS = text(
-    "WITH counters AS ({}), days AS ({}) {}".format(*map(build_increment_sql, ROLLUP_MODELS))
-)
+# It is text because SQLAlchemy compiles `on_conflict_do_update` on every execution.
+INCREMENT_ROLLUPS = combine_statements([build_increment_sql(model) for model in ROLLUP_MODELS])
 
 
 class RollupChanges:
@@ -53,10 +46,10 @@ class RollupChanges:
             lambda: defaultdict(Counter)
         )
 
-    def add_order(self, order: Order, items: Iterable[OrderItem]) -> None:
+    def add_order(self, order: OrderBase, items: Iterable[OrderItemBase]) -> None:
         self._apply_order(order, items, sign=1)
 
-    def subtract_order(self, order: Order, items: Iterable[OrderItem]) -> None:
+    def subtract_order(self, order: OrderBase, items: Iterable[OrderItemBase]) -> None:
         self._apply_order(order, items, sign=-1)
 
     def save(self, session: Session) -> None:
@@ -76,7 +69,7 @@ class RollupChanges:
     def _get_increments(self, model: type[SQLModel], **key: Any) -> Counter[str]:
         return self.increments[model][tuple(key.items())]
 
-    def _apply_order(self, order: Order, items: Iterable[OrderItem], sign: int) -> None:
+    def _apply_order(self, order: OrderBase, items: Iterable[OrderItemBase], sign: int) -> None:
         is_revenue = order.status not in VOID_STATUSES
         is_unpaid = is_revenue and order.paid_at is None
         self._get_increments(

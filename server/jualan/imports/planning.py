@@ -103,7 +103,7 @@ def build_updated_product(
 
 
 def set_stock(plan: Plan, variation: VariationRecord, reason: MovementReason, stock: int) -> None:
-    """Record the difference in the ledger, as `record_movement` does for one variation."""
+    """Record the difference in the ledger, as `apply_movement` does for one variation."""
     quantity = stock - (variation.stock or 0)
     plan.changes.movements.append(MovementRecord(variation.id, reason, quantity, stock))
     variation.stock = None if reason == "untrack" else stock

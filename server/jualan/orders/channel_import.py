@@ -16,7 +16,7 @@ from jualan.orders.creation import ChannelFacts, create_order
 from jualan.orders.editing import replace_items
 from jualan.orders.models import Order, OrderItem, PaymentMethod
 from jualan.orders.payments import set_payment, set_tender
-from jualan.orders.records import OrderRecord, load_order, track_order_update
+from jualan.orders.records import OrderRecord, count_quantities, load_order, track_order_update
 from jualan.orders.schemas import OrderContact, OrderCreate, OrderItemWrite
 from jualan.orders.status import change_status
 from jualan.orders.totals import reconcile_channel_totals
@@ -104,7 +104,7 @@ def create_channel_order(transaction: BusinessTransaction, channel_order: Channe
     if is_stock_lost and not channel_order.is_history_import:
         # The stock must end the same as if the order's earlier statuses had been delivered.
         record = load_order(transaction, request.id)
-        take_stock(transaction, request.id, record.count_quantities(), record.order.created_at)
+        take_stock(transaction, request.id, count_quantities(record.items), record.order.created_at)
     return request.id
 
 

@@ -9,10 +9,11 @@ from jualan.analytics.rollups import RollupChanges
 from jualan.businesses.transaction import BusinessTransaction
 from jualan.customers.rollups import update_customers
 from jualan.errors import InvalidFieldError
+from jualan.inserts import insert_rows
 from jualan.money import CURRENCY_BY_COUNTRY, Currency
-from jualan.orders.models import Order, OrderFlag, OrderStatus
+from jualan.orders.models import Order, OrderBase, OrderFlag, OrderItem, OrderStatus, StatusEvent
 from jualan.orders.payments import set_payment
-from jualan.orders.records import OrderRecord, build_items, stamp_order, update_search_columns
+from jualan.orders.records import build_items, count_quantities, stamp_order, update_search_columns
 from jualan.orders.schemas import OrderContact, OrderCreate
 from jualan.orders.status import build_status_event
 from jualan.orders.totals import Totals, calculate_totals, reconcile_channel_totals
@@ -64,9 +65,9 @@ def calculate_app_totals(transaction: BusinessTransaction, request: OrderCreate)
 
 def build_order(
     transaction: BusinessTransaction, request: OrderCreate, channel: ChannelFacts | None
-) -> Order:
+) -> OrderBase:
     created_at = clamp_client_time(request.created_at, transaction.now)
-    order = Order(
+    order = OrderBase(
         business_id=transaction.business.id,
         id=request.id,
         number=transaction.business.last_order_number + 1,
@@ -78,6 +79,8 @@ def build_order(
         currency=CURRENCY_BY_COUNTRY[request.country],
         created_by_user_id=transaction.actor.user_id,
         created_at=created_at,
+        updated_at=transaction.now,
+        revision=transaction.business.revision,
         **request.model_dump(include=set(OrderContact.model_fields)),
         **asdict(
             reconcile_channel_totals(request, channel.total)
@@ -115,20 +118,18 @@ def create_order(
     shipment = (
         build_shipment(order, request.shipment, transaction.now) if request.shipment else None
     )
-    record = OrderRecord(order, build_items(order, request.items), shipment)
-    update_search_columns(record)
-    business.last_order_number = order.number
-    session.add(order)
-    session.flush()
-    session.add_all(record.items)
-    session.add(build_status_event(transaction, order, from_status=None))
+    update_search_columns(order, shipment)
+    items = build_items(order, request.items)
+    event = build_status_event(transaction, order, from_status=None)
+    insert_rows(session, {Order: [order], OrderItem: items, StatusEvent: [event]})
     if shipment:
         session.add(shipment)
 
     if order.status not in VOID_STATUSES and not order.is_history_import:
-        take_stock(transaction, order.id, record.count_quantities(), order.created_at)
+        take_stock(transaction, order.id, count_quantities(items), order.created_at)
+    business.last_order_number = order.number
     rollup_changes = RollupChanges(business.id)
-    rollup_changes.add_order(order, record.items)
+    rollup_changes.add_order(order, items)
     rollup_changes.save(session)
     update_customers(transaction, {order.customer_phone_e164})
     transaction.add_event("order.created", order.id)

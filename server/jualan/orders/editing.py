@@ -5,10 +5,12 @@ from uuid import UUID
 from jualan.businesses.transaction import BusinessTransaction
 from jualan.errors import ApiError
 from jualan.money import CURRENCY_BY_COUNTRY
+from jualan.orders.models import OrderItem
 from jualan.orders.payments import set_tender
 from jualan.orders.records import (
     OrderRecord,
     build_items,
+    count_quantities,
     find_change,
     load_order,
     record_change,
@@ -37,15 +39,15 @@ def replace_items(
 ) -> None:
     """Replace the lines and move stock by the difference. Call it inside `track_order_update`."""
     session, order = transaction.session, record.order
-    previous_quantities = record.count_quantities()
+    previous_quantities = count_quantities(record.items)
     for item in record.items:
         session.delete(item)
     session.flush()
-    record.items = build_items(order, items)
+    record.items = [OrderItem.model_validate(item) for item in build_items(order, items)]
     session.add_all(record.items)
 
     if order.status not in VOID_STATUSES and not order.is_history_import:
-        quantity_changes = record.count_quantities()
+        quantity_changes = count_quantities(record.items)
         quantity_changes.subtract(previous_quantities)
         move_stock_for_edit(transaction, order.id, quantity_changes)
 

@@ -26,50 +26,7 @@ def build_trigram_index(column_name: str) -> Index:
     )
 
 
-class Order(BusinessRow, table=True):
-    __tablename__ = "sales_order"
-    __table_args__ = (
-        UniqueConstraint("business_id", "number", name="sales_order_number_key"),
-        UniqueConstraint("business_id", "source", "external_ref", name="sales_order_external_key"),
-        CheckConstraint(
-            "total = subtotal - discount + shipping_fee + rounding_amount"
-            " + channel_adjustment_amount",
-            name="sales_order_total_check",
-        ),
-        CheckConstraint(
-            "total >= 0 AND shipping_fee >= 0 AND discount BETWEEN 0 AND subtotal",
-            name="sales_order_amounts_check",
-        ),
-        Index("ix_sales_order_created_at", "business_id", "created_at", "number"),
-        Index("ix_sales_order_status", "business_id", "status", "created_at", "number"),
-        Index("ix_sales_order_source", "business_id", "source", "created_at", "number"),
-        Index(
-            "ix_sales_order_unpaid",
-            "business_id",
-            "created_at",
-            "number",
-            postgresql_where=text("paid_at IS NULL AND status NOT IN ('returned', 'cancelled')"),
-        ),
-        Index("ix_sales_order_revision", "business_id", "revision", "id"),
-        Index("ix_sales_order_paid_at", "business_id", "paid_at"),
-        Index(
-            "ix_sales_order_customer",
-            "business_id",
-            "customer_phone_e164",
-            "created_at",
-            postgresql_where=text("customer_phone_e164 IS NOT NULL"),
-        ),
-        build_trigram_index("search_text"),
-        build_trigram_index("phone_digits"),
-        # The function returns each run of six digits, and of one or two other characters.
-        Index(
-            "ix_sales_order_search_keys",
-            text("get_search_keys(VARIADIC ARRAY[search_text::text, phone_digits::text])"),
-            postgresql_using="gin",
-            postgresql_with=GIN_STORAGE_PARAMETERS,
-        ),
-    )
-
+class OrderBase(BusinessRow):
     id: UUID = Field(primary_key=True)
     number: int = Field(sa_type=BigInteger)
     short_reference: str
@@ -118,14 +75,53 @@ class Order(BusinessRow, table=True):
     revision: int = Field(sa_type=BigInteger)
 
 
-class OrderItem(BusinessRow, table=True):
-    """A line. `product_id` has no foreign key, because a sale is never refused over its product."""
-
-    __tablename__ = "order_item"
+class Order(OrderBase, table=True):
+    __tablename__ = "sales_order"
     __table_args__ = (
-        build_parent_constraint("order_id", "sales_order"),
-        CheckConstraint("qty >= 1 AND unit_price >= 0", name="order_item_amounts_check"),
+        UniqueConstraint("business_id", "number", name="sales_order_number_key"),
+        UniqueConstraint("business_id", "source", "external_ref", name="sales_order_external_key"),
+        CheckConstraint(
+            "total = subtotal - discount + shipping_fee + rounding_amount"
+            " + channel_adjustment_amount",
+            name="sales_order_total_check",
+        ),
+        CheckConstraint(
+            "total >= 0 AND shipping_fee >= 0 AND discount BETWEEN 0 AND subtotal",
+            name="sales_order_amounts_check",
+        ),
+        Index("ix_sales_order_created_at", "business_id", "created_at", "number"),
+        Index("ix_sales_order_status", "business_id", "status", "created_at", "number"),
+        Index("ix_sales_order_source", "business_id", "source", "created_at", "number"),
+        Index(
+            "ix_sales_order_unpaid",
+            "business_id",
+            "created_at",
+            "number",
+            postgresql_where=text("paid_at IS NULL AND status NOT IN ('returned', 'cancelled')"),
+        ),
+        Index("ix_sales_order_revision", "business_id", "revision", "id"),
+        Index("ix_sales_order_paid_at", "business_id", "paid_at"),
+        Index(
+            "ix_sales_order_customer",
+            "business_id",
+            "customer_phone_e164",
+            "created_at",
+            postgresql_where=text("customer_phone_e164 IS NOT NULL"),
+        ),
+        build_trigram_index("search_text"),
+        build_trigram_index("phone_digits"),
+        # The function returns each run of six digits, and of one or two other characters.
+        Index(
+            "ix_sales_order_search_keys",
+            text("get_search_keys(VARIADIC ARRAY[search_text::text, phone_digits::text])"),
+            postgresql_using="gin",
+            postgresql_with=GIN_STORAGE_PARAMETERS,
+        ),
     )
+
+
+class OrderItemBase(BusinessRow):
+    """A line. `product_id` has no foreign key, because a sale is never refused over its product."""
 
     order_id: UUID = Field(primary_key=True)
     id: UUID = Field(primary_key=True)
@@ -144,10 +140,15 @@ class OrderItem(BusinessRow, table=True):
         return self.variation_id or self.product_id
 
 
-class StatusEvent(BusinessRow, table=True):
-    __tablename__ = "status_event"
-    __table_args__ = (build_parent_constraint("order_id", "sales_order"),)
+class OrderItem(OrderItemBase, table=True):
+    __tablename__ = "order_item"
+    __table_args__ = (
+        build_parent_constraint("order_id", "sales_order"),
+        CheckConstraint("qty >= 1 AND unit_price >= 0", name="order_item_amounts_check"),
+    )
 
+
+class StatusEventBase(BusinessRow):
     order_id: UUID = Field(primary_key=True)
     id: UUID = Field(default_factory=uuid4, primary_key=True)
     from_status: OrderStatus | None = Field(sa_type=Text)
@@ -157,6 +158,11 @@ class StatusEvent(BusinessRow, table=True):
     by_name: str | None
     at: datetime
     position: int
+
+
+class StatusEvent(StatusEventBase, table=True):
+    __tablename__ = "status_event"
+    __table_args__ = (build_parent_constraint("order_id", "sales_order"),)
 
 
 class OrderDocument(BusinessRow, table=True):

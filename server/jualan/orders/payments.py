@@ -2,13 +2,13 @@ from datetime import datetime
 from uuid import UUID
 
 from jualan.businesses.transaction import BusinessTransaction
-from jualan.orders.models import Order, PaymentMethod
+from jualan.orders.models import OrderBase, PaymentMethod
 from jualan.orders.records import load_order, track_order_update
 from jualan.orders.schemas import PaymentCreate
 from jualan.periods import clamp_client_time
 
 
-def set_tender(order: Order, amount_tendered: int | None = None) -> None:
+def set_tender(order: OrderBase, amount_tendered: int | None = None) -> None:
     """Set a paid order's cash received and change. Without `amount_tendered`, cash was exact."""
     received = amount_tendered or order.total
     is_cash = order.payment_method == "cash"
@@ -18,7 +18,7 @@ def set_tender(order: Order, amount_tendered: int | None = None) -> None:
 
 def set_payment(
     transaction: BusinessTransaction,
-    order: Order,
+    order: OrderBase,
     payment_method: PaymentMethod,
     paid_at: datetime,
     amount_tendered: int | None = None,

@@ -1,7 +1,7 @@
 """An order as the services change it, and the one place that keeps its derived data current."""
 
 from collections import Counter
-from collections.abc import Iterator, Sequence
+from collections.abc import Iterable, Iterator, Sequence
 from contextlib import contextmanager
 from dataclasses import dataclass
 from uuid import UUID
@@ -13,7 +13,7 @@ from jualan.analytics.rollups import RollupChanges
 from jualan.businesses.transaction import BusinessTransaction
 from jualan.customers.rollups import update_customers
 from jualan.orders.documents import store_changed_documents
-from jualan.orders.models import Order, OrderChange, OrderItem
+from jualan.orders.models import Order, OrderBase, OrderChange, OrderItem, OrderItemBase
 from jualan.orders.queries import OrderNotFoundError
 from jualan.orders.schemas import OrderItemWrite
 from jualan.phones import format_e164, get_national_digits
@@ -36,13 +36,14 @@ class OrderRecord:
     items: Sequence[OrderItem]
     shipment: Shipment | None
 
-    def count_quantities(self) -> Counter[UUID]:
-        """Return the ordered quantity of each variation."""
-        quantities: Counter[UUID] = Counter()
-        for item in self.items:
-            if variation_id := item.get_stock_variation_id():
-                quantities[variation_id] += item.qty
-        return quantities
+
+def count_quantities(items: Iterable[OrderItemBase]) -> Counter[UUID]:
+    """Return the ordered quantity of each variation."""
+    quantities: Counter[UUID] = Counter()
+    for item in items:
+        if variation_id := item.get_stock_variation_id():
+            quantities[variation_id] += item.qty
+    return quantities
 
 
 def load_order(transaction: BusinessTransaction, order_id: UUID) -> OrderRecord:
@@ -55,18 +56,19 @@ def load_order(transaction: BusinessTransaction, order_id: UUID) -> OrderRecord:
     return OrderRecord(order, session.exec(SELECT_ITEMS, params=key).all(), shipment)
 
 
-def build_items(order: Order, requests: Sequence[OrderItemWrite]) -> list[OrderItem]:
+def build_items(order: OrderBase, requests: Sequence[OrderItemWrite]) -> list[OrderItemBase]:
     return [
-        OrderItem(business_id=order.business_id, order_id=order.id, position=index, **dict(request))
+        OrderItemBase(
+            business_id=order.business_id, order_id=order.id, position=index, **dict(request)
+        )
         for index, request in enumerate(requests)
     ]
 
 
-def update_search_columns(record: OrderRecord) -> None:
-    order = record.order
+def update_search_columns(order: OrderBase, shipment: Shipment | None) -> None:
     texts = (
         order.customer_name,
-        record.shipment.tracking_number if record.shipment else None,
+        shipment.tracking_number if shipment else None,
         f"#{order.number}",
         order.short_reference,
         order.external_ref,
@@ -77,7 +79,7 @@ def update_search_columns(record: OrderRecord) -> None:
     order.customer_phone_e164 = format_e164(phone, order.country) if phone else None
 
 
-def stamp_order(transaction: BusinessTransaction, order: Order) -> None:
+def stamp_order(transaction: BusinessTransaction, order: OrderBase) -> None:
     """Put the order in the change feed and store its document. Call it for every change."""
     order.revision = transaction.business.revision
     order.updated_at = transaction.now
@@ -92,7 +94,7 @@ def track_order_update(transaction: BusinessTransaction, record: OrderRecord) ->
     rollup_changes.subtract_order(order, record.items)
     previous_phone = order.customer_phone_e164
     yield
-    update_search_columns(record)
+    update_search_columns(order, record.shipment)
     stamp_order(transaction, order)
     rollup_changes.add_order(order, record.items)
     rollup_changes.save(transaction.session)

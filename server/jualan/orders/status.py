@@ -4,7 +4,8 @@ from uuid import UUID
 
 from jualan.businesses.transaction import Actor, BusinessTransaction
 from jualan.errors import ApiError
-from jualan.orders.models import Order, OrderStatus, StatusEvent
+from jualan.inserts import insert_rows
+from jualan.orders.models import Order, OrderBase, OrderStatus, StatusEvent, StatusEventBase
 from jualan.orders.records import (
     OrderRecord,
     find_change,
@@ -34,9 +35,9 @@ class TrackingNumberRequiredError(ApiError):
 
 
 def build_status_event(
-    transaction: BusinessTransaction, order: Order, from_status: OrderStatus | None
-) -> StatusEvent:
-    return StatusEvent(
+    transaction: BusinessTransaction, order: OrderBase, from_status: OrderStatus | None
+) -> StatusEventBase:
+    return StatusEventBase(
         business_id=order.business_id,
         order_id=order.id,
         from_status=from_status,
@@ -65,7 +66,8 @@ def change_status(
     from_status = order.status
     order.status = to_status
     order.status_changed_at = clamp_client_time(changed_at, transaction.now)
-    transaction.session.add(build_status_event(transaction, order, from_status))
+    event = build_status_event(transaction, order, from_status)
+    insert_rows(transaction.session, {StatusEvent: [event]})
     if to_status in VOID_STATUSES:
         order.flag = None
         if should_restore_stock:

@@ -58,18 +58,10 @@ class Variation(BusinessRow, table=True):
     is_deleted: bool = False
 
 
-class StockMovement(BusinessRow, table=True):
+class StockMovementBase(BusinessRow):
     """One entry of the append-only stock ledger."""
 
-    __tablename__ = "stock_movement"
-    __table_args__ = (
-        build_parent_constraint("variation_id", "variation"),
-        Index("ix_stock_movement_variation", "business_id", "variation_id", "sequence_number"),
-        Index("ix_stock_movement_order", "business_id", "order_id"),
-    )
-
     id: UUID = Field(default_factory=uuid4, primary_key=True)
-    sequence_number: int | None = Field(default=None, sa_column=Column(BigInteger, Identity()))
     variation_id: UUID
     order_id: UUID | None = None
     reason: MovementReason = Field(sa_type=Text)
@@ -77,3 +69,14 @@ class StockMovement(BusinessRow, table=True):
     stock_after: int = Field(sa_type=BigInteger)
     by_name: str | None
     at: datetime
+
+
+class StockMovement(StockMovementBase, table=True):
+    __tablename__ = "stock_movement"
+    __table_args__ = (
+        build_parent_constraint("variation_id", "variation"),
+        Index("ix_stock_movement_variation", "business_id", "variation_id", "sequence_number"),
+        Index("ix_stock_movement_order", "business_id", "order_id"),
+    )
+
+    sequence_number: int | None = Field(default=None, sa_column=Column(BigInteger, Identity()))

@@ -8,7 +8,7 @@ from jualan.money import CURRENCY_BY_COUNTRY
 from jualan.products.models import Product, Variation
 from jualan.products.queries import ProductNotFoundError
 from jualan.products.schemas import ProductCreate, ProductWrite, VariationWrite
-from jualan.products.stock import record_movement
+from jualan.products.stock import apply_movement, save_movements
 
 PRODUCT_FIELDS = {"name", "sku", "barcode", "base_price", "low_stock_threshold", "active"}
 VARIATION_FIELDS = {"label", "price", "sku", "barcode"}
@@ -76,31 +76,26 @@ def save_variations(
             raise InvalidFieldError("variations", f"id {variation.id} belongs to another product")
 
     variations_by_id = {variation.id: variation for variation in stored}
-    opening_stocks = []
+    movements = []
     for position, variation_request in enumerate(requested):
         variation = variations_by_id.get(variation_request.id) or Variation(
             business_id=product.business_id, id=variation_request.id, product_id=product.id
         )
         is_new = variation.is_deleted or variation.id not in variations_by_id
-        if is_new and variation_request.stock is not None:
-            opening_stocks.append((variation, variation_request.stock))
+        if is_new and (stock := variation_request.stock) is not None:
+            movements.append(apply_movement(transaction, variation, "opening", stock))
         variation.sqlmodel_update(variation_request.model_dump(include=VARIATION_FIELDS))
         variation.position = position
         variation.is_deleted = False
         session.add(variation)
-    session.flush()
 
-    for variation, opening_stock in opening_stocks:
-        record_movement(transaction, variation, "opening", opening_stock)
     for variation in stored:
         if variation.id not in requested_ids and not variation.is_deleted:
-            delete_variation(transaction, variation)
-
-
-def delete_variation(transaction: BusinessTransaction, variation: Variation) -> None:
-    variation.is_deleted = True
-    if variation.stock is not None:
-        record_movement(transaction, variation, "untrack", -variation.stock)
+            variation.is_deleted = True
+            if (stock := variation.stock) is not None:
+                movements.append(apply_movement(transaction, variation, "untrack", -stock))
+    session.flush()
+    save_movements(transaction, movements)
 
 
 def set_product_image(

@@ -1,4 +1,4 @@
-"""The stock ledger. Only `record_movement` and the CSV import write `Variation.stock`."""
+"""The stock ledger. Only `apply_movement` and the CSV import write `Variation.stock`."""
 
 from collections.abc import Iterable, Mapping, Sequence
 from datetime import datetime
@@ -9,7 +9,14 @@ from sqlmodel import col, func, select, update
 
 from jualan.businesses.transaction import BusinessTransaction
 from jualan.errors import NotFoundError
-from jualan.products.models import MovementReason, Product, StockMovement, Variation
+from jualan.inserts import insert_rows
+from jualan.products.models import (
+    MovementReason,
+    Product,
+    StockMovement,
+    StockMovementBase,
+    Variation,
+)
 from jualan.products.schemas import StockAdjustment
 from jualan.tables import get_table
 
@@ -28,7 +35,7 @@ UPDATE_PRODUCT_REVISIONS = (
 )
 
 
-def record_movement(
+def apply_movement(
     transaction: BusinessTransaction,
     variation: Variation,
     reason: MovementReason,
@@ -36,28 +43,34 @@ def record_movement(
     *,
     order_id: UUID | None = None,
     movement_id: UUID | None = None,
-) -> None:
+) -> StockMovementBase:
+    """Change the variation's stock, and return the entry that `save_movements` must store."""
     stock_after = (variation.stock or 0) + quantity
     variation.stock = None if reason == "untrack" else stock_after
-    transaction.session.add(
-        StockMovement(
-            business_id=variation.business_id,
-            id=movement_id or uuid4(),
-            variation_id=variation.id,
-            order_id=order_id,
-            reason=reason,
-            quantity=quantity,
-            stock_after=stock_after,
-            by_name=transaction.actor.name,
-            at=transaction.now,
-        )
+    return StockMovementBase(
+        business_id=variation.business_id,
+        id=movement_id or uuid4(),
+        variation_id=variation.id,
+        order_id=order_id,
+        reason=reason,
+        quantity=quantity,
+        stock_after=stock_after,
+        by_name=transaction.actor.name,
+        at=transaction.now,
     )
+
+
+def save_movements(
+    transaction: BusinessTransaction, movements: Sequence[StockMovementBase]
+) -> None:
+    """Append to the ledger. A new variation must have been flushed."""
+    if movements:
+        insert_rows(transaction.session, {StockMovement: movements})
 
 
 def stamp_products(transaction: BusinessTransaction, variations: Sequence[Variation]) -> None:
     """Put the variations' products in the change feed, so that phones see the new stock."""
     if variations:
-        transaction.session.flush()
         parameters = {
             "locked_business_id": transaction.business.id,
             "product_ids": list({variation.product_id for variation in variations}),
@@ -86,19 +99,28 @@ def get_taken_quantities(transaction: BusinessTransaction, order_id: UUID) -> di
     return {variation_id: -int(quantity) for variation_id, quantity in rows}
 
 
-def record_order_movement(
+def move_order_stock(
     transaction: BusinessTransaction,
-    variation: Variation,
-    reason: MovementReason,
-    quantity: int,
     order_id: UUID,
+    reason: MovementReason,
+    stock_changes: Mapping[UUID, int],
     moved_at: datetime,
 ) -> None:
-    """Record a sale or a restore that happened at `moved_at`, possibly before the last count."""
-    record_movement(transaction, variation, reason, quantity, order_id=order_id)
-    if variation.counted_at and moved_at < variation.counted_at:
-        # The count already reflects the movement, which stays in the ledger for the order's sum.
-        record_movement(transaction, variation, "already_counted", -quantity)
+    """Record an order's change to each variation at `moved_at`, possibly before the last count."""
+    variations = load_tracked_variations(transaction, stock_changes)
+    movements = []
+    for variation in variations:
+        quantity = stock_changes[variation.id]
+        if quantity == 0:
+            continue
+        movements.append(
+            apply_movement(transaction, variation, reason, quantity, order_id=order_id)
+        )
+        if variation.counted_at and moved_at < variation.counted_at:
+            # The count includes the movement, which stays in the ledger for the order's sum.
+            movements.append(apply_movement(transaction, variation, "already_counted", -quantity))
+    save_movements(transaction, movements)
+    stamp_products(transaction, variations)
 
 
 def take_stock(
@@ -107,11 +129,8 @@ def take_stock(
     quantities: Mapping[UUID, int],
     sold_at: datetime,
 ) -> None:
-    variations = load_tracked_variations(transaction, quantities)
-    for variation in variations:
-        quantity = quantities[variation.id]
-        record_order_movement(transaction, variation, "sale", -quantity, order_id, sold_at)
-    stamp_products(transaction, variations)
+    stock_changes = {variation_id: -quantity for variation_id, quantity in quantities.items()}
+    move_order_stock(transaction, order_id, "sale", stock_changes, sold_at)
 
 
 def move_stock_for_edit(
@@ -119,23 +138,16 @@ def move_stock_for_edit(
 ) -> None:
     """Apply changes in ordered quantity, giving back no more than the order has taken."""
     taken_quantities = get_taken_quantities(transaction, order_id)
-    variations = load_tracked_variations(transaction, quantity_changes)
-    for variation in variations:
-        quantity = min(-quantity_changes[variation.id], taken_quantities.get(variation.id, 0))
-        if quantity:
-            record_movement(transaction, variation, "edit", quantity, order_id=order_id)
-    stamp_products(transaction, variations)
+    stock_changes = {
+        variation_id: min(-quantity_change, taken_quantities.get(variation_id, 0))
+        for variation_id, quantity_change in quantity_changes.items()
+    }
+    move_order_stock(transaction, order_id, "edit", stock_changes, transaction.now)
 
 
 def restore_stock(transaction: BusinessTransaction, order_id: UUID, restored_at: datetime) -> None:
     taken_quantities = get_taken_quantities(transaction, order_id)
-    variations = load_tracked_variations(transaction, taken_quantities)
-    for variation in variations:
-        if quantity := taken_quantities[variation.id]:
-            record_order_movement(
-                transaction, variation, "restore", quantity, order_id, restored_at
-            )
-    stamp_products(transaction, variations)
+    move_order_stock(transaction, order_id, "restore", taken_quantities, restored_at)
 
 
 def adjust_stock(
@@ -158,6 +170,7 @@ def adjust_stock(
             variation.counted_at = transaction.now
         case "untrack":
             reason, quantity = "untrack", -stock
-    record_movement(transaction, variation, reason, quantity, movement_id=adjustment.id)
+    movement = apply_movement(transaction, variation, reason, quantity, movement_id=adjustment.id)
+    save_movements(transaction, [movement])
     stamp_products(transaction, [variation])
     transaction.add_event("product.updated", product_id)

@@ -1,12 +1,12 @@
 from datetime import datetime
 
 from jualan.businesses.transaction import BusinessTransaction
-from jualan.orders.models import Order
+from jualan.orders.models import OrderBase
 from jualan.shipments.models import Shipment
 from jualan.shipments.schemas import SELF_DELIVERY_COURIERS, ShipmentWrite
 
 
-def build_shipment(order: Order, request: ShipmentWrite, now: datetime) -> Shipment:
+def build_shipment(order: OrderBase, request: ShipmentWrite, now: datetime) -> Shipment:
     # Shopee reports its own orders' timelines.
     is_polled = order.source != "shopee" and request.courier not in SELF_DELIVERY_COURIERS
     return Shipment(
@@ -20,7 +20,7 @@ def build_shipment(order: Order, request: ShipmentWrite, now: datetime) -> Shipm
 
 def replace_shipment(
     transaction: BusinessTransaction,
-    order: Order,
+    order: OrderBase,
     current: Shipment | None,
     request: ShipmentWrite | None,
 ) -> Shipment | None:

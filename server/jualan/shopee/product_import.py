@@ -15,7 +15,7 @@ from jualan.periods import get_current_time
 from jualan.products.models import Variation
 from jualan.products.schemas import MAX_STOCK, ProductCreate, VariationWrite
 from jualan.products.service import create_product, load_product, stamp_product
-from jualan.products.stock import record_movement
+from jualan.products.stock import apply_movement, save_movements
 from jualan.schemas import MAX_CODE_LENGTH, MAX_NAME_LENGTH
 from jualan.shopee.client import ShopClient
 from jualan.shopee.listings import build_listing, match_listings, set_link
@@ -144,7 +144,8 @@ def append_variation(
     session.add(variation)
     session.flush()
     if request.stock is not None:
-        record_movement(transaction, variation, "opening", request.stock)
+        movement = apply_movement(transaction, variation, "opening", request.stock)
+        save_movements(transaction, [movement])
     stamp_product(transaction, load_product(transaction, product_id))
     return variation.id
 
