@@ -1,3 +1,4 @@
+import {memo} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 import {radii, STATUS_TONES, useTheme} from '../theme';
@@ -19,12 +20,12 @@ export function Badge({label, tone = 'grey', icon, style}) {
   );
 }
 
-export function StatusBadge({status}) {
+export const StatusBadge = memo(function StatusBadge({status}) {
   const {t} = useTranslation();
   return (
     <Badge label={t(`common.statuses.${status}`)} tone={STATUS_TONES[status]} />
   );
-}
+});
 
 const styles = StyleSheet.create({
   badge: {minHeight: 22, paddingHorizontal: 8, borderRadius: radii.badge},

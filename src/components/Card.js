@@ -1,3 +1,4 @@
+import {memo} from 'react';
 import {View} from 'react-native';
 import {createThemedStyles, radii} from '../theme';
 import {Row} from './Stack';
@@ -79,10 +80,10 @@ function Heading({title, detail, variant, style}) {
   );
 }
 
-export function Divider({inset = 0}) {
+export const Divider = memo(function Divider({inset = 0}) {
   const styles = useStyles();
   return <View style={[styles.divider, {marginLeft: inset}]} />;
-}
+});
 
 const useStyles = createThemedStyles(({colors, shadows}) => ({
   card: {

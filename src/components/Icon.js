@@ -1,8 +1,14 @@
 import {MaterialDesignIcons} from '@react-native-vector-icons/material-design-icons/static';
+import {memo} from 'react';
 import {getColor, useTheme} from '../theme';
 
 /** A decorative glyph. The control around it carries the label. */
-export function Icon({name, size = 22, color = 'textStrong', style}) {
+export const Icon = memo(function Icon({
+  name,
+  size = 22,
+  color = 'textStrong',
+  style,
+}) {
   const theme = useTheme();
   return (
     <MaterialDesignIcons
@@ -13,4 +19,4 @@ export function Icon({name, size = 22, color = 'textStrong', style}) {
       style={style}
     />
   );
-}
+});

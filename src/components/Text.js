@@ -1,3 +1,4 @@
+import {memo} from 'react';
 import {Text as NativeText, StyleSheet} from 'react-native';
 import {
   createThemedStyles,
@@ -13,7 +14,7 @@ const STRONG_VARIANTS = ['display', 'title1', 'title2', 'headline'];
  * `variant` is a key of `typography`, `weight` a key of `fonts`, and `color` a colour or tone name.
  * `isTabular` gives digits equal widths, for amounts in a column.
  */
-export function Text({
+export const Text = memo(function Text({
   variant = 'body',
   weight,
   color,
@@ -38,7 +39,7 @@ export function Text({
       {...props}
     />
   );
-}
+});
 
 const buildStyles = (names, buildStyle) =>
   Object.fromEntries(names.map(name => [name, buildStyle(name)]));

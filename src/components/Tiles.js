@@ -1,3 +1,4 @@
+import {memo} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {SOURCE_APPEARANCES, useTheme} from '../theme';
 import {Icon} from './Icon';
@@ -29,10 +30,10 @@ export function IconTile({icon, tone = 'blue', size = 40, isRound}) {
   );
 }
 
-export function SourceTile({source, size}) {
+export const SourceTile = memo(function SourceTile({source, size}) {
   const {icon, tone} = SOURCE_APPEARANCES[source];
   return <IconTile icon={icon} tone={tone} size={size} />;
-}
+});
 
 /** Tinted initials: round for a person, square (`isRound={false}`) for a product. */
 export function Initials({name, size = 40, isRound = true, style}) {

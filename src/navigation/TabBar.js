@@ -1,8 +1,10 @@
 import {observer} from 'mobx-react-lite';
+import {memo} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {Icon, SpringInView, Text, Touchable} from '../components';
 import {useBusinessStore, useServices} from '../hooks/stores';
+import {useStableCallback} from '../hooks/useStableCallback';
 import {createThemedStyles} from '../theme';
 
 const TAB_ICONS = {
@@ -15,19 +17,18 @@ const TAB_ICONS = {
 const MAX_BADGE_COUNT = 99;
 
 export function TabBar({state, descriptors, navigation, insets}) {
-  const {t} = useTranslation();
   const styles = useStyles();
   const {haptics} = useServices();
 
-  function selectTab(route) {
+  const selectTab = useStableCallback(name => {
     haptics.trigger('selection');
     navigation.emit({
       type: 'tabPress',
-      target: route.key,
+      target: state.routes.find(route => route.name === name).key,
       canPreventDefault: true,
     });
-    navigation.navigate(route.name);
-  }
+    navigation.navigate(name);
+  });
 
   const {tabBarStyle} = descriptors[state.routes[state.index].key].options;
   if (tabBarStyle?.display === 'none') {
@@ -37,41 +38,49 @@ export function TabBar({state, descriptors, navigation, insets}) {
     <View
       role="tablist"
       style={[styles.bar, {paddingBottom: Math.max(insets.bottom - 8, 6)}]}>
-      {state.routes.map((route, index) => {
-        const isSelected = index === state.index;
-        const label = t(`common.tabs.${route.name}`);
-        return (
-          <Touchable
-            key={route.key}
-            role="tab"
-            isScaled={false}
-            aria-label={label}
-            aria-selected={isSelected}
-            onPress={() => selectTab(route)}
-            style={styles.tab}>
-            <View style={styles.iconFrame}>
-              {isSelected && <SpringInView style={styles.highlight} />}
-              <Icon
-                name={TAB_ICONS[route.name] + (isSelected ? '' : '-outline')}
-                size={24}
-                color={isSelected ? 'accent' : 'textMuted'}
-              />
-              {route.name === 'Orders' && <NewOrderBadge />}
-            </View>
-            <Text
-              variant="micro"
-              weight={isSelected ? 'semibold' : 'regular'}
-              color={isSelected ? 'link' : 'textMuted'}
-              maxFontSizeMultiplier={1.15}
-              numberOfLines={1}>
-              {label}
-            </Text>
-          </Touchable>
-        );
-      })}
+      {state.routes.map(({name}, index) => (
+        <Tab
+          key={name}
+          name={name}
+          isSelected={index === state.index}
+          onSelect={selectTab}
+        />
+      ))}
     </View>
   );
 }
+
+const Tab = memo(function Tab({name, isSelected, onSelect}) {
+  const {t} = useTranslation();
+  const styles = useStyles();
+  const label = t(`common.tabs.${name}`);
+  return (
+    <Touchable
+      role="tab"
+      aria-label={label}
+      aria-selected={isSelected}
+      onPress={() => onSelect(name)}
+      style={styles.tab}>
+      <View style={styles.iconFrame}>
+        {isSelected && <SpringInView style={styles.highlight} />}
+        <Icon
+          name={TAB_ICONS[name] + (isSelected ? '' : '-outline')}
+          size={24}
+          color={isSelected ? 'accent' : 'textMuted'}
+        />
+        {name === 'Orders' && <NewOrderBadge />}
+      </View>
+      <Text
+        variant="micro"
+        weight={isSelected ? 'semibold' : 'regular'}
+        color={isSelected ? 'link' : 'textMuted'}
+        maxFontSizeMultiplier={1.15}
+        numberOfLines={1}>
+        {label}
+      </Text>
+    </Touchable>
+  );
+});
 
 const NewOrderBadge = observer(function NewOrderBadge() {
   const styles = useStyles();
