@@ -227,6 +227,54 @@ test('a row that is scrolled away takes its swipe actions with it', async ({
   await expect(phone.getButton('Cancel')).toBeHidden();
 });
 
+test('a tap on a swiped row closes its actions without opening the order', async ({
+  owner,
+  openPhone,
+}) => {
+  const order = await owner.createOrder();
+  const phone = await openOrders(openPhone, owner);
+  await swipeOrder(phone, order, 'left');
+  await expect(phone.getButton('Cancel')).toBeInViewport();
+
+  await getOrderRow(phone, order).click();
+
+  await expect(phone.getButton('Cancel')).toBeHidden();
+  await expect(getOrderRow(phone, order)).toBeVisible();
+});
+
+test('a swipe after a search moves the order that the recycled row shows', async ({
+  owner,
+  openPhone,
+}) => {
+  const order = await owner.createOrder({customerName: 'Zainal'});
+  await Promise.all(Array.from({length: 20}, () => owner.createOrder()));
+  const phone = await openOrders(openPhone, owner);
+  await searchOrders(phone, 'Zainal');
+
+  await swipeOrder(phone, order, 'right');
+
+  await expectServerStatus(owner, order, 'pending');
+});
+
+test('a search also replaces the rows below the screen', async ({
+  owner,
+  openPhone,
+}) => {
+  for (const customerName of ['Zainal', 'Farah']) {
+    await Promise.all(
+      Array.from({length: 20}, () => owner.createOrder({customerName})),
+    );
+  }
+  const phone = await openOrders(openPhone, owner);
+  const getRows = name => phone.page.getByRole('button', {name: `${name}, #`});
+  await expect(getRows('Farah').last()).not.toBeInViewport();
+
+  await searchOrders(phone, 'Zainal');
+
+  await expect(getRows('Farah')).toHaveCount(0);
+  await expect(getRows('Zainal').last()).not.toBeInViewport();
+});
+
 test('offline, an order is found by phone among the saved orders', async ({
   owner,
   openPhone,

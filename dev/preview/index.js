@@ -2,6 +2,7 @@
 import {AppRegistry, Dimensions} from 'react-native';
 import {App} from '../../src/App';
 import {createBrowserServices} from './browserServices';
+import {cancelClickAfterDrag} from './cancelClickAfterDrag';
 
 const rootTag = document.getElementById('root');
 
@@ -20,5 +21,6 @@ Dimensions.addEventListener('change', dimensions => {
   dimensions.window.fontScale = window.fontScale ?? 1;
 });
 
+cancelClickAfterDrag();
 AppRegistry.registerComponent('Jualan', () => App);
 mountApp();

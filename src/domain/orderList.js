@@ -28,6 +28,12 @@ export function matchesChips(group, filter) {
   );
 }
 
+export function filterByChips(orders, filter) {
+  return filter.sources.length > 0 || filter.isUnpaid
+    ? orders.filter(order => matchesChips(getOrderGroup(order), filter))
+    : orders;
+}
+
 /** Returns a count for each tab. A group without `orderCount` counts as one order. */
 export function countByTab(groups) {
   const counts = Object.fromEntries(STATUS_TABS.map(tab => [tab, 0]));

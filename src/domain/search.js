@@ -48,6 +48,11 @@ export function compareProductNames(a, b) {
   );
 }
 
+/** Derives the orders' search keys now, so that the first keystroke does not. */
+export function prepareOrderSearch(orders) {
+  orders.forEach(getOrderSearchKeys);
+}
+
 /** Matches as `GET /orders?q=` does. */
 export function searchOrders(orders, query) {
   const text = foldText(query.trim());

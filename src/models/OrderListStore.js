@@ -11,7 +11,7 @@ import {
 import {
   buildDayItems,
   countByTab,
-  getOrderGroup,
+  filterByChips,
   matchesChips,
 } from '../domain/orderList';
 import {getCreationTime} from '../domain/orders';
@@ -53,7 +53,9 @@ export class OrderListStore {
     this.countSnapshot = this.unfilteredCounts;
     const isHidden = () => !this.isVisible;
     this.pausable = {
-      allOrders: createPausableComputed(isHidden, () => this.orderStore.list),
+      allOrders: createPausableComputed(isHidden, () => this.orderStore.list, {
+        equals: compareShallow,
+      }),
       cacheBoundary: createPausableComputed(isHidden, () =>
         this.findCacheBoundary(),
       ),
@@ -133,9 +135,7 @@ export class OrderListStore {
     const orders = this.filter.isProblemsOnly
       ? this.listProblemOrders()
       : this.pausable.allOrders.get();
-    return searchOrders(orders, this.query).filter(order =>
-      matchesChips(getOrderGroup(order), this.filter),
-    );
+    return filterByChips(searchOrders(orders, this.query), this.filter);
   }
 
   get orders() {

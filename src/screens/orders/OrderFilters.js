@@ -1,4 +1,5 @@
 import {observer} from 'mobx-react-lite';
+import {memo, useCallback, useDeferredValue} from 'react';
 import {useTranslation} from 'react-i18next';
 import {ScrollView} from 'react-native';
 import {
@@ -12,7 +13,9 @@ import {
 import {formatNumber} from '../../domain/money';
 import {STATUS_TABS} from '../../domain/orderList';
 import {OPEN_STATUSES, ORDER_SOURCES} from '../../domain/orderStatus';
+import {prepareOrderSearch} from '../../domain/search';
 import {useServices} from '../../hooks/stores';
+import {useComputed} from '../../hooks/useComputed';
 import {
   createThemedStyles,
   GUTTER,
@@ -26,6 +29,7 @@ export const OrderSearch = observer(function OrderSearch({list}) {
     <SearchField
       value={list.filter.query}
       placeholder={t('orders.searchPlaceholder')}
+      onFocus={() => prepareOrderSearch(list.matches)}
       onChangeText={query => list.setFilter({query})}
       // A scanned label names one order, which no other filter may hide.
       onScan={query => list.resetFilter({query})}
@@ -34,14 +38,16 @@ export const OrderSearch = observer(function OrderSearch({list}) {
 });
 
 export const StatusTabs = observer(function StatusTabs({list}) {
-  const {t} = useTranslation();
   const styles = useStyles();
   const {haptics} = useServices();
 
-  function selectTab(status) {
-    haptics.trigger('selection');
-    list.setFilter({status});
-  }
+  const selectTab = useCallback(
+    status => {
+      haptics.trigger('selection');
+      list.setFilter({status});
+    },
+    [haptics, list],
+  );
 
   function formatCount(status) {
     const isExact = list.areCountsExact || OPEN_STATUSES.includes(status);
@@ -58,43 +64,62 @@ export const StatusTabs = observer(function StatusTabs({list}) {
       keyboardShouldPersistTaps="handled"
       style={styles.scroller}
       contentContainerStyle={styles.tabs}>
-      {STATUS_TABS.map(status => {
-        const isSelected = status === list.filter.status;
-        const name = t(
-          status === 'all' ? 'orders.all' : `common.statuses.${status}`,
-        );
-        const countText = formatCount(status);
-        return (
-          <Touchable
-            key={status}
-            role="tab"
-            aria-label={`${name}, ${countText}`}
-            aria-selected={isSelected}
-            onPress={() => selectTab(status)}
-            style={styles.tab}>
-            <Text
-              weight="semibold"
-              color={isSelected ? 'link' : undefined}
-              isTabular>
-              {countText}
-            </Text>
-            <Text
-              variant="caption"
-              weight={isSelected ? 'semibold' : undefined}
-              color={isSelected ? 'link' : 'textMuted'}>
-              {name}
-            </Text>
-            {isSelected && <SpringInView style={styles.indicator} />}
-          </Touchable>
-        );
-      })}
+      {STATUS_TABS.map(status => (
+        <DeferredStatusTab
+          key={status}
+          status={status}
+          countText={formatCount(status)}
+          isSelected={status === list.filter.status}
+          onSelect={selectTab}
+        />
+      ))}
     </ScrollView>
+  );
+});
+
+/** A search paints its rows first and its counts in the next frame. */
+function DeferredStatusTab({countText, ...props}) {
+  return <StatusTab countText={useDeferredValue(countText)} {...props} />;
+}
+
+const StatusTab = memo(function StatusTab({
+  status,
+  countText,
+  isSelected,
+  onSelect,
+}) {
+  const {t} = useTranslation();
+  const styles = useStyles();
+  const name = t(status === 'all' ? 'orders.all' : `common.statuses.${status}`);
+  return (
+    <Touchable
+      role="tab"
+      aria-label={`${name}, ${countText}`}
+      aria-selected={isSelected}
+      onPress={() => onSelect(status)}
+      style={styles.tab}>
+      <Text weight="semibold" color={isSelected ? 'link' : undefined} isTabular>
+        {countText}
+      </Text>
+      <Text
+        variant="caption"
+        weight={isSelected ? 'semibold' : undefined}
+        color={isSelected ? 'link' : 'textMuted'}>
+        {name}
+      </Text>
+      {isSelected && <SpringInView style={styles.indicator} />}
+    </Touchable>
   );
 });
 
 export const FilterChips = observer(function FilterChips({list}) {
   const {t} = useTranslation();
-  const {sources, isUnpaid} = list.filter;
+  const {sources, isUnpaid} = useComputed(
+    useCallback(
+      () => ({sources: list.filter.sources, isUnpaid: list.filter.isUnpaid}),
+      [list],
+    ),
+  );
   return (
     <ChipRow>
       <Chip

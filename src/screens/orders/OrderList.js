@@ -11,7 +11,7 @@ import {formatDayHeading, formatRecentTime} from '../../i18n/dates';
 import {GUTTER} from '../../theme';
 import {BulkReport} from './BulkReport';
 import {EmptyList, ListFooter, SavedResultsNote} from './OrderListStates';
-import {OrderRow} from './OrderRow';
+import {MIN_ROW_HEIGHT, OrderRow} from './OrderRow';
 
 const getItemKey = item => item.key;
 const getItemType = item => item.type;
@@ -19,6 +19,11 @@ const getItemType = item => item.type;
 export const OrderList = observer(function OrderList({list, handlersRef}) {
   const listRef = useRef(null);
   const [isScrolled, setIsScrolled] = useState(false);
+  const [height, setHeight] = useState(Infinity);
+  // The first item is a heading.
+  const lastVisibleIndex = isScrolled
+    ? Infinity
+    : Math.ceil(height / MIN_ROW_HEIGHT);
   const refreshControl = useRefreshControl(() => list.sync.refresh());
   useScrollToTop(listRef);
 
@@ -46,11 +51,12 @@ export const OrderList = observer(function OrderList({list, handlersRef}) {
           orderId={item.key}
           isFirst={item.isFirst}
           isLast={item.isLast}
+          isBelowScreen={index > lastVisibleIndex}
           list={list}
           handlersRef={handlersRef}
         />
       ),
-    [handlersRef, list],
+    [handlersRef, lastVisibleIndex, list],
   );
 
   return (
@@ -66,6 +72,7 @@ export const OrderList = observer(function OrderList({list, handlersRef}) {
       onScroll={({nativeEvent}) =>
         setIsScrolled(nativeEvent.contentOffset.y > 0)
       }
+      onLayout={({nativeEvent}) => setHeight(nativeEvent.layout.height)}
       onScrollBeginDrag={() => list.setSwipedOrderId(null)}
       onEndReached={() => list.requestMore()}
       onEndReachedThreshold={2}

@@ -1,8 +1,7 @@
 import {observer} from 'mobx-react-lite';
-import {useCallback} from 'react';
+import {useCallback, useDeferredValue, useMemo} from 'react';
 import {useTranslation} from 'react-i18next';
-import {View} from 'react-native';
-import {Pressable} from 'react-native-gesture-handler';
+import {Pressable, View} from 'react-native';
 import {
   CardSegment,
   Column,
@@ -15,7 +14,6 @@ import {
 } from '../../components';
 import {formatMoney} from '../../domain/money';
 import {getOrderLabel} from '../../domain/orders';
-import {getNextStatus, isMoveAllowed} from '../../domain/orderStatus';
 import {useBusinessStore, useServices} from '../../hooks/stores';
 import {useComputed} from '../../hooks/useComputed';
 import {useIsNarrow} from '../../hooks/useIsNarrow';
@@ -23,38 +21,33 @@ import {formatTime} from '../../i18n/dates';
 import {getCustomerLabel} from '../../i18n/orderTexts';
 import {createThemedStyles} from '../../theme';
 import {FailedChange, OrderBadges, useOrderBadges} from './OrderRowNotes';
+import {buildRowActions, NO_ACTIONS} from './rowActions';
 import {SwipeableRow} from './SwipeableRow';
 
+export const MIN_ROW_HEIGHT = 68;
 const TEXT_INSET = 64;
 
-/** Returns the moves that `order` allows, for its swipes and its screen-reader actions. */
-function buildMoveActions(order, handlersRef, t) {
-  const nextStatus = getNextStatus(order.status);
-  const status = nextStatus && t(`common.statuses.${nextStatus}`);
-  const buildVoidAction = (name, icon, handlerName) => ({
-    name,
-    icon,
-    label: t(`orders.moves.${name}.confirm`),
-    shortLabel: t(`orders.swipe.${name}`),
-    run: () => handlersRef.current[handlerName](order),
-  });
-  return {
-    advanceAction: nextStatus && {
-      name: 'advance',
-      icon: 'arrow-right-circle-outline',
-      label: t('orders.moves.advance', {status}),
-      shortLabel: t('orders.swipe.advance', {status}),
-      run: () => handlersRef.current.advanceOrder(order),
-    },
-    voidActions: [
-      buildVoidAction('returned', 'keyboard-return', 'returnOrder'),
-      buildVoidAction('cancelled', 'close-circle-outline', 'cancelOrder'),
-    ].filter(({name}) => isMoveAllowed(order.status, name)),
-  };
+const HANDLER_NAMES = {
+  advance: 'advanceOrder',
+  returned: 'returnOrder',
+  cancelled: 'cancelOrder',
+};
+
+/**
+ * `handlersRef` holds `openOrder` and the functions of `useStatusActions`. A row that
+ * `isBelowScreen` changes to another order only after the visible rows have been painted.
+ */
+export function OrderRow({orderId, isBelowScreen, ...props}) {
+  const deferredOrderId = useDeferredValue(orderId);
+  return (
+    <OrderSegment
+      orderId={isBelowScreen ? deferredOrderId : orderId}
+      {...props}
+    />
+  );
 }
 
-/** `handlersRef` holds `openOrder` and the functions of `useStatusActions`. */
-export const OrderRow = observer(function OrderRow({
+const OrderSegment = observer(function OrderSegment({
   orderId,
   isFirst,
   isLast,
@@ -103,9 +96,11 @@ const OrderRowBody = observer(function OrderRowBody({
   const badges = useOrderBadges(order, changeTime);
   const {selection} = list;
   const isSelected = selection.selectedIds.has(order.id);
-  const {advanceAction, voidActions} = selection.isActive
-    ? {advanceAction: null, voidActions: []}
-    : buildMoveActions(order, handlersRef, t);
+  const isSelecting = selection.isActive;
+  const {advanceAction, voidActions, allActions} = useMemo(
+    () => (isSelecting ? NO_ACTIONS : buildRowActions(order.status, t)),
+    [isSelecting, order.status, t],
+  );
 
   function toggleSelection() {
     haptics.trigger('selection');
@@ -123,15 +118,14 @@ const OrderRowBody = observer(function OrderRowBody({
     }
   }
 
-  const actions = [
-    advanceAction,
-    ...voidActions,
-    !selection.isActive && {
-      name: 'select',
-      label: t('orders.selection.select'),
-      run: toggleSelection,
-    },
-  ].filter(Boolean);
+  function runAction(name) {
+    if (name === 'select') {
+      toggleSelection();
+    } else if (name in HANDLER_NAMES) {
+      handlersRef.current[HANDLER_NAMES[name]](order);
+    }
+  }
+
   const customer = getCustomerLabel(order, t);
   const total = formatMoney(order.total, order.currency);
   const source = t(`common.sources.${order.source}`);
@@ -146,7 +140,8 @@ const OrderRowBody = observer(function OrderRowBody({
       advanceAction={advanceAction}
       voidActions={voidActions}
       isOpen={isSwiped}
-      onOpenChange={isOpen => list.setSwipedOrderId(isOpen ? order.id : null)}>
+      onOpenChange={isOpen => list.setSwipedOrderId(isOpen ? order.id : null)}
+      onAction={runAction}>
       <Pressable
         role="button"
         aria-selected={selection.isActive ? isSelected : undefined}
@@ -157,9 +152,9 @@ const OrderRowBody = observer(function OrderRowBody({
           status,
           ...badges.map(({label}) => label),
         ].join(', ')}
-        accessibilityActions={actions.map(({name, label}) => ({name, label}))}
+        accessibilityActions={allActions}
         onAccessibilityAction={({nativeEvent}) =>
-          actions.find(({name}) => name === nativeEvent.actionName)?.run()
+          runAction(nativeEvent.actionName)
         }
         onPress={handlePress}
         onLongPress={toggleSelection}
@@ -220,7 +215,7 @@ const useStyles = createThemedStyles(({colors}) => ({
     flexDirection: 'row',
     alignItems: 'flex-start',
     gap: 12,
-    minHeight: 68,
+    minHeight: MIN_ROW_HEIGHT,
     padding: 12,
   },
   highlighted: {backgroundColor: colors.selectedBackground},

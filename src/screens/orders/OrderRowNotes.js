@@ -1,7 +1,7 @@
 import {observer} from 'mobx-react-lite';
 import {useEffect, useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Pressable} from 'react-native-gesture-handler';
+import {Pressable} from 'react-native';
 import {Badge, Icon, Row, Text} from '../../components';
 import {isUnpaid} from '../../domain/orders';
 import {getLocalDate} from '../../domain/time';

@@ -1,4 +1,4 @@
-import {fireEvent, screen, waitFor} from '@testing-library/react-native';
+import {act, fireEvent, screen, waitFor} from '@testing-library/react-native';
 import {buildRefusal, FakeServer} from '../../../dev/FakeServer';
 import {startSignedInPhone} from '../../../dev/testing/createTestPhone';
 import {buildOrder, buildProfile} from '../../../dev/testing/factories';
@@ -14,9 +14,10 @@ function createServer(...orderOverrides) {
 const findRow = number => screen.findByLabelText(new RegExp(`, #${number}, `));
 
 async function runRowAction(number, actionName) {
-  fireEvent(await findRow(number), 'accessibilityAction', {
-    nativeEvent: {actionName},
-  });
+  const row = await findRow(number);
+  await act(async () =>
+    fireEvent(row, 'accessibilityAction', {nativeEvent: {actionName}}),
+  );
 }
 
 test('a screen reader is offered only the moves that an order allows', async () => {
