@@ -1,7 +1,7 @@
 // Each `getStock` parameter returns a variation's stock, or null if it is not tracked.
 import {getPriceRange, getStockLevel} from './products';
 
-export const SHORTAGE_LEVELS = ['negative', 'soldOut', 'low'];
+const SHORTAGE_LEVELS = ['negative', 'soldOut', 'low'];
 
 function getLowestStock(product, getStock) {
   return Math.min(
@@ -30,6 +30,14 @@ export function sortProducts(products, sortOrder, getStock) {
     .map((product, index) => ({product, index, key: getKey(product, getStock)}))
     .sort((a, b) => a.key - b.key || a.index - b.index)
     .map(({product}) => product);
+}
+
+export function hasShortage(product, getStock) {
+  return product.variations.some(variation =>
+    SHORTAGE_LEVELS.includes(
+      getStockLevel(getStock(variation), product.lowStockThreshold),
+    ),
+  );
 }
 
 export function hasSoldOutVariation(product, getStock) {

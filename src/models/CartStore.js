@@ -1,4 +1,11 @@
-import {action, computed, makeObservable, observableRef, reaction} from 'mobx';
+import {
+  action,
+  computed,
+  makeObservable,
+  observableRef,
+  reaction,
+  when,
+} from 'mobx';
 import {v4 as generateId} from 'uuid';
 import {
   buildSale,
@@ -182,10 +189,14 @@ export class CartStore {
       );
     }
     const carts = {current: createEmptyCart(), held: this.held};
-    await this.orders.createOrder(buildSale(cart, payment), {
-      [CARTS_KEY]: carts,
-    });
-    this.setCarts(carts);
+    // A reaction empties the cart in the render that shows the order, not in a second one.
+    const cancelReaction = when(
+      () => this.isSubmitted(cartId),
+      () => this.setCarts(carts),
+    );
+    await this.orders
+      .createOrder(buildSale(cart, payment), {[CARTS_KEY]: carts})
+      .finally(cancelReaction);
     this.setSaveError(null);
   }
 

@@ -1,4 +1,5 @@
 import {action, computed, makeObservable, observableRef, reaction} from 'mobx';
+import {countUnsyncedSales} from '../domain/analytics';
 import {
   EARLIEST_DATE,
   getMsUntilMidnight,
@@ -6,6 +7,7 @@ import {
 } from '../domain/periods';
 import {getLocalDate} from '../domain/time';
 import {getAnalytics} from '../services/api/analytics';
+import {createPausableComputed} from './pausableComputed';
 
 export const MAX_SAVED_REPORT_COUNT = 16;
 const REPORTS_KEY = 'dashboardReports';
@@ -20,6 +22,7 @@ export class DashboardStore {
   reports = [];
   /** `{key, error}` of the latest settled request; `error` is null on success. */
   outcome = null;
+  isVisible = false;
   lastRequestNumber = 0;
   lastSettledRequestNumber = 0;
 
@@ -30,7 +33,12 @@ export class DashboardStore {
     this.clock = businessStore.root.clock;
     this.connectivity = businessStore.root.connectivity;
     this.today = getLocalDate(this.clock.getCurrentTime());
+    this.pausableUnsyncedSaleCount = createPausableComputed(
+      () => !this.isVisible,
+      () => countUnsyncedSales(this.sync.outbox.entries),
+    );
     makeObservable(this, {
+      isVisible: observableRef,
       period: observableRef,
       pastStartDate: observableRef,
       selectedCurrency: observableRef,
@@ -85,6 +93,11 @@ export class DashboardStore {
     );
   }
 
+  /** How many of this phone's sales the figures omit. The hidden screen does not follow it. */
+  get unsyncedSaleCount() {
+    return this.pausableUnsyncedSaleCount.get();
+  }
+
   setState(state) {
     Object.assign(this, state);
   }
@@ -107,6 +120,7 @@ export class DashboardStore {
   /** Keeps `report` current until the returned function is called. */
   startUpdates() {
     const {connectivity, sync} = this;
+    this.setState({isVisible: true});
     const disposers = [
       // Timers are suspended in the background, and a sync may correct the clock.
       reaction(
@@ -123,6 +137,7 @@ export class DashboardStore {
       ),
     ];
     return () => {
+      this.setState({isVisible: false});
       disposers.forEach(dispose => dispose());
       clearTimeout(this.midnightTimer);
     };

@@ -1,7 +1,8 @@
+import {autorun} from 'mobx';
 import {FakeServer} from '../../dev/FakeServer';
 import {buildAnalytics} from '../../dev/testing/analyticsFactories';
 import {startSignedInPhone} from '../../dev/testing/createTestPhone';
-import {buildOrder} from '../../dev/testing/factories';
+import {buildOrder, buildSaleRequest} from '../../dev/testing/factories';
 import {DashboardStore, MAX_SAVED_REPORT_COUNT} from './DashboardStore';
 
 const ROUTE = 'GET /analytics';
@@ -45,6 +46,19 @@ test('a new revision sends no request after updates have stopped', async () => {
   await receiveOrder(phone);
 
   expect(server.listRequests(ROUTE)).toHaveLength(1);
+});
+
+test('the unsynced sale count catches up when updates start again', async () => {
+  const {phone, dashboard} = await createDashboard();
+  const counts = [];
+  autorun(() => counts.push(dashboard.unsyncedSaleCount));
+  phone.setOnline(false);
+  await phone.store.orders.createOrder(buildSaleRequest());
+  await phone.store.orders.createOrder(buildSaleRequest());
+
+  dashboard.startUpdates();
+
+  expect(counts).toEqual([0, 2]);
 });
 
 test('a new revision sends no request while the app is in the background', async () => {

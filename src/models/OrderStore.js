@@ -6,7 +6,11 @@ import {
   getStockVariationId,
   sortNewestFirst,
 } from '../domain/orders';
-import {CLOSED_STATUSES, isMoveAllowed} from '../domain/orderStatus';
+import {
+  CLOSED_STATUSES,
+  isMoveAllowed,
+  OPEN_STATUSES,
+} from '../domain/orderStatus';
 import {applyPendingChanges} from '../domain/pendingChanges';
 import {createIncrementalSorter} from '../domain/rows';
 import {findPricingError} from '../domain/totals';
@@ -42,6 +46,7 @@ export class OrderStore {
     makeObservable(this, {
       pendingOrdersById: computed,
       list: computed,
+      cachedOpenOrders: computed,
       openCounts: computedStruct,
     });
   }
@@ -78,10 +83,20 @@ export class OrderStore {
     return this.sortOrders([...pendingOrders.values(), ...syncedOrders]);
   }
 
-  /** These are exact, because every open order is cached. */
+  get cachedOpenOrders() {
+    return this.cache
+      .listRows()
+      .filter(({status}) => OPEN_STATUSES.includes(status));
+  }
+
+  /** These are exact, because every open order is cached. Unlike `list`, they need no sorting. */
   get openCounts() {
+    const pendingOrders = this.pendingOrdersById;
+    const syncedOrders = this.cachedOpenOrders.filter(
+      ({id}) => !pendingOrders.has(id),
+    );
     const counts = {new: 0, pending: 0, in_transit: 0};
-    for (const {status} of this.list) {
+    for (const {status} of [...pendingOrders.values(), ...syncedOrders]) {
       if (status in counts) {
         counts[status] += 1;
       }

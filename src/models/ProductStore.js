@@ -1,14 +1,9 @@
 import {compareShallow, computed, makeObservable} from 'mobx';
-import {hasSoldOutVariation, SHORTAGE_LEVELS} from '../domain/productList';
-import {getStockLevel} from '../domain/products';
+import {hasShortage, hasSoldOutVariation} from '../domain/productList';
 import {createIncrementalSorter} from '../domain/rows';
 import {compareProductNames} from '../domain/search';
 import {listStockChanges, sumByVariationId} from '../domain/stockChanges';
 import * as productsApi from '../services/api/products';
-
-function addStockChange({id, stock}, stockChanges) {
-  return stock === null ? null : stock + (stockChanges.get(id) ?? 0);
-}
 
 /** The cached catalogue. Reading works offline; writing needs the server. */
 export class ProductStore {
@@ -22,8 +17,11 @@ export class ProductStore {
     makeObservable(this, {
       list: computed,
       sellable: computed,
+      cachedLowStock: computed,
       lowStock: computed({equals: compareShallow}),
       soldOut: computed({equals: compareShallow}),
+      unappliedChanges: computed,
+      changedProductIds: computed({equals: compareShallow}),
       stockChanges: computed({equals: compareShallow}),
     });
   }
@@ -39,19 +37,25 @@ export class ProductStore {
     return this.list.filter(product => product.active);
   }
 
-  /** The products with a variation at or below the threshold, sold-out ones included. */
-  get lowStock() {
-    const {stockChanges} = this;
+  get cachedLowStock() {
     return this.list.filter(product =>
-      product.variations.some(variation =>
-        SHORTAGE_LEVELS.includes(
-          getStockLevel(
-            addStockChange(variation, stockChanges),
-            product.lowStockThreshold,
-          ),
-        ),
-      ),
+      hasShortage(product, ({stock}) => stock),
     );
+  }
+
+  /**
+   * The products with a variation at or below the threshold, sold-out ones included. A sale checks
+   * only the products that were low and those that this phone has changed.
+   */
+  get lowStock() {
+    const changedProducts = [...this.changedProductIds]
+      .map(productId => this.get(productId))
+      .filter(product => product && !product.isDeleted);
+    return [...new Set([...this.cachedLowStock, ...changedProducts])]
+      .filter(product =>
+        hasShortage(product, variation => this.getStock(variation)),
+      )
+      .sort(compareProductNames);
   }
 
   get soldOut() {
@@ -60,19 +64,22 @@ export class ProductStore {
     );
   }
 
-  /**
-   * By variation id, how far this phone's changes move the stock that the cache holds. Sending an
-   * entry turns its changes from pending into confirmed, which leaves this value equal.
-   */
-  get stockChanges() {
+  /** This phone's stock changes, pending or confirmed, that the cached products do not include. */
+  get unappliedChanges() {
     const {cache, pendingOrdersById} = this.orders;
     const pendingChanges = [...pendingOrdersById.values()].flatMap(order =>
       listStockChanges(cache.get(order.id), order),
     );
-    return sumByVariationId([
-      ...this.confirmedStockChanges.listUnapplied(),
-      ...pendingChanges,
-    ]);
+    return [...this.confirmedStockChanges.listUnapplied(), ...pendingChanges];
+  }
+
+  get changedProductIds() {
+    return new Set(this.unappliedChanges.map(({productId}) => productId));
+  }
+
+  /** By variation id. Sending an entry only confirms its changes, which leaves this value equal. */
+  get stockChanges() {
+    return sumByVariationId(this.unappliedChanges);
   }
 
   /** Returns the product, which may be a deleted one's tombstone, or undefined. */
@@ -81,8 +88,8 @@ export class ProductStore {
   }
 
   /** Returns the stock after this phone's changes, or null if it is not tracked. */
-  getStock(variation) {
-    return addStockChange(variation, this.stockChanges);
+  getStock({id, stock}) {
+    return stock === null ? null : stock + (this.stockChanges.get(id) ?? 0);
   }
 
   /** Returns the sum over the tracked variations, or null if none is tracked. */

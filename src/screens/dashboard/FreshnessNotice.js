@@ -1,7 +1,6 @@
 import {observer} from 'mobx-react-lite';
 import {useTranslation} from 'react-i18next';
 import {Notice} from '../../components';
-import {countUnsyncedSales} from '../../domain/analytics';
 import {useBusinessStore} from '../../hooks/stores';
 import {formatDateTime} from '../../i18n/dates';
 
@@ -9,8 +8,7 @@ import {formatDateTime} from '../../i18n/dates';
 export const FreshnessNotice = observer(function FreshnessNotice({dashboard}) {
   const {t} = useTranslation();
   const {sync} = useBusinessStore();
-  const {report, isStale, today} = dashboard;
-  const count = countUnsyncedSales(sync.outbox.entries);
+  const {report, isStale, today, unsyncedSaleCount: count} = dashboard;
   const isDated = isStale && report !== undefined;
   if (!isDated && count === 0) {
     return null;

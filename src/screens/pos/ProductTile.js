@@ -21,31 +21,32 @@ export const TILE_MARGIN = 5;
 
 const allowBreakAfterCurrency = price => price.replace(/\d/, '\u200b$&');
 
-/** A change to another product's stock or cart line causes no render. */
+/** `shownStock` is null while the stock needs no attention, so most sales cause no render. */
 function useTileState(product) {
   const {cart, products} = useBusinessStore();
   return useComputed(
-    useCallback(
-      () => ({
+    useCallback(() => {
+      const stock = products.getTotalStock(product);
+      const stockLevel = getStockLevel(stock, product.lowStockThreshold);
+      return {
         qty: cart.quantitiesByProductId.get(product.id) ?? 0,
         hasShortage: cart.shortages.some(
           ({item}) => item.productId === product.id,
         ),
-        stock: products.getTotalStock(product),
-      }),
-      [cart, product, products],
-    ),
+        stockLevel,
+        shownStock: stockLevel in STOCK_COLORS ? stock : null,
+      };
+    }, [cart, product, products]),
   );
 }
 
 export const ProductTile = observer(function ProductTile({product, onSelect}) {
   const {t} = useTranslation();
   const styles = useStyles();
-  const {qty, hasShortage, stock} = useTileState(product);
-  const stockLevel = getStockLevel(stock, product.lowStockThreshold);
+  const {qty, hasShortage, stockLevel, shownStock} = useTileState(product);
   const stockText =
-    stockLevel in STOCK_COLORS &&
-    t(`common.stock.${stockLevel}`, {stock: formatNumber(stock)});
+    shownStock !== null &&
+    t(`common.stock.${stockLevel}`, {stock: formatNumber(shownStock)});
   const {min, max} = getPriceRange(product);
   const price = formatMoney(min, product.currency);
   const isLongPrice = isLongAmount(price);

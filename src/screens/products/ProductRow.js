@@ -9,26 +9,33 @@ import {useBusinessStore} from '../../hooks/stores';
 import {useComputed} from '../../hooks/useComputed';
 import {PriceAndStockRow} from './PriceAndStockRow';
 
-/** A change to another product's stock causes no render. */
-function useStock(product) {
+/** The total can look healthy while one variation has run out. */
+function useShortage(product) {
   const {products} = useBusinessStore();
   return useComputed(
     useCallback(
-      () => ({
-        totalStock: products.getTotalStock(product),
-        // The total can look healthy while one variation has run out.
-        shortage:
-          hasOptions(product) &&
-          findShortage(product, variation => products.getStock(variation)),
-      }),
+      () =>
+        hasOptions(product) &&
+        findShortage(product, variation => products.getStock(variation)),
       [product, products],
     ),
   );
 }
 
+/** A sale renders only this label, and only for the products that it sold. */
+const TotalStockLabel = observer(function TotalStockLabel({product}) {
+  const {products} = useBusinessStore();
+  const stock = useComputed(
+    useCallback(() => products.getTotalStock(product), [product, products]),
+  );
+  return (
+    <StockLabel stock={stock} lowStockThreshold={product.lowStockThreshold} />
+  );
+});
+
 export const ProductRow = observer(function ProductRow({product, onOpen}) {
   const {t} = useTranslation();
-  const {totalStock, shortage} = useStock(product);
+  const shortage = useShortage(product);
   const {min, max} = getPriceRange(product);
   const details = [
     !product.active && t('products.hidden'),
@@ -56,10 +63,7 @@ export const ProductRow = observer(function ProductRow({product, onOpen}) {
             label={t('products.list.checkStock')}
           />
         ) : (
-          <StockLabel
-            stock={totalStock}
-            lowStockThreshold={product.lowStockThreshold}
-          />
+          <TotalStockLabel product={product} />
         )
       }
       onPress={() => onOpen(product)}
