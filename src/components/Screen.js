@@ -1,6 +1,6 @@
 import {BottomTabBarHeightContext} from '@react-navigation/bottom-tabs';
 import {useContext, useState} from 'react';
-import {RefreshControl, View} from 'react-native';
+import {RefreshControl, ScrollView, View} from 'react-native';
 import {
   KeyboardAwareScrollView,
   KeyboardStickyView,
@@ -18,6 +18,7 @@ export function useBottomInset() {
  * The frame of every screen. Children scroll, with the gutter and the card gap, and stay above the
  * keyboard; with `isScrollable={false}` they fill the screen without padding, for a list.
  * `footer` stays at the bottom and above the keyboard. `onRefresh` is async and adds pull to refresh.
+ * `avoidsKeyboard={false}` mounts a screen without text fields sooner.
  */
 export function Screen({
   header,
@@ -25,6 +26,7 @@ export function Screen({
   isFooterPlain,
   background,
   isScrollable = true,
+  avoidsKeyboard = true,
   onRefresh,
   onScroll,
   contentStyle,
@@ -38,6 +40,9 @@ export function Screen({
   const [isScrolled, setIsScrolled] = useState(false);
   const refreshControl = useRefreshControl(onRefresh);
 
+  const BodyScrollView = avoidsKeyboard ? KeyboardAwareScrollView : ScrollView;
+  const FooterView = avoidsKeyboard ? KeyboardStickyView : View;
+
   function handleScroll(event) {
     setIsScrolled(event.nativeEvent.contentOffset.y > GUTTER);
     onScroll?.(event);
@@ -49,7 +54,7 @@ export function Screen({
       {header}
       {header && isScrolled ? <View style={styles.headerDivider} /> : null}
       {isScrollable ? (
-        <KeyboardAwareScrollView
+        <BodyScrollView
           bottomOffset={(footer ? footerHeight : 0) + 2 * GUTTER}
           keyboardShouldPersistTaps="handled"
           refreshControl={refreshControl}
@@ -63,13 +68,12 @@ export function Screen({
           ]}
           {...scrollProps}>
           {children}
-        </KeyboardAwareScrollView>
+        </BodyScrollView>
       ) : (
         <View style={[styles.body, contentStyle]}>{children}</View>
       )}
       {footer ? (
-        <KeyboardStickyView
-          offset={{opened: Math.max(bottomInset - CARD_GAP, 0)}}>
+        <FooterView offset={{opened: Math.max(bottomInset - CARD_GAP, 0)}}>
           <View
             onLayout={({nativeEvent}) =>
               setFooterHeight(nativeEvent.layout.height)
@@ -81,7 +85,7 @@ export function Screen({
             ]}>
             {footer}
           </View>
-        </KeyboardStickyView>
+        </FooterView>
       ) : null}
     </View>
   );

@@ -1,24 +1,13 @@
 import {useNavigation} from '@react-navigation/native';
 import {observer} from 'mobx-react-lite';
-import {useEffect, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useBusinessStore} from '../hooks/stores';
+import {useHasLasted} from '../hooks/useHasLasted';
 import {SLOW_SYNC_MS} from '../models/SyncStore';
 import {createThemedStyles, MIN_TOUCH_SIZE, radii} from '../theme';
 import {Icon} from './Icon';
 import {Text} from './Text';
 import {Touchable} from './Touchable';
-
-function useIsSlow(oldestEntryId) {
-  const [slowEntryId, setSlowEntryId] = useState(null);
-  useEffect(() => {
-    const timer =
-      oldestEntryId &&
-      setTimeout(() => setSlowEntryId(oldestEntryId), SLOW_SYNC_MS);
-    return () => clearTimeout(timer);
-  }, [oldestEntryId]);
-  return slowEntryId === oldestEntryId;
-}
 
 /** Shows while the phone is offline or changes are stuck, and opens the Sync queue. */
 export const SyncBanner = observer(function SyncBanner({style}) {
@@ -27,7 +16,7 @@ export const SyncBanner = observer(function SyncBanner({style}) {
   const navigation = useNavigation();
   const {isOnline, pendingEntries, failedEntries, conflictEntries} =
     useBusinessStore().sync;
-  const isSlow = useIsSlow(pendingEntries[0]?.id);
+  const isSlow = useHasLasted(pendingEntries[0]?.id, SLOW_SYNC_MS);
   const needsAttention = failedEntries.length + conflictEntries.length > 0;
   if (isOnline && !isSlow && !needsAttention) {
     return null;

@@ -6,7 +6,11 @@ import {Button, ErrorNotice} from '../../components';
 import {findPaymentError} from '../../domain/cart';
 import {useBusinessStore, useServices} from '../../hooks/stores';
 import {useAction} from '../../hooks/useAction';
+import {useHasLasted} from '../../hooks/useHasLasted';
 import {useIsTapDelayOver} from './useIsTapDelayOver';
+
+// The write normally ends sooner, and a spinner would only flash and delay the success screen.
+const SPINNER_DELAY_MS = 200;
 
 /** Leaves only the tabs below the success screen, so that Back cannot return to a paid cart. */
 function buildCompletionAction(state, orderId) {
@@ -24,6 +28,7 @@ export function PayButton({cart, payment, amount}) {
   const sale = useAction(() => cartStore.completeSale(cart.id, payment), {
     onError: null,
   });
+  const isSaleSlow = useHasLasted(sale.isRunning, SPINNER_DELAY_MS);
 
   // Navigating only after `completeSale` resolves would first render the Cart screen twice.
   useEffect(
@@ -50,7 +55,7 @@ export function PayButton({cart, payment, amount}) {
         label={t(isCash ? 'pos.pay' : 'pos.payment.received', {amount})}
         isDisabled={errorCode !== null}
         disabled={errorCode !== null || !isTapDelayOver}
-        isLoading={sale.isRunning}
+        isLoading={isSaleSlow}
         onPress={sale.run}
       />
     </>

@@ -42,6 +42,7 @@ export const PaymentScreen = observer(function PaymentScreen() {
     <Screen
       header={<Header title={t('pos.payment.title')} />}
       contentStyle={[styles.content, isCompact && styles.compactContent]}
+      avoidsKeyboard={false}
       isFooterPlain
       footer={<PayButton cart={cart} payment={payment} amount={amount} />}>
       <Row role="radiogroup" aria-label={t('pos.payment.method')}>

@@ -1,4 +1,5 @@
 import {observer} from 'mobx-react-lite';
+import {useDeferredValue} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {
@@ -32,7 +33,6 @@ export const SaleCompleteScreen = observer(function SaleCompleteScreen({
   const styles = useStyles();
   const {gradients} = useTheme();
   const {orders, sync} = useBusinessStore();
-  const {shareReceiptText, shareReceiptPdf} = useReceiptActions();
   const isTapDelayOver = useIsTapDelayOver();
   const order = orders.get(route.params.orderId);
 
@@ -41,28 +41,14 @@ export const SaleCompleteScreen = observer(function SaleCompleteScreen({
       background={
         <Gradient colors={gradients.success} style={styles.gradient} />
       }
+      avoidsKeyboard={false}
       isFooterPlain
       footer={
         <>
           {order && (
-            <Row style={styles.receiptActions}>
-              <Button
-                isFlexible
-                variant="outline"
-                icon="share-variant-outline"
-                label={t('pos.complete.share')}
-                onPress={() => shareReceiptText(order)}
-                style={styles.receiptAction}
-              />
-              <Button
-                isFlexible
-                variant="outline"
-                icon="printer-outline"
-                label={t('pos.complete.print')}
-                onPress={() => shareReceiptPdf(order)}
-                style={styles.receiptAction}
-              />
-            </Row>
+            <Deferred>
+              <ReceiptButtons order={order} />
+            </Deferred>
           )}
           <Button
             icon="plus"
@@ -95,12 +81,45 @@ export const SaleCompleteScreen = observer(function SaleCompleteScreen({
               {t('pos.complete.offline')}
             </Footnote>
           )}
-          <SaleSummary order={order} />
+          <Deferred>
+            <SaleSummary order={order} />
+          </Deferred>
         </>
       )}
     </Screen>
   );
 });
+
+/** Mounts `children` after the first paint, so that the change due never waits for the receipt. */
+function Deferred({children}) {
+  return useDeferredValue(true, false) && children;
+}
+
+function ReceiptButtons({order}) {
+  const {t} = useTranslation();
+  const styles = useStyles();
+  const {shareReceiptText, shareReceiptPdf} = useReceiptActions();
+  return (
+    <Row style={styles.receiptActions}>
+      <Button
+        isFlexible
+        variant="outline"
+        icon="share-variant-outline"
+        label={t('pos.complete.share')}
+        onPress={() => shareReceiptText(order)}
+        style={styles.receiptAction}
+      />
+      <Button
+        isFlexible
+        variant="outline"
+        icon="printer-outline"
+        label={t('pos.complete.print')}
+        onPress={() => shareReceiptPdf(order)}
+        style={styles.receiptAction}
+      />
+    </Row>
+  );
+}
 
 function CheckMark() {
   const styles = useStyles();

@@ -25,6 +25,15 @@ async function openSellWith(productFields) {
   return renderSignedInApp(server, 'Sell');
 }
 
+const getPayButton = () => screen.getByRole('button', {name: 'Pay RM25.00'});
+
+async function goToPayment(user) {
+  await user.press(getTile('Tote Bag'));
+  await user.press(getTile('View cart'));
+  await user.press(getPayButton());
+  await waitFor(() => expect(getPayButton()).toBeEnabled());
+}
+
 test('adding one of 5,000 products renders only its tile and the cart bar', async () => {
   const server = new FakeServer();
   for (let index = 0; index < 5000; index += 1) {
@@ -84,11 +93,7 @@ test('a discount above the subtotal disables Pay', async () => {
 
 test('a sale that cannot be stored shows an error and stays on Payment', async () => {
   const {phone, user} = await openSellWith();
-  const getPayButton = () => screen.getByRole('button', {name: 'Pay RM25.00'});
-  await user.press(getTile('Tote Bag'));
-  await user.press(getTile('View cart'));
-  await user.press(getPayButton());
-  await waitFor(() => expect(getPayButton()).toBeEnabled());
+  await goToPayment(user);
   phone.services.storage.isFull = true;
 
   await user.press(getPayButton());
@@ -96,6 +101,16 @@ test('a sale that cannot be stored shows an error and stays on Payment', async (
   expect(await screen.findByText(/couldn’t save it/)).toBeOnTheScreen();
   expect(screen.getByRole('heading', {name: 'Payment'})).toBeOnTheScreen();
   expect(phone.server.orders.size).toBe(0);
+});
+
+test('Pay shows that it is busy while a slow write lasts', async () => {
+  const {phone, user} = await openSellWith();
+  await goToPayment(user);
+  phone.services.storage.setMany = () => new Promise(() => {});
+
+  await user.press(getPayButton());
+
+  await waitFor(() => expect(getPayButton()).toBeBusy());
 });
 
 test('a code from a Bluetooth scanner adds its product without blurring the field', async () => {

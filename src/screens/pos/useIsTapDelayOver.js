@@ -1,4 +1,4 @@
-import {useEffect, useState} from 'react';
+import {useHasLasted} from '../../hooks/useHasLasted';
 
 const DOUBLE_TAP_WINDOW_MS = 400;
 
@@ -7,10 +7,5 @@ const DOUBLE_TAP_WINDOW_MS = 400;
  * screens share a position, so the second tap of a double tap would otherwise press the next one.
  */
 export function useIsTapDelayOver() {
-  const [isOver, setIsOver] = useState(false);
-  useEffect(() => {
-    const timer = setTimeout(() => setIsOver(true), DOUBLE_TAP_WINDOW_MS);
-    return () => clearTimeout(timer);
-  }, []);
-  return isOver;
+  return useHasLasted(true, DOUBLE_TAP_WINDOW_MS);
 }
