@@ -42,6 +42,8 @@ export function Screen({
 
   const BodyScrollView = avoidsKeyboard ? KeyboardAwareScrollView : ScrollView;
   const FooterView = avoidsKeyboard ? KeyboardStickyView : View;
+  const bottomOffset = (footer ? footerHeight : 0) + 2 * GUTTER;
+  const footerOffset = {opened: Math.max(bottomInset - CARD_GAP, 0)};
 
   function handleScroll(event) {
     setIsScrolled(event.nativeEvent.contentOffset.y > GUTTER);
@@ -55,7 +57,7 @@ export function Screen({
       {header && isScrolled ? <View style={styles.headerDivider} /> : null}
       {isScrollable ? (
         <BodyScrollView
-          bottomOffset={(footer ? footerHeight : 0) + 2 * GUTTER}
+          {...(avoidsKeyboard && {bottomOffset})}
           keyboardShouldPersistTaps="handled"
           refreshControl={refreshControl}
           scrollEventThrottle={16}
@@ -73,7 +75,7 @@ export function Screen({
         <View style={[styles.body, contentStyle]}>{children}</View>
       )}
       {footer ? (
-        <FooterView offset={{opened: Math.max(bottomInset - CARD_GAP, 0)}}>
+        <FooterView {...(avoidsKeyboard && {offset: footerOffset})}>
           <View
             onLayout={({nativeEvent}) =>
               setFooterHeight(nativeEvent.layout.height)

@@ -2,7 +2,7 @@ import {useNavigation} from '@react-navigation/native';
 import {observer} from 'mobx-react-lite';
 import {useTranslation} from 'react-i18next';
 import {useBusinessStore} from '../hooks/stores';
-import {useHasLasted} from '../hooks/useHasLasted';
+import {useIsStableFor} from '../hooks/useIsStableFor';
 import {SLOW_SYNC_MS} from '../models/SyncStore';
 import {createThemedStyles, MIN_TOUCH_SIZE, radii} from '../theme';
 import {Icon} from './Icon';
@@ -16,7 +16,7 @@ export const SyncBanner = observer(function SyncBanner({style}) {
   const navigation = useNavigation();
   const {isOnline, pendingEntries, failedEntries, conflictEntries} =
     useBusinessStore().sync;
-  const isSlow = useHasLasted(pendingEntries[0]?.id, SLOW_SYNC_MS);
+  const isSlow = useIsStableFor(pendingEntries[0]?.id, SLOW_SYNC_MS);
   const needsAttention = failedEntries.length + conflictEntries.length > 0;
   if (isOnline && !isSlow && !needsAttention) {
     return null;

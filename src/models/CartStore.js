@@ -189,13 +189,14 @@ export class CartStore {
       );
     }
     const carts = {current: createEmptyCart(), held: this.held};
+    const sale = buildSale(cart, payment);
     // A reaction empties the cart in the render that shows the order, not in a second one.
     const cancelReaction = when(
       () => this.isSubmitted(cartId),
       () => this.setCarts(carts),
     );
     await this.orders
-      .createOrder(buildSale(cart, payment), {[CARTS_KEY]: carts})
+      .createOrder(sale, {[CARTS_KEY]: carts})
       .finally(cancelReaction);
     this.setSaveError(null);
   }

@@ -93,7 +93,7 @@ export class DashboardStore {
     );
   }
 
-  /** How many of this phone's sales the figures omit. The hidden screen does not follow it. */
+  /** How many of this phone's sales the figures omit. Not recomputed unless `isVisible`. */
   get unsyncedSaleCount() {
     return this.pausableUnsyncedSaleCount.get();
   }

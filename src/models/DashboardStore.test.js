@@ -48,7 +48,7 @@ test('a new revision sends no request after updates have stopped', async () => {
   expect(server.listRequests(ROUTE)).toHaveLength(1);
 });
 
-test('the unsynced sale count catches up when updates start again', async () => {
+test('the unsynced sale count is recomputed when updates start again', async () => {
   const {phone, dashboard} = await createDashboard();
   const counts = [];
   autorun(() => counts.push(dashboard.unsyncedSaleCount));

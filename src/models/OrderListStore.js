@@ -15,11 +15,11 @@ import {
   matchesChips,
 } from '../domain/orderList';
 import {getCreationTime} from '../domain/orders';
-import {CLOSED_STATUSES, OPEN_STATUSES} from '../domain/orderStatus';
+import {OPEN_STATUSES} from '../domain/orderStatus';
 import {searchOrders} from '../domain/search';
-import {CACHED_CLOSED_ORDER_COUNT} from '../services/sync/ChangeFeed';
 import {OlderOrderPager} from './OlderOrderPager';
 import {OrderCountSnapshot} from './OrderCountSnapshot';
+import {OrderListSource} from './OrderListSource';
 import {OrderSelectionStore} from './OrderSelectionStore';
 import {createPausableComputed} from './pausableComputed';
 
@@ -41,9 +41,9 @@ export class OrderListStore {
   swipedOrderId = null;
   disposers = [];
 
-  /** While `isVisible` is false, the list keeps its rows and counts, and changes cause no request. */
+  /** While `isVisible` is false, changes cause no request. */
   constructor(businessStore, isVisible = true) {
-    this.isVisible = isVisible;
+    this.source = new OrderListSource(businessStore, isVisible);
     this.businessStore = businessStore;
     this.orderStore = businessStore.orders;
     this.sync = businessStore.sync;
@@ -51,32 +51,23 @@ export class OrderListStore {
     this.pager = new OlderOrderPager(this.orderStore, this.filter);
     this.unfilteredCounts = new OrderCountSnapshot(businessStore);
     this.countSnapshot = this.unfilteredCounts;
-    const isHidden = () => !this.isVisible;
-    this.pausable = {
-      allOrders: createPausableComputed(isHidden, () => this.orderStore.list, {
-        equals: compareShallow,
-      }),
-      cacheBoundary: createPausableComputed(isHidden, () =>
-        this.findCacheBoundary(),
-      ),
-      counts: createPausableComputed(isHidden, () => this.countOrders(), {
-        equals: compareStructural,
-      }),
-      // Changes whenever the counts must be fetched again; false while they cannot be, or
-      // while events would outdate the response.
-      countRequestKey: createPausableComputed(
-        isHidden,
-        () =>
-          this.canRequest &&
-          !this.sync.isDebouncingEvents && [
-            this.countSnapshot,
-            this.sync.revision,
-            this.sync.orderCache.rowsById.size,
-          ],
-      ),
-    };
+    this.pausableCounts = this.source.createComputed(
+      () => this.countOrders(),
+      compareStructural,
+    );
+    // Changes whenever the counts must be fetched again; false while they cannot be, or
+    // while events would outdate the response.
+    this.countRequestKey = createPausableComputed(
+      () => !this.source.isVisible,
+      () =>
+        this.canRequest &&
+        !this.sync.isDebouncingEvents && [
+          this.countSnapshot,
+          this.sync.revision,
+          this.sync.orderCache.rowsById.size,
+        ],
+    );
     makeObservable(this, {
-      isVisible: observableRef,
       filter: observableRef,
       isDebouncing: observableRef,
       swipedOrderId: observableRef,
@@ -87,7 +78,6 @@ export class OrderListStore {
       hasMore: computed,
       items: computedStruct,
       areCountsExact: computed,
-      setVisible: action,
       setFilter: action,
       endDebounce: action,
       setSwipedOrderId: action,
@@ -110,7 +100,7 @@ export class OrderListStore {
    * Cached orders that are older came from searches and have gaps between them.
    */
   get cacheBoundary() {
-    return this.pausable.cacheBoundary.get();
+    return this.source.cacheBoundary.get();
   }
 
   /** Whether the server may hold matches that the cache lacks. */
@@ -134,7 +124,7 @@ export class OrderListStore {
   get matches() {
     const orders = this.filter.isProblemsOnly
       ? this.listProblemOrders()
-      : this.pausable.allOrders.get();
+      : this.source.orders.get();
     return filterByChips(searchOrders(orders, this.query), this.filter);
   }
 
@@ -158,7 +148,7 @@ export class OrderListStore {
   }
 
   get counts() {
-    return this.pausable.counts.get();
+    return this.pausableCounts.get();
   }
 
   /** False while the counts that include closed orders are only lower bounds. */
@@ -175,23 +165,13 @@ export class OrderListStore {
     const isPageNeeded =
       this.orders.length < requestedCount || (this.query !== '' && !lastOrder);
     return (
-      this.isVisible &&
+      this.source.isVisible &&
       this.canRequest &&
       this.hasMore &&
       !isLoading &&
       !error &&
       isPageNeeded
     );
-  }
-
-  findCacheBoundary() {
-    const closedOrders = this.orderStore.list.filter(
-      ({id, syncState, status}) =>
-        CLOSED_STATUSES.includes(
-          syncState ? this.sync.orderCache.get(id)?.status : status,
-        ),
-    );
-    return closedOrders[CACHED_CLOSED_ORDER_COUNT - 1] ?? null;
   }
 
   countOrders() {
@@ -215,6 +195,7 @@ export class OrderListStore {
     // Counts that cannot be read or fetched stay as they are, or show as lower bounds.
     Promise.allSettled([this.unfilteredCounts.restore()]);
     this.disposers = [
+      this.source.startRefreshing(),
       reaction(
         () => this.shouldFetchPage && this.pager,
         pager =>
@@ -222,7 +203,7 @@ export class OrderListStore {
         {fireImmediately: true},
       ),
       reaction(
-        () => this.pausable.countRequestKey.get(),
+        () => this.countRequestKey.get(),
         isNeeded =>
           isNeeded && Promise.allSettled([this.countSnapshot.refresh()]),
         {
@@ -253,7 +234,7 @@ export class OrderListStore {
   }
 
   setVisible(isVisible) {
-    this.isVisible = isVisible;
+    this.source.setVisible(isVisible);
   }
 
   setFilter(changes) {

@@ -5,6 +5,7 @@ import {buildOrder, buildSaleRequest} from '../../dev/testing/factories';
 import {getOrderGroup} from '../domain/orderList';
 import {sortNewestFirst} from '../domain/orders';
 import {searchOrders} from '../domain/search';
+import {HIDDEN_REFRESH_DEBOUNCE_MS} from './OrderListSource';
 import {OrderListStore} from './OrderListStore';
 
 const SALE_COUNT = 2120;
@@ -186,7 +187,7 @@ describe('with more orders than the cache holds', () => {
     expect(server.listRequests('GET /orders/counts')).toHaveLength(1);
   });
 
-  test('a hidden list shows a new sale only once it is visible again', async () => {
+  test('a hidden list skips a new sale, and shows it as soon as it is visible', async () => {
     const {phone, list} = await startLargeBusiness();
     const seenCounts = [];
     const dispose = autorun(() =>
@@ -202,6 +203,25 @@ describe('with more orders than the cache holds', () => {
 
     dispose();
     expect(seenCounts).toEqual([[SALE_COUNT + 2, 2002]]);
+  });
+
+  test('a hidden list is recomputed once after a series of sales', async () => {
+    const {phone, list} = await startLargeBusiness();
+    jest.useFakeTimers();
+    phone.setOnline(false);
+    list.setVisible(false);
+    const seenCounts = [];
+    const dispose = autorun(() => seenCounts.push(list.counts.all));
+
+    for (let index = 0; index < 3; index += 1) {
+      await phone.store.orders.createOrder(buildSaleRequest());
+      await jest.advanceTimersByTimeAsync(HIDDEN_REFRESH_DEBOUNCE_MS - 1);
+    }
+    await jest.advanceTimersByTimeAsync(1);
+
+    dispose();
+    jest.useRealTimers();
+    expect(seenCounts).toEqual([SALE_COUNT + 1, SALE_COUNT + 4]);
   });
 
   test('counts follow the chips and pending changes after an offline restart', async () => {

@@ -77,7 +77,7 @@ export class ProductStore {
     return new Set(this.unappliedChanges.map(({productId}) => productId));
   }
 
-  /** By variation id. Sending an entry only confirms its changes, which leaves this value equal. */
+  /** The sum of `unappliedChanges` by variation id. Sending an entry leaves it equal. */
   get stockChanges() {
     return sumByVariationId(this.unappliedChanges);
   }

@@ -77,7 +77,7 @@ export const StatusTabs = observer(function StatusTabs({list}) {
   );
 });
 
-/** A search paints its rows first and its counts in the next frame. */
+/** A changed count renders at low priority, after the rows. */
 function DeferredStatusTab({countText, ...props}) {
   return <StatusTab countText={useDeferredValue(countText)} {...props} />;
 }

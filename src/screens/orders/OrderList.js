@@ -11,7 +11,10 @@ import {formatDayHeading, formatRecentTime} from '../../i18n/dates';
 import {GUTTER} from '../../theme';
 import {BulkReport} from './BulkReport';
 import {EmptyList, ListFooter, SavedResultsNote} from './OrderListStates';
-import {MIN_ROW_HEIGHT, OrderRow} from './OrderRow';
+import {OrderRow} from './OrderRow';
+
+// A day heading and four rows. A search keystroke paints these before the others.
+const ITEM_COUNT_ABOVE_KEYBOARD = 5;
 
 const getItemKey = item => item.key;
 const getItemType = item => item.type;
@@ -19,15 +22,10 @@ const getItemType = item => item.type;
 export const OrderList = observer(function OrderList({list, handlersRef}) {
   const listRef = useRef(null);
   const [isScrolled, setIsScrolled] = useState(false);
-  const [height, setHeight] = useState(Infinity);
-  // The first item is a heading.
-  const lastVisibleIndex = isScrolled
-    ? Infinity
-    : Math.ceil(height / MIN_ROW_HEIGHT);
   const refreshControl = useRefreshControl(() => list.sync.refresh());
   useScrollToTop(listRef);
 
-  const {filter} = list;
+  const {filter, isDebouncing: isTyping} = list;
   const hasProblems = list.selection.problems.length > 0;
   useEffect(() => {
     listRef.current.scrollToOffset({offset: 0, animated: false});
@@ -51,12 +49,12 @@ export const OrderList = observer(function OrderList({list, handlersRef}) {
           orderId={item.key}
           isFirst={item.isFirst}
           isLast={item.isLast}
-          isBelowScreen={index > lastVisibleIndex}
+          isDeferred={isTyping && index >= ITEM_COUNT_ABOVE_KEYBOARD}
           list={list}
           handlersRef={handlersRef}
         />
       ),
-    [handlersRef, lastVisibleIndex, list],
+    [handlersRef, isTyping, list],
   );
 
   return (
@@ -72,7 +70,6 @@ export const OrderList = observer(function OrderList({list, handlersRef}) {
       onScroll={({nativeEvent}) =>
         setIsScrolled(nativeEvent.contentOffset.y > 0)
       }
-      onLayout={({nativeEvent}) => setHeight(nativeEvent.layout.height)}
       onScrollBeginDrag={() => list.setSwipedOrderId(null)}
       onEndReached={() => list.requestMore()}
       onEndReachedThreshold={2}

@@ -1,5 +1,6 @@
+import {useFlashListContext} from '@shopify/flash-list';
 import {observer} from 'mobx-react-lite';
-import {useCallback, useDeferredValue, useMemo} from 'react';
+import {useCallback, useDeferredValue, useLayoutEffect, useMemo} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Pressable, View} from 'react-native';
 import {
@@ -24,7 +25,7 @@ import {FailedChange, OrderBadges, useOrderBadges} from './OrderRowNotes';
 import {buildRowActions, NO_ACTIONS} from './rowActions';
 import {SwipeableRow} from './SwipeableRow';
 
-export const MIN_ROW_HEIGHT = 68;
+const MIN_ROW_HEIGHT = 68;
 const TEXT_INSET = 64;
 
 const HANDLER_NAMES = {
@@ -34,16 +35,29 @@ const HANDLER_NAMES = {
 };
 
 /**
- * `handlersRef` holds `openOrder` and the functions of `useStatusActions`. A row that
- * `isBelowScreen` changes to another order only after the visible rows have been painted.
+ * `handlersRef` holds `openOrder` and the functions of `useStatusActions`. While `isDeferred`, a
+ * row keeps its previous order, or stays blank if it is new, until the other rows have been painted.
  */
-export function OrderRow({orderId, isBelowScreen, ...props}) {
-  const deferredOrderId = useDeferredValue(orderId);
-  return (
-    <OrderSegment
-      orderId={isBelowScreen ? deferredOrderId : orderId}
-      {...props}
-    />
+export function OrderRow({orderId, isDeferred, ...props}) {
+  const {layout: measureRows} = useFlashListContext();
+  const deferredOrderId = useDeferredValue(
+    orderId,
+    isDeferred ? null : undefined,
+  );
+  const shownOrderId = isDeferred ? deferredOrderId : orderId;
+  const isStale = shownOrderId !== orderId;
+
+  useLayoutEffect(() => {
+    if (isStale) {
+      // Runs after the deferred render, which can change the row's height.
+      return () => measureRows();
+    }
+  }, [isStale, measureRows]);
+
+  return shownOrderId ? (
+    <OrderSegment orderId={shownOrderId} {...props} />
+  ) : (
+    <View style={{height: MIN_ROW_HEIGHT}} />
   );
 }
 

@@ -12,7 +12,8 @@ const SETTLE = {duration: 200};
 
 /**
  * Drags a row between `-openWidth` and `maxOffset`; `isDisplaced` is true until it has closed again.
- * The list recycles its rows, so a new `rowId` resets the row and voids a drag in progress.
+ * With both at 0, a drag only cancels the row's press.
+ * The list recycles its rows, so a new `rowId` resets the row and cancels a drag in progress.
  */
 export function useSwipeGesture({
   rowId,
@@ -26,7 +27,7 @@ export function useSwipeGesture({
   const [isDisplaced, setIsDisplaced] = useRecyclingState(false, [rowId]);
   const offset = useSharedValue(0);
   const startOffset = useSharedValue(0);
-  const currentRowId = useSharedValue(rowId);
+  const row = useSharedValue({rowId, maxOffset, openWidth});
   const draggedRowId = useSharedValue(null);
 
   const closeRow = useCallback(() => {
@@ -38,9 +39,12 @@ export function useSwipeGesture({
   }, [offset, setIsDisplaced]);
 
   useLayoutEffect(() => {
-    currentRowId.value = rowId;
+    row.value = {rowId, maxOffset, openWidth};
+  }, [maxOffset, openWidth, row, rowId]);
+
+  useLayoutEffect(() => {
     offset.value = 0;
-  }, [currentRowId, offset, rowId]);
+  }, [offset, rowId]);
 
   useEffect(() => {
     if (!isOpen && offset.value < 0) {
@@ -70,28 +74,28 @@ export function useSwipeGesture({
     }
   });
 
-  // Each new config is sent to the native handler, and a search keystroke recycles every row.
+  // The config never changes: each new one is sent to the native handler, and a search keystroke
+  // recycles every row.
   const config = useMemo(
     () => ({
-      enabled: maxOffset + openWidth > 0,
       activeOffsetX: [-ACTIVATION_DISTANCE, ACTIVATION_DISTANCE],
       failOffsetY: [-2 * ACTIVATION_DISTANCE, 2 * ACTIVATION_DISTANCE],
       onActivate: () => {
         'worklet';
         startOffset.value = Math.min(offset.value, 0);
-        draggedRowId.value = currentRowId.value;
+        draggedRowId.value = row.value.rowId;
         scheduleOnRN(handleActivation);
       },
       onUpdate: ({translationX}) => {
         'worklet';
-        if (draggedRowId.value !== currentRowId.value) {
+        if (draggedRowId.value !== row.value.rowId) {
           return;
         }
         // Closing an open row never advances it.
-        const limit = startOffset.value < 0 ? 0 : maxOffset;
+        const limit = startOffset.value < 0 ? 0 : row.value.maxOffset;
         const nextOffset = clamp(
           startOffset.value + translationX,
-          -openWidth,
+          -row.value.openWidth,
           limit,
         );
         if (nextOffset > COMMIT_DISTANCE && offset.value <= COMMIT_DISTANCE) {
@@ -106,13 +110,11 @@ export function useSwipeGesture({
       },
     }),
     [
-      currentRowId,
       draggedRowId,
       handleActivation,
       handleRelease,
-      maxOffset,
       offset,
-      openWidth,
+      row,
       startOffset,
       triggerHaptic,
     ],

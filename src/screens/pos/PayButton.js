@@ -6,7 +6,7 @@ import {Button, ErrorNotice} from '../../components';
 import {findPaymentError} from '../../domain/cart';
 import {useBusinessStore, useServices} from '../../hooks/stores';
 import {useAction} from '../../hooks/useAction';
-import {useHasLasted} from '../../hooks/useHasLasted';
+import {useIsStableFor} from '../../hooks/useIsStableFor';
 import {useIsTapDelayOver} from './useIsTapDelayOver';
 
 // The write normally ends sooner, and a spinner would only flash and delay the success screen.
@@ -28,7 +28,7 @@ export function PayButton({cart, payment, amount}) {
   const sale = useAction(() => cartStore.completeSale(cart.id, payment), {
     onError: null,
   });
-  const isSaleSlow = useHasLasted(sale.isRunning, SPINNER_DELAY_MS);
+  const isSaleSlow = useIsStableFor(sale.isRunning, SPINNER_DELAY_MS);
 
   // Navigating only after `completeSale` resolves would first render the Cart screen twice.
   useEffect(

@@ -21,7 +21,7 @@ export const TILE_MARGIN = 5;
 
 const allowBreakAfterCurrency = price => price.replace(/\d/, '\u200b$&');
 
-/** `shownStock` is null while the stock needs no attention, so most sales cause no render. */
+/** `shownStock` is null unless `stockLevel` is in `STOCK_COLORS`, so most sales cause no render. */
 function useTileState(product) {
   const {cart, products} = useBusinessStore();
   return useComputed(

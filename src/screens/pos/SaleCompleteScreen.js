@@ -46,9 +46,9 @@ export const SaleCompleteScreen = observer(function SaleCompleteScreen({
       footer={
         <>
           {order && (
-            <Deferred>
+            <DeferredMount>
               <ReceiptButtons order={order} />
-            </Deferred>
+            </DeferredMount>
           )}
           <Button
             icon="plus"
@@ -81,9 +81,9 @@ export const SaleCompleteScreen = observer(function SaleCompleteScreen({
               {t('pos.complete.offline')}
             </Footnote>
           )}
-          <Deferred>
+          <DeferredMount>
             <SaleSummary order={order} />
-          </Deferred>
+          </DeferredMount>
         </>
       )}
     </Screen>
@@ -91,7 +91,7 @@ export const SaleCompleteScreen = observer(function SaleCompleteScreen({
 });
 
 /** Mounts `children` after the first paint, so that the change due never waits for the receipt. */
-function Deferred({children}) {
+function DeferredMount({children}) {
   return useDeferredValue(true, false) && children;
 }
 

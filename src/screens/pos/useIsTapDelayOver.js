@@ -1,4 +1,4 @@
-import {useHasLasted} from '../../hooks/useHasLasted';
+import {useIsStableFor} from '../../hooks/useIsStableFor';
 
 const DOUBLE_TAP_WINDOW_MS = 400;
 
@@ -7,5 +7,5 @@ const DOUBLE_TAP_WINDOW_MS = 400;
  * screens share a position, so the second tap of a double tap would otherwise press the next one.
  */
 export function useIsTapDelayOver() {
-  return useHasLasted(true, DOUBLE_TAP_WINDOW_MS);
+  return useIsStableFor(true, DOUBLE_TAP_WINDOW_MS);
 }

@@ -1,10 +1,10 @@
 import {act, renderHook} from '@testing-library/react-native';
-import {useHasLasted} from './useHasLasted';
+import {useIsStableFor} from './useIsStableFor';
 
 const DURATION_MS = 200;
 
-const renderWith = initialProps =>
-  renderHook(value => useHasLasted(value, DURATION_MS), {initialProps});
+const renderHookWithValue = initialProps =>
+  renderHook(value => useIsStableFor(value, DURATION_MS), {initialProps});
 const advanceTime = durationMs =>
   act(() => jest.advanceTimersByTime(durationMs));
 
@@ -16,15 +16,15 @@ test.each([
   [true, DURATION_MS, true],
   [false, DURATION_MS, false],
 ])('%j after %d ms gives %j', (value, elapsedMs, expected) => {
-  const {result} = renderWith(value);
+  const {result} = renderHookWithValue(value);
 
   advanceTime(elapsedMs);
 
   expect(result.current).toBe(expected);
 });
 
-test('a value that returns must last again', () => {
-  const {result, rerender} = renderWith(true);
+test('a value that returns restarts the duration', () => {
+  const {result, rerender} = renderHookWithValue(true);
   advanceTime(DURATION_MS);
 
   rerender(false);
