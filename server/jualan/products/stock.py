@@ -104,9 +104,9 @@ def move_order_stock(
     order_id: UUID,
     reason: MovementReason,
     stock_changes: Mapping[UUID, int],
-    moved_at: datetime,
+    moved_at: datetime | None = None,
 ) -> None:
-    """Record an order's change to each variation at `moved_at`, possibly before the last count."""
+    """Record an order's change to each variation. `moved_at` may precede the last count."""
     variations = load_tracked_variations(transaction, stock_changes)
     movements = []
     for variation in variations:
@@ -116,7 +116,7 @@ def move_order_stock(
         movements.append(
             apply_movement(transaction, variation, reason, quantity, order_id=order_id)
         )
-        if variation.counted_at and moved_at < variation.counted_at:
+        if moved_at and variation.counted_at and moved_at < variation.counted_at:
             # The count includes the movement, which stays in the ledger for the order's sum.
             movements.append(apply_movement(transaction, variation, "already_counted", -quantity))
     save_movements(transaction, movements)
@@ -142,7 +142,7 @@ def move_stock_for_edit(
         variation_id: min(-quantity_change, taken_quantities.get(variation_id, 0))
         for variation_id, quantity_change in quantity_changes.items()
     }
-    move_order_stock(transaction, order_id, "edit", stock_changes, transaction.now)
+    move_order_stock(transaction, order_id, "edit", stock_changes)
 
 
 def restore_stock(transaction: BusinessTransaction, order_id: UUID, restored_at: datetime) -> None:
