@@ -19,9 +19,9 @@ import {OPEN_STATUSES} from '../domain/orderStatus';
 import {searchOrders} from '../domain/search';
 import {OlderOrderPager} from './OlderOrderPager';
 import {OrderCountSnapshot} from './OrderCountSnapshot';
-import {OrderListSource} from './OrderListSource';
 import {OrderSelectionStore} from './OrderSelectionStore';
 import {createPausableComputed} from './pausableComputed';
+import {PausableOrders} from './PausableOrders';
 
 export const SEARCH_DEBOUNCE_MS = 300;
 const COUNT_THROTTLE_MS = 500;
@@ -43,7 +43,7 @@ export class OrderListStore {
 
   /** While `isVisible` is false, changes cause no request. */
   constructor(businessStore, isVisible = true) {
-    this.source = new OrderListSource(businessStore, isVisible);
+    this.pausableOrders = new PausableOrders(businessStore, isVisible);
     this.businessStore = businessStore;
     this.orderStore = businessStore.orders;
     this.sync = businessStore.sync;
@@ -51,14 +51,14 @@ export class OrderListStore {
     this.pager = new OlderOrderPager(this.orderStore, this.filter);
     this.unfilteredCounts = new OrderCountSnapshot(businessStore);
     this.countSnapshot = this.unfilteredCounts;
-    this.pausableCounts = this.source.createComputed(
+    this.pausableCounts = this.pausableOrders.createComputed(
       () => this.countOrders(),
       compareStructural,
     );
     // Changes whenever the counts must be fetched again; false while they cannot be, or
     // while events would outdate the response.
     this.countRequestKey = createPausableComputed(
-      () => !this.source.isVisible,
+      () => !this.pausableOrders.isVisible,
       () =>
         this.canRequest &&
         !this.sync.isDebouncingEvents && [
@@ -100,7 +100,7 @@ export class OrderListStore {
    * Cached orders that are older came from searches and have gaps between them.
    */
   get cacheBoundary() {
-    return this.source.cacheBoundary.get();
+    return this.pausableOrders.cacheBoundary.get();
   }
 
   /** Whether the server may hold matches that the cache lacks. */
@@ -124,7 +124,7 @@ export class OrderListStore {
   get matches() {
     const orders = this.filter.isProblemsOnly
       ? this.listProblemOrders()
-      : this.source.orders.get();
+      : this.pausableOrders.list.get();
     return filterByChips(searchOrders(orders, this.query), this.filter);
   }
 
@@ -165,7 +165,7 @@ export class OrderListStore {
     const isPageNeeded =
       this.orders.length < requestedCount || (this.query !== '' && !lastOrder);
     return (
-      this.source.isVisible &&
+      this.pausableOrders.isVisible &&
       this.canRequest &&
       this.hasMore &&
       !isLoading &&
@@ -195,7 +195,7 @@ export class OrderListStore {
     // Counts that cannot be read or fetched stay as they are, or show as lower bounds.
     Promise.allSettled([this.unfilteredCounts.restore()]);
     this.disposers = [
-      this.source.startRefreshing(),
+      this.pausableOrders.startRefreshing(),
       reaction(
         () => this.shouldFetchPage && this.pager,
         pager =>
@@ -234,7 +234,7 @@ export class OrderListStore {
   }
 
   setVisible(isVisible) {
-    this.source.setVisible(isVisible);
+    this.pausableOrders.setVisible(isVisible);
   }
 
   setFilter(changes) {

@@ -5,8 +5,8 @@ import {buildOrder, buildSaleRequest} from '../../dev/testing/factories';
 import {getOrderGroup} from '../domain/orderList';
 import {sortNewestFirst} from '../domain/orders';
 import {searchOrders} from '../domain/search';
-import {HIDDEN_REFRESH_DEBOUNCE_MS} from './OrderListSource';
 import {OrderListStore} from './OrderListStore';
+import {HIDDEN_REFRESH_DEBOUNCE_MS} from './PausableOrders';
 
 const SALE_COUNT = 2120;
 const NEWEST_TIME = Date.parse('2026-06-01T00:00:00Z');

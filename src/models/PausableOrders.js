@@ -15,14 +15,14 @@ export const HIDDEN_REFRESH_DEBOUNCE_MS = 700;
  * The phone's orders, for the Orders tab. While the tab is hidden, its values are recomputed only
  * once changes have stopped, so that it neither slows a sale nor has work left when it is opened.
  */
-export class OrderListSource {
+export class PausableOrders {
   isRefreshing = false;
 
   constructor({orders: orderStore, sync}, isVisible) {
     this.orderStore = orderStore;
     this.sync = sync;
     this.isVisible = isVisible;
-    this.orders = this.createComputed(() => orderStore.list, compareShallow);
+    this.list = this.createComputed(() => orderStore.list, compareShallow);
     this.cacheBoundary = this.createComputed(() => this.findCacheBoundary());
     makeObservable(this, {
       isVisible: observableRef,
