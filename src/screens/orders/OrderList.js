@@ -19,7 +19,7 @@ const ITEM_COUNT_ABOVE_KEYBOARD = 5;
 const getItemKey = item => item.key;
 const getItemType = item => item.type;
 
-export const OrderList = observer(function OrderList({list, handlersRef}) {
+export const OrderList = observer(function OrderList({list, onRowAction}) {
   const listRef = useRef(null);
   const [isScrolled, setIsScrolled] = useState(false);
   const refreshControl = useRefreshControl(() => list.sync.refresh());
@@ -51,10 +51,10 @@ export const OrderList = observer(function OrderList({list, handlersRef}) {
           isLast={item.isLast}
           isDeferred={isTyping && index >= ITEM_COUNT_ABOVE_KEYBOARD}
           list={list}
-          handlersRef={handlersRef}
+          onAction={onRowAction}
         />
       ),
-    [handlersRef, isTyping, list],
+    [isTyping, list, onRowAction],
   );
 
   return (

@@ -28,15 +28,9 @@ import {SwipeableRow} from './SwipeableRow';
 const MIN_ROW_HEIGHT = 68;
 const TEXT_INSET = 64;
 
-const HANDLER_NAMES = {
-  advance: 'advanceOrder',
-  returned: 'returnOrder',
-  cancelled: 'cancelOrder',
-};
-
 /**
- * `handlersRef` holds `openOrder` and the functions of `useStatusActions`. While `isDeferred`, a
- * row keeps its previous order, or stays blank if it is new, until the other rows have been painted.
+ * `onAction(name, order)` receives 'open' or the name of a move. While `isDeferred`, a row keeps
+ * its previous order, or stays blank if it is new, until the other rows have been painted.
  */
 export function OrderRow({orderId, isDeferred, ...props}) {
   const {layout: measureRows} = useFlashListContext();
@@ -66,7 +60,7 @@ const OrderSegment = observer(function OrderSegment({
   isFirst,
   isLast,
   list,
-  handlersRef,
+  onAction,
 }) {
   const {orders, sync} = useBusinessStore();
   // Every outbox change notifies every row; only a row whose values differ renders again.
@@ -89,7 +83,7 @@ const OrderSegment = observer(function OrderSegment({
           changeTime={changeTime}
           isSwiped={isSwiped}
           list={list}
-          handlersRef={handlersRef}
+          onAction={onAction}
         />
       )}
     </CardSegment>
@@ -101,7 +95,7 @@ const OrderRowBody = observer(function OrderRowBody({
   changeTime,
   isSwiped,
   list,
-  handlersRef,
+  onAction,
 }) {
   const {t} = useTranslation();
   const styles = useStyles();
@@ -128,15 +122,15 @@ const OrderRowBody = observer(function OrderRowBody({
     } else if (list.swipedOrderId) {
       list.setSwipedOrderId(null);
     } else {
-      handlersRef.current.openOrder(order);
+      onAction('open', order);
     }
   }
 
   function runAction(name) {
     if (name === 'select') {
       toggleSelection();
-    } else if (name in HANDLER_NAMES) {
-      handlersRef.current[HANDLER_NAMES[name]](order);
+    } else {
+      onAction(name, order);
     }
   }
 

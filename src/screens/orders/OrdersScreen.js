@@ -1,6 +1,6 @@
 import {useFocusEffect} from '@react-navigation/native';
 import {observer} from 'mobx-react-lite';
-import {useCallback, useEffect, useLayoutEffect, useRef, useState} from 'react';
+import {useCallback, useEffect, useLayoutEffect, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {BackHandler, StyleSheet} from 'react-native';
 import {
@@ -13,6 +13,7 @@ import {
   SyncBanner,
 } from '../../components';
 import {useBusinessStore} from '../../hooks/stores';
+import {useStableCallback} from '../../hooks/useStableCallback';
 import {OrderListStore} from '../../models/OrderListStore';
 import {CARD_GAP, GUTTER} from '../../theme';
 import {FilterChips, OrderSearch, StatusTabs} from './OrderFilters';
@@ -34,15 +35,16 @@ export const OrdersScreen = observer(function OrdersScreen({
   const {isActive: isSelecting} = selection;
   const {trackingSheet, ...statusActions} = useStatusActions();
 
-  // Rows read their handlers through a ref, so that this screen's renders do not render them.
-  const handlersRef = useRef(null);
-  useLayoutEffect(() => {
-    handlersRef.current = {
-      ...statusActions,
-      openOrder: order =>
-        navigation.navigate('OrderDetail', {orderId: order.id}),
-    };
-  });
+  const handlersByAction = {
+    open: order => navigation.navigate('OrderDetail', {orderId: order.id}),
+    advance: statusActions.advanceOrder,
+    returned: statusActions.returnOrder,
+    cancelled: statusActions.cancelOrder,
+  };
+  // Stable, so that this screen's renders do not render the rows.
+  const handleRowAction = useStableCallback((name, order) =>
+    handlersByAction[name]?.(order),
+  );
 
   useEffect(() => {
     list.start();
@@ -112,7 +114,7 @@ export const OrdersScreen = observer(function OrdersScreen({
       </Column>
       <StatusTabs list={list} />
       <FilterChips list={list} />
-      <OrderList list={list} handlersRef={handlersRef} />
+      <OrderList list={list} onRowAction={handleRowAction} />
       {isSelecting && <SelectionBar selection={selection} />}
       {trackingSheet}
     </Screen>
