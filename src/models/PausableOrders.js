@@ -1,6 +1,7 @@
 import {
   action,
   compareShallow,
+  computed,
   makeObservable,
   observableRef,
   reaction,
@@ -16,26 +17,36 @@ export const HIDDEN_REFRESH_DEBOUNCE_MS = 700;
  * once changes have stopped, so that it neither slows a sale nor has work left when it is opened.
  */
 export class PausableOrders {
-  isRefreshing = false;
-
   constructor({orders: orderStore, sync}, isVisible) {
     this.orderStore = orderStore;
     this.sync = sync;
     this.isVisible = isVisible;
+    this.refreshedInputs = this.getInputs();
     this.list = this.createComputed(() => orderStore.list, compareShallow);
     this.cacheBoundary = this.createComputed(() => this.findCacheBoundary());
     makeObservable(this, {
       isVisible: observableRef,
-      isRefreshing: observableRef,
+      refreshedInputs: observableRef,
+      isPaused: computed,
       setVisible: action,
-      setRefreshing: action,
+      refresh: action,
     });
+  }
+
+  /** Pausing drops MobX's cached values, so a hidden tab pauses only once its orders change. */
+  get isPaused() {
+    return (
+      !this.isVisible && !compareShallow(this.getInputs(), this.refreshedInputs)
+    );
+  }
+
+  getInputs() {
+    return [this.sync.orderCache.getChangeCount(), this.sync.outbox.allEntries];
   }
 
   /** Returns a MobX computed value that is paused along with the orders. */
   createComputed(derive, equals) {
-    const isPaused = () => !this.isVisible && !this.isRefreshing;
-    return createPausableComputed(isPaused, derive, {equals});
+    return createPausableComputed(() => this.isPaused, derive, {equals});
   }
 
   findCacheBoundary() {
@@ -52,7 +63,7 @@ export class PausableOrders {
   startRefreshing() {
     let timer;
     const dispose = reaction(
-      () => [this.sync.revision, this.sync.outbox.entries],
+      () => this.getInputs(),
       () => {
         clearTimeout(timer);
         timer = setTimeout(() => this.refresh(), HIDDEN_REFRESH_DEBOUNCE_MS);
@@ -65,18 +76,11 @@ export class PausableOrders {
   }
 
   refresh() {
-    if (!this.isVisible) {
-      // Two actions: observers recompute their values when the first one ends.
-      this.setRefreshing(true);
-      this.setRefreshing(false);
-    }
+    this.refreshedInputs = this.getInputs();
   }
 
   setVisible(isVisible) {
     this.isVisible = isVisible;
-  }
-
-  setRefreshing(isRefreshing) {
-    this.isRefreshing = isRefreshing;
+    this.refresh();
   }
 }

@@ -19,6 +19,7 @@ export class RowCache {
     // The same rows, unobserved: iterating `rowsById` would subscribe to thousands of entries.
     this.shards = SHARD_INDEXES.map(() => new Map());
     this.listAtom = createAtom(name);
+    this.changeCount = 0;
     this.unsavedShardIndexes = new Set();
     this.staleIds = new Set();
     this.isClosed = false;
@@ -28,6 +29,12 @@ export class RowCache {
 
   get(id) {
     return this.rowsById.get(id);
+  }
+
+  /** Observes the whole cache, as `listRows` does, without copying the rows. */
+  getChangeCount() {
+    this.listAtom.reportObserved();
+    return this.changeCount;
   }
 
   listRows() {
@@ -71,6 +78,7 @@ export class RowCache {
   markShardChanged(id) {
     const index = getShardIndex(id);
     this.unsavedShardIndexes.add(index);
+    this.changeCount += 1;
     this.listAtom.reportChanged();
     return this.shards[index];
   }
