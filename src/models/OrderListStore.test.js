@@ -205,6 +205,31 @@ describe('with more orders than the cache holds', () => {
     expect(seenCounts).toEqual([[SALE_COUNT + 2, 2002]]);
   });
 
+  test('hiding and showing an unchanged list does not read the cache', async () => {
+    const {phone, list} = await startLargeBusiness();
+    const dispose = autorun(() => [list.counts, list.items]);
+    const listRows = jest.spyOn(phone.store.sync.orderCache, 'listRows');
+
+    list.setVisible(false);
+    list.setVisible(true);
+
+    dispose();
+    expect(listRows).not.toHaveBeenCalled();
+  });
+
+  test('a sale does not read the cache for a hidden list', async () => {
+    const {phone, list} = await startLargeBusiness();
+    const dispose = autorun(() => [list.counts, list.items]);
+    phone.setOnline(false);
+    list.setVisible(false);
+    const listRows = jest.spyOn(phone.store.sync.orderCache, 'listRows');
+
+    await phone.store.orders.createOrder(buildSaleRequest());
+
+    dispose();
+    expect(listRows).not.toHaveBeenCalled();
+  });
+
   test('a hidden list is recomputed once after a series of sales', async () => {
     const {phone, list} = await startLargeBusiness();
     jest.useFakeTimers();
