@@ -46,6 +46,7 @@ export class DashboardStore {
       outcome: observableRef,
       today: observableRef,
       report: computed,
+      error: computed,
       setState: action,
     });
   }

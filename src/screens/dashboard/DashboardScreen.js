@@ -10,6 +10,7 @@ import {
 } from '../../components';
 import {PERIODS} from '../../domain/periods';
 import {useBusinessStore} from '../../hooks/stores';
+import {useComputed} from '../../hooks/useComputed';
 import {DashboardStore} from '../../models/DashboardStore';
 import {DashboardHeader} from './DashboardHeader';
 import {DashboardSkeleton} from './DashboardSkeleton';
@@ -30,7 +31,19 @@ export const DashboardScreen = observer(function DashboardScreen() {
   const businessStore = useBusinessStore();
   const [dashboard] = useState(() => new DashboardStore(businessStore));
   const [isScrolled, setIsScrolled] = useState(false);
-  useFocusEffect(useCallback(() => dashboard.startUpdates(), [dashboard]));
+  useFocusEffect(
+    useCallback(() => {
+      let stopUpdates;
+      // A later task, so that preparing the request does not delay the tab's first frame.
+      const timer = setTimeout(() => {
+        stopUpdates = dashboard.startUpdates();
+      });
+      return () => {
+        clearTimeout(timer);
+        stopUpdates?.();
+      };
+    }, [dashboard]),
+  );
 
   return (
     <Screen
@@ -58,25 +71,35 @@ export const DashboardScreen = observer(function DashboardScreen() {
 });
 
 const DashboardFigures = observer(function DashboardFigures({dashboard}) {
-  const {report, reports, error} = dashboard;
+  const {error} = dashboard;
+  // Most refetches return the same figures, which then render no card.
+  const {latestAnalytics, analytics, key} = useComputed(
+    useCallback(
+      () => ({
+        latestAnalytics: dashboard.reports[0]?.analytics,
+        analytics: dashboard.report?.analytics,
+        key: dashboard.key,
+      }),
+      [dashboard],
+    ),
+  );
   const errorState = error && (
     <ErrorState error={error} onRetry={() => dashboard.load()} />
   );
-  if (reports.length === 0) {
+  if (!latestAnalytics) {
     return errorState ?? <DashboardSkeleton hasRevenueCard />;
   }
-  if (!reports[0].analytics.hasOrders) {
+  if (!latestAnalytics.hasOrders) {
     return <EmptyDashboard dashboard={dashboard} />;
   }
 
-  const analytics = report?.analytics;
   return (
     <>
       <RevenueCard dashboard={dashboard} />
       {analytics ? (
         <>
           <MetricCards analytics={analytics} />
-          <RevenueChartCard key={report.key} analytics={analytics} />
+          <RevenueChartCard key={key} analytics={analytics} />
           <ToDoCard totals={analytics.totals[0]} />
           <TopProductsCard analytics={analytics} />
           <SalesByChannelCard analytics={analytics} />

@@ -1,6 +1,7 @@
-import {fireEvent, screen} from '@testing-library/react-native';
+import {fireEvent, screen, waitFor} from '@testing-library/react-native';
 import {buildRefusal, FakeServer} from '../../../dev/FakeServer';
 import {buildAnalytics} from '../../../dev/testing/analyticsFactories';
+import {listObserverRenders} from '../../../dev/testing/listObserverRenders';
 import {renderSignedInApp} from '../../../dev/testing/renderApp';
 
 function createServer() {
@@ -30,6 +31,23 @@ test('selecting another bar gives the selection haptic', async () => {
   });
 
   expect(phone.services.calls.haptics).toEqual(['selection']);
+});
+
+test('a refetch of the same figures does not render the cards again', async () => {
+  const server = createServer();
+  const {user} = await renderSignedInApp(server);
+  await screen.findByText('Average order value');
+  await user.press(screen.getByRole('tab', {name: 'Menu'}));
+  server.requests = [];
+
+  const names = await listObserverRenders(async () => {
+    await user.press(screen.getByRole('tab', {name: 'Dashboard'}));
+    await waitFor(() =>
+      expect(server.listRequests('GET /analytics')).toHaveLength(1),
+    );
+  });
+
+  expect(names).not.toContain('DashboardFigures');
 });
 
 test('Retry loads the figures after a server error', async () => {

@@ -1,23 +1,10 @@
 import {screen, waitFor} from '@testing-library/react-native';
-import {spy} from 'mobx';
 import {FakeServer} from '../../../dev/FakeServer';
+import {listObserverRenders} from '../../../dev/testing/listObserverRenders';
 import {renderSignedInApp} from '../../../dev/testing/renderApp';
 
 const getTile = name =>
   screen.getByRole('button', {name: new RegExp(`^${name},`)});
-
-/** Resolves with the name of each observer component that renders during `interact`. */
-async function listObserverRenders(interact) {
-  const names = [];
-  const stopSpying = spy(({type, name}) => {
-    if (type === 'reaction' && name.startsWith('observer')) {
-      names.push(name.replace('observer', ''));
-    }
-  });
-  await interact();
-  stopSpying();
-  return names;
-}
 
 async function openSellWith(productFields) {
   const server = new FakeServer();
