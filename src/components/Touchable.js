@@ -1,4 +1,4 @@
-import {useState} from 'react';
+import {startTransition, useState} from 'react';
 import {Pressable, StyleSheet} from 'react-native';
 import Animated, {css, useReducedMotion} from 'react-native-reanimated';
 
@@ -23,7 +23,8 @@ function ScaledPressable({style, ...props}) {
   return (
     <AnimatedPressable
       onPressIn={() => setIsPressed(true)}
-      onPressOut={() => setIsPressed(false)}
+      // At low priority, so that the press's result is painted first.
+      onPressOut={() => startTransition(() => setIsPressed(false))}
       style={[
         style,
         transitions.press,
