@@ -39,7 +39,9 @@ export const SaleCompleteScreen = observer(function SaleCompleteScreen({
   return (
     <Screen
       background={
-        <Gradient colors={gradients.success} style={styles.gradient} />
+        <DeferredMount>
+          <Gradient colors={gradients.success} style={styles.gradient} />
+        </DeferredMount>
       }
       avoidsKeyboard={false}
       isFooterPlain
