@@ -1,5 +1,7 @@
+import {useEffect, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {MAX_NAME_LENGTH} from '../domain/limits';
+import {useStableCallback} from '../hooks/useStableCallback';
 import {createThemedStyles, MIN_TOUCH_SIZE, radii} from '../theme';
 import {IconButton} from './Button';
 import {Icon} from './Icon';
@@ -7,24 +9,53 @@ import {ScanButton} from './ScanButton';
 import {Row} from './Stack';
 import {Input} from './TextField';
 
-/** `onScan` adds a barcode button, which is shown while the field is empty. */
+/**
+ * Shows typed text at once and passes it to `onChangeText` in a later task, so keys that arrive
+ * during a search cause one more search, not one each. `onSubmit` receives the text on Enter.
+ * `onScan` adds a barcode button, which is shown while the field is empty.
+ */
 export function SearchField({
   value,
   onChangeText,
   placeholder,
+  onSubmit,
   onScan,
   ...inputProps
 }) {
   const {t} = useTranslation();
   const styles = useStyles();
+  // Null once the typed text has become `value`.
+  const [draftText, setDraftText] = useState(null);
+  const text = draftText ?? value;
+
+  const commitText = useStableCallback(nextText => {
+    setDraftText(null);
+    onChangeText(nextText);
+  });
+
+  useEffect(() => {
+    if (draftText !== null) {
+      const timer = setTimeout(() => commitText(draftText));
+      return () => clearTimeout(timer);
+    }
+  }, [commitText, draftText]);
+
+  function handleSubmit() {
+    if (draftText !== null) {
+      commitText(draftText);
+    }
+    onSubmit?.(text);
+  }
+
   return (
     <Row style={styles.field}>
       <Icon name="magnify" color="textMuted" />
       <Input
         role="searchbox"
         aria-label={placeholder}
-        value={value}
-        onChangeText={onChangeText}
+        value={text}
+        onChangeText={setDraftText}
+        onSubmitEditing={handleSubmit}
         placeholder={placeholder}
         maxLength={MAX_NAME_LENGTH}
         enterKeyHint="search"
@@ -33,12 +64,12 @@ export function SearchField({
         style={styles.input}
         {...inputProps}
       />
-      {value ? (
+      {text ? (
         <IconButton
           icon="close-circle"
           label={t('common.clearSearch')}
           color="controlBorder"
-          onPress={() => onChangeText('')}
+          onPress={() => commitText('')}
         />
       ) : (
         onScan && <ScanButton onScan={onScan} />

@@ -15,6 +15,7 @@ export * from './CountryOptions';
 export * from './CourierPicker';
 export * from './CustomerAvatar';
 export * from './CustomerPickerSheet';
+export * from './DeferredItem';
 export * from './CustomLineSheet';
 export * from './Figure';
 export * from './Gradient';

@@ -11,3 +11,8 @@ export function useDebouncedQuery(query) {
   }, [query]);
   return debouncedQuery;
 }
+
+/** Returns true from a change of `query` until typing has paused. */
+export function useIsTyping(query) {
+  return useDebouncedQuery(query) !== query.trim();
+}

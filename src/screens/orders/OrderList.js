@@ -4,14 +4,14 @@ import {observer} from 'mobx-react-lite';
 import {useCallback, useEffect, useRef, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
-import {SectionTitle, useRefreshControl} from '../../components';
+import {DeferredItem, SectionTitle, useRefreshControl} from '../../components';
 import {LIST_DRAW_DISTANCE} from '../../components/listDrawDistance';
 import {useBusinessStore, useToday} from '../../hooks/stores';
 import {formatDayHeading, formatRecentTime} from '../../i18n/dates';
 import {GUTTER} from '../../theme';
 import {BulkReport} from './BulkReport';
 import {EmptyList, ListFooter, SavedResultsNote} from './OrderListStates';
-import {OrderRow} from './OrderRow';
+import {MIN_ROW_HEIGHT, OrderRow} from './OrderRow';
 
 // A day heading and four rows. A search keystroke paints these before the others.
 const ITEM_COUNT_ABOVE_KEYBOARD = 5;
@@ -45,14 +45,20 @@ export const OrderList = observer(function OrderList({list, onRowAction}) {
           isFirst={index === 0}
         />
       ) : (
-        <OrderRow
-          orderId={item.key}
-          isFirst={item.isFirst}
-          isLast={item.isLast}
+        <DeferredItem
+          item={item.key}
           isDeferred={isTyping && index >= ITEM_COUNT_ABOVE_KEYBOARD}
-          list={list}
-          onAction={onRowAction}
-        />
+          blankHeight={MIN_ROW_HEIGHT}>
+          {orderId => (
+            <OrderRow
+              orderId={orderId}
+              isFirst={item.isFirst}
+              isLast={item.isLast}
+              list={list}
+              onAction={onRowAction}
+            />
+          )}
+        </DeferredItem>
       ),
     [isTyping, list, onRowAction],
   );

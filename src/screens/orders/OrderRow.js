@@ -1,6 +1,5 @@
-import {useFlashListContext} from '@shopify/flash-list';
 import {observer} from 'mobx-react-lite';
-import {useCallback, useDeferredValue, useLayoutEffect, useMemo} from 'react';
+import {useCallback, useMemo} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Pressable, View} from 'react-native';
 import {
@@ -25,37 +24,11 @@ import {FailedChange, OrderBadges, useOrderBadges} from './OrderRowNotes';
 import {buildRowActions, NO_ACTIONS} from './rowActions';
 import {SwipeableRow} from './SwipeableRow';
 
-const MIN_ROW_HEIGHT = 68;
+export const MIN_ROW_HEIGHT = 68;
 const TEXT_INSET = 64;
 
-/**
- * `onAction(name, order)` receives 'open' or the name of a move. While `isDeferred`, a row keeps
- * its previous order, or stays blank if it is new, until the other rows have been painted.
- */
-export function OrderRow({orderId, isDeferred, ...props}) {
-  const {layout: measureRows} = useFlashListContext();
-  const deferredOrderId = useDeferredValue(
-    orderId,
-    isDeferred ? null : undefined,
-  );
-  const shownOrderId = isDeferred ? deferredOrderId : orderId;
-  const isStale = shownOrderId !== orderId;
-
-  useLayoutEffect(() => {
-    if (isStale) {
-      // Runs after the deferred render, which can change the row's height.
-      return () => measureRows();
-    }
-  }, [isStale, measureRows]);
-
-  return shownOrderId ? (
-    <OrderSegment orderId={shownOrderId} {...props} />
-  ) : (
-    <View style={{height: MIN_ROW_HEIGHT}} />
-  );
-}
-
-const OrderSegment = observer(function OrderSegment({
+/** `onAction(name, order)` receives 'open' or the name of a move. */
+export const OrderRow = observer(function OrderRow({
   orderId,
   isFirst,
   isLast,

@@ -7,6 +7,7 @@ import {StyleSheet, useWindowDimensions, View} from 'react-native';
 import {
   Button,
   Card,
+  DeferredItem,
   EmptyState,
   ErrorState,
   Skeleton,
@@ -16,11 +17,15 @@ import {
 import {LIST_DRAW_DISTANCE} from '../../components/listDrawDistance';
 import {searchProducts} from '../../domain/search';
 import {useBusinessStore} from '../../hooks/stores';
+import {useIsTyping} from '../../hooks/useDebouncedQuery';
 import {GUTTER, radii} from '../../theme';
 import {ProductTile, TILE_MARGIN} from './ProductTile';
 
 const MIN_TILE_WIDTH = 100;
+const BLANK_TILE_HEIGHT = 170;
 const MIN_COLUMN_COUNT = 2;
+// A search keystroke paints these before the others.
+const ROW_COUNT_ABOVE_KEYBOARD = 2;
 const SKELETON_ROW_COUNT = 3;
 // Otherwise the list keeps its previous first row in view when the search results change.
 const NO_SCROLL_ANCHORING = {disabled: true};
@@ -40,6 +45,7 @@ export const ProductGrid = observer(function ProductGrid({
 }) {
   const {products, sync} = useBusinessStore();
   const columnCount = useColumnCount();
+  const isTyping = useIsTyping(query);
   const listRef = useRef(null);
   const refreshControl = useRefreshControl(() => sync.refresh());
   const {sellable} = products;
@@ -48,8 +54,15 @@ export const ProductGrid = observer(function ProductGrid({
     [query, sellable],
   );
   const renderTile = useCallback(
-    ({item}) => <ProductTile product={item} onSelect={onSelect} />,
-    [onSelect],
+    ({item, index}) => (
+      <DeferredItem
+        item={item}
+        isDeferred={isTyping && index >= ROW_COUNT_ABOVE_KEYBOARD * columnCount}
+        blankHeight={BLANK_TILE_HEIGHT}>
+        {product => <ProductTile product={product} onSelect={onSelect} />}
+      </DeferredItem>
+    ),
+    [columnCount, isTyping, onSelect],
   );
 
   useEffect(() => {

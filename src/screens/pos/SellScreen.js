@@ -1,4 +1,4 @@
-import {useCallback, useState} from 'react';
+import {memo, useCallback, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Keyboard, StyleSheet} from 'react-native';
 import {
@@ -64,8 +64,8 @@ export function SellScreen() {
   }
 
   // A Bluetooth scanner types a code and presses Enter, so a match keeps the focus for the next code.
-  function handleSearchSubmit() {
-    const match = findByCode(products.sellable, query);
+  function handleSearchSubmit(code) {
+    const match = findByCode(products.sellable, code);
     if (match) {
       setQuery('');
       addProduct(match.product, match.variation);
@@ -79,19 +79,7 @@ export function SellScreen() {
   return (
     <Screen
       isScrollable={false}
-      header={
-        <Header
-          title={t('common.tabs.Sell')}
-          left={<HeldCartsButton />}
-          right={
-            <IconButton
-              icon="playlist-plus"
-              label={t('pos.customLine.title')}
-              onPress={openCustomLine}
-            />
-          }
-        />
-      }>
+      header={<SellHeader onAddCustomLine={openCustomLine} />}>
       <Column gap={12} style={styles.controls}>
         <SyncBanner />
         <SearchField
@@ -100,7 +88,7 @@ export function SellScreen() {
           placeholder={t('pos.sell.search')}
           onScan={handleScan}
           submitBehavior="submit"
-          onSubmitEditing={handleSearchSubmit}
+          onSubmit={handleSearchSubmit}
         />
       </Column>
       <ProductGrid
@@ -127,6 +115,23 @@ export function SellScreen() {
     </Screen>
   );
 }
+
+const SellHeader = memo(function SellHeader({onAddCustomLine}) {
+  const {t} = useTranslation();
+  return (
+    <Header
+      title={t('common.tabs.Sell')}
+      left={<HeldCartsButton />}
+      right={
+        <IconButton
+          icon="playlist-plus"
+          label={t('pos.customLine.title')}
+          onPress={onAddCustomLine}
+        />
+      }
+    />
+  );
+});
 
 const styles = StyleSheet.create({
   controls: {paddingHorizontal: GUTTER, paddingTop: 4, paddingBottom: 6},

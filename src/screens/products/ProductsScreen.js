@@ -1,3 +1,4 @@
+import {useNavigation} from '@react-navigation/native';
 import {observer} from 'mobx-react-lite';
 import {useCallback, useState} from 'react';
 import {useTranslation} from 'react-i18next';
@@ -23,32 +24,37 @@ import {EmptyProductList} from './EmptyProductList';
 import {ProductList} from './ProductList';
 import {SortSheet} from './SortSheet';
 
+const groupByFilter = products => ({
+  all: products.list,
+  low: products.lowStock,
+  soldOut: products.soldOut,
+});
+
 export const ProductsScreen = observer(function ProductsScreen({
   navigation,
   route,
 }) {
   const {t} = useTranslation();
-  const {products, isOwner} = useBusinessStore();
+  const {products} = useBusinessStore();
   const [query, setQuery] = useState('');
   const [unknownCode, setUnknownCode] = useState(null);
   const [sortOrder, setSortOrder] = useState('name');
   const [isSortOpen, setIsSortOpen] = useState(false);
 
   const filter = route.params?.filter ?? 'all';
-  const setFilter = name => navigation.setParams({filter: name});
+  const setFilter = useCallback(
+    name => navigation.setParams({filter: name}),
+    [navigation],
+  );
   const getStock = variation => products.getStock(variation);
-  const productsByFilter = {
-    all: products.list,
-    low: products.lowStock,
-    soldOut: products.soldOut,
-  };
   const visibleProducts = sortProducts(
-    searchProducts(productsByFilter[filter], query),
+    searchProducts(groupByFilter(products)[filter], query),
     sortOrder,
     getStock,
   );
   const hasProducts = products.list.length > 0;
 
+  const openSortSheet = useCallback(() => setIsSortOpen(true), []);
   const openProduct = useCallback(
     product => navigation.navigate('ProductDetail', {productId: product.id}),
     [navigation],
@@ -73,35 +79,7 @@ export const ProductsScreen = observer(function ProductsScreen({
   return (
     <Screen
       isScrollable={false}
-      header={
-        <Header
-          title={t('common.tabs.Products')}
-          left={
-            hasProducts && (
-              <IconButton
-                icon="sort"
-                label={t('products.sort.title')}
-                onPress={() => setIsSortOpen(true)}
-              />
-            )
-          }
-          right={
-            isOwner && (
-              <>
-                <IconButton
-                  icon="tray-arrow-down"
-                  label={t('products.import.title')}
-                  onPress={() => navigation.navigate('ImportProducts')}
-                />
-                <AddButton
-                  label={t('products.list.add')}
-                  onPress={() => navigation.navigate('ProductForm')}
-                />
-              </>
-            )
-          }
-        />
-      }>
+      header={<ProductsHeader onSort={openSortSheet} />}>
       <Column gap={8} style={styles.controls}>
         <SyncBanner />
         {hasProducts && (
@@ -113,23 +91,12 @@ export const ProductsScreen = observer(function ProductsScreen({
           />
         )}
       </Column>
-      {hasProducts && (
-        <ChipRow>
-          {Object.entries(productsByFilter).map(([name, {length}]) => (
-            <Chip
-              key={name}
-              role="radio"
-              label={`${t(`products.list.filters.${name}`)} ${formatNumber(length)}`}
-              isSelected={name === filter}
-              onPress={() => setFilter(name)}
-            />
-          ))}
-        </ChipRow>
-      )}
+      {hasProducts && <StockFilterChips filter={filter} onChange={setFilter} />}
       <ProductList
         // A new key returns the list to its first row.
         key={`${filter}/${sortOrder}`}
         products={visibleProducts}
+        query={query}
         onOpen={openProduct}
         emptyState={
           <EmptyProductList
@@ -148,6 +115,62 @@ export const ProductsScreen = observer(function ProductsScreen({
         />
       )}
     </Screen>
+  );
+});
+
+const ProductsHeader = observer(function ProductsHeader({onSort}) {
+  const {t} = useTranslation();
+  const navigation = useNavigation();
+  const {products, isOwner} = useBusinessStore();
+  return (
+    <Header
+      title={t('common.tabs.Products')}
+      left={
+        products.list.length > 0 && (
+          <IconButton
+            icon="sort"
+            label={t('products.sort.title')}
+            onPress={onSort}
+          />
+        )
+      }
+      right={
+        isOwner && (
+          <>
+            <IconButton
+              icon="tray-arrow-down"
+              label={t('products.import.title')}
+              onPress={() => navigation.navigate('ImportProducts')}
+            />
+            <AddButton
+              label={t('products.list.add')}
+              onPress={() => navigation.navigate('ProductForm')}
+            />
+          </>
+        )
+      }
+    />
+  );
+});
+
+const StockFilterChips = observer(function StockFilterChips({
+  filter,
+  onChange,
+}) {
+  const {t} = useTranslation();
+  const {products} = useBusinessStore();
+  return (
+    <ChipRow>
+      {Object.entries(groupByFilter(products)).map(([name, {length}]) => (
+        <Chip
+          key={name}
+          role="radio"
+          label={`${t(`products.list.filters.${name}`)} ${formatNumber(length)}`}
+          isSelected={name === filter}
+          onPress={() => onChange(name)}
+        />
+      ))}
+    </ChipRow>
   );
 });
 

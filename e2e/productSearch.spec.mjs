@@ -1,0 +1,62 @@
+import {expect, test} from './support/fixtures.mjs';
+import {getButtonStartingWith} from './support/posSteps.mjs';
+import {getProductRow} from './support/productSteps.mjs';
+
+const PRODUCT_COUNT_PER_WORD = 30;
+
+/** Opens the tab with the products `Batik 10` to `Batik 39` and `Zebra 10` to `Zebra 39`. */
+async function openCatalogue(openPhone, owner, tabName) {
+  const names = ['Batik', 'Zebra'].flatMap(word =>
+    Array.from(
+      {length: PRODUCT_COUNT_PER_WORD},
+      (_, index) => `${word} ${index + 10}`,
+    ),
+  );
+  await Promise.all(
+    names.map(name => owner.createProduct({name, sku: name.replace(' ', '-')})),
+  );
+  const phone = await openPhone(owner);
+  await phone.openTab(tabName);
+  await phone.page.getByRole('button', {name: /Batik 10/}).waitFor();
+  return phone;
+}
+
+const getSearchField = phone => phone.page.getByRole('searchbox');
+
+test('a search in Sell also replaces the tiles below the keyboard', async ({
+  owner,
+  openPhone,
+}) => {
+  const phone = await openCatalogue(openPhone, owner, 'Sell');
+
+  await getSearchField(phone).pressSequentially('zeb');
+
+  await expect(getButtonStartingWith(phone, 'Zebra 18')).toBeInViewport();
+  await expect(phone.page.getByRole('button', {name: /Batik/})).toHaveCount(0);
+});
+
+test('two codes scanned without a pause add both products', async ({
+  owner,
+  openPhone,
+}) => {
+  const phone = await openCatalogue(openPhone, owner, 'Sell');
+
+  await getSearchField(phone).pressSequentially('Zebra-12\nBatik-31\n');
+
+  await expect(phone.getButton('View cart, 2 items, RM50.00')).toBeVisible();
+  await expect(getSearchField(phone)).toHaveValue('');
+});
+
+test('a search in a scrolled product list starts at its first result', async ({
+  owner,
+  openPhone,
+}) => {
+  const phone = await openCatalogue(openPhone, owner, 'Products');
+  await getProductRow(phone, 'Batik 10').hover();
+  await phone.page.mouse.wheel(0, 1000);
+  await expect(getProductRow(phone, 'Batik 10')).toBeHidden();
+
+  await getSearchField(phone).fill('zebra');
+
+  await expect(getProductRow(phone, 'Zebra 10')).toBeInViewport();
+});
