@@ -1,4 +1,4 @@
-import {screen, waitFor} from '@testing-library/react-native';
+import {fireEvent, screen, waitFor} from '@testing-library/react-native';
 import {FakeServer} from '../../../dev/FakeServer';
 import {listObserverRenders} from '../../../dev/testing/listObserverRenders';
 import {renderSignedInApp} from '../../../dev/testing/renderApp';
@@ -108,4 +108,17 @@ test('a code from a Bluetooth scanner adds its product without blurring the fiel
 
   expect(getTile('Tote Bag')).toHaveAccessibleName(/1 in cart$/);
   expect(searchField).toHaveProp('submitBehavior', 'submit');
+});
+
+test('two codes scanned before any search has run both reach the cart', async () => {
+  await openSellWith({barcode: '9551234567890'});
+  const searchField = screen.getByRole('searchbox');
+
+  for (let index = 0; index < 2; index += 1) {
+    fireEvent.changeText(searchField, '9551234567890');
+    fireEvent(searchField, 'submitEditing');
+  }
+
+  expect(getTile('Tote Bag')).toHaveAccessibleName(/2 in cart$/);
+  expect(searchField).toHaveDisplayValue('');
 });
