@@ -1,4 +1,4 @@
-import {startTransition, useState} from 'react';
+import {useState} from 'react';
 import {Pressable, StyleSheet} from 'react-native';
 import Animated, {css, useReducedMotion} from 'react-native-reanimated';
 
@@ -23,8 +23,7 @@ function ScaledPressable({style, ...props}) {
   return (
     <AnimatedPressable
       onPressIn={() => setIsPressed(true)}
-      // At low priority, so that the press's result is painted first.
-      onPressOut={() => startTransition(() => setIsPressed(false))}
+      onPressOut={() => setIsPressed(false)}
       style={[
         style,
         transitions.press,
