@@ -188,8 +188,7 @@ export class SyncStore {
   /** Stores `changes` in the outbox and starts sending them without waiting for the network. */
   async enqueue(changes, otherValuesByKey) {
     await this.outbox.add(changes, otherValuesByKey);
-    // A later task, so that preparing the request does not delay the frame that shows the change.
-    setTimeout(() => this.sender.flush());
+    this.sender.flush();
   }
 
   /**
