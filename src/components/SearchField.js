@@ -1,4 +1,4 @@
-import {useEffect, useState} from 'react';
+import {useEffect, useRef, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {MAX_NAME_LENGTH} from '../domain/limits';
 import {useStableCallback} from '../hooks/useStableCallback';
@@ -27,24 +27,36 @@ export function SearchField({
   // Null once the typed text has become `value`.
   const [draftText, setDraftText] = useState(null);
   const text = draftText ?? value;
+  const timerRef = useRef(null);
+  const isSubmittedRef = useRef(false);
+
+  useEffect(() => () => clearTimeout(timerRef.current), []);
 
   const commitText = useStableCallback(nextText => {
+    clearTimeout(timerRef.current);
     setDraftText(null);
     onChangeText(nextText);
   });
 
-  useEffect(() => {
-    if (draftText !== null) {
-      const timer = setTimeout(() => commitText(draftText));
-      return () => clearTimeout(timer);
-    }
-  }, [commitText, draftText]);
+  function handleChangeText(nextText) {
+    isSubmittedRef.current = false;
+    setDraftText(nextText);
+    clearTimeout(timerRef.current);
+    timerRef.current = setTimeout(commitText, 0, nextText);
+  }
 
-  function handleSubmit() {
-    if (draftText !== null) {
-      commitText(draftText);
+  // A phone delivers queued events without a render between them, so `text` may lack the last keys.
+  function handleSubmit({nativeEvent}) {
+    // A scanner that ends its code with CR and LF presses Enter twice.
+    if (!isSubmittedRef.current) {
+      isSubmittedRef.current = true;
+      commitText(nativeEvent.text);
+      onSubmit?.(nativeEvent.text);
     }
-    onSubmit?.(text);
+  }
+
+  function handleBlur() {
+    isSubmittedRef.current = false;
   }
 
   return (
@@ -54,8 +66,9 @@ export function SearchField({
         role="searchbox"
         aria-label={placeholder}
         value={text}
-        onChangeText={setDraftText}
+        onChangeText={handleChangeText}
         onSubmitEditing={handleSubmit}
+        onBlur={handleBlur}
         placeholder={placeholder}
         maxLength={MAX_NAME_LENGTH}
         enterKeyHint="search"

@@ -6,6 +6,8 @@ beforeEach(() => jest.useFakeTimers());
 afterEach(() => jest.useRealTimers());
 
 const getField = () => screen.getByRole('searchbox');
+const submitText = text =>
+  fireEvent(getField(), 'submitEditing', {nativeEvent: {text}});
 const runTimers = () => act(() => jest.runOnlyPendingTimers());
 
 /** Renders an empty field and types `texts` into it, without running a timer. */
@@ -31,12 +33,34 @@ test('keys that arrive together cause one search', () => {
   expect(onChangeText.mock.calls).toEqual([['tot']]);
 });
 
-test('Enter submits text that has not been searched yet', () => {
-  const {onSubmit} = typeTexts('955', '9551');
+test('Enter submits keys that have not been rendered yet', () => {
+  const {onSubmit} = typeTexts('SKU-12');
 
-  fireEvent(getField(), 'submitEditing');
+  act(() => {
+    fireEvent.changeText(getField(), 'SKU-123');
+    submitText('SKU-123');
+  });
 
-  expect(onSubmit.mock.calls).toEqual([['9551']]);
+  expect(onSubmit.mock.calls).toEqual([['SKU-123']]);
+});
+
+test('a second Enter does not submit the same code again', () => {
+  const {onSubmit} = typeTexts('9551');
+
+  submitText('9551');
+  submitText('9551');
+
+  expect(onSubmit).toHaveBeenCalledTimes(1);
+});
+
+test('Enter submits unchanged text again after a blur', () => {
+  const {onSubmit} = typeTexts('tote');
+  submitText('tote');
+
+  fireEvent(getField(), 'blur');
+  submitText('tote');
+
+  expect(onSubmit).toHaveBeenCalledTimes(2);
 });
 
 test('Clear discards text that has not been searched yet', () => {

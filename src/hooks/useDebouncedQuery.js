@@ -12,7 +12,7 @@ export function useDebouncedQuery(query) {
   return debouncedQuery;
 }
 
-/** Returns true from a change of `query` until typing has paused. */
+/** Returns whether `query` differs from what it was when typing last paused. */
 export function useIsTyping(query) {
   return useDebouncedQuery(query) !== query.trim();
 }

@@ -24,7 +24,7 @@ export function SellScreen() {
   const {t} = useTranslation();
   const {cart, products} = useBusinessStore();
   const {haptics} = useServices();
-  // Never deferred: FlashList updates its indexes during a render, and throws if React discards it.
+  // Never set in a transition: FlashList updates its indexes in a render, and throws if React discards it.
   const [query, setQuery] = useState('');
   const [variationRequest, setVariationRequest] = useState(null);
   const [isAddingCustomLine, setIsAddingCustomLine] = useState(false);

@@ -116,7 +116,9 @@ test('two codes scanned before any search has run both reach the cart', async ()
 
   for (let index = 0; index < 2; index += 1) {
     fireEvent.changeText(searchField, '9551234567890');
-    fireEvent(searchField, 'submitEditing');
+    fireEvent(searchField, 'submitEditing', {
+      nativeEvent: {text: '9551234567890'},
+    });
   }
 
   expect(getTile('Tote Bag')).toHaveAccessibleName(/2 in cart$/);

@@ -24,7 +24,7 @@ import {EmptyProductList} from './EmptyProductList';
 import {ProductList} from './ProductList';
 import {SortSheet} from './SortSheet';
 
-const groupByFilter = products => ({
+const groupProductsByFilter = products => ({
   all: products.list,
   low: products.lowStock,
   soldOut: products.soldOut,
@@ -48,7 +48,7 @@ export const ProductsScreen = observer(function ProductsScreen({
   );
   const getStock = variation => products.getStock(variation);
   const visibleProducts = sortProducts(
-    searchProducts(groupByFilter(products)[filter], query),
+    searchProducts(groupProductsByFilter(products)[filter], query),
     sortOrder,
     getStock,
   );
@@ -161,15 +161,17 @@ const StockFilterChips = observer(function StockFilterChips({
   const {products} = useBusinessStore();
   return (
     <ChipRow>
-      {Object.entries(groupByFilter(products)).map(([name, {length}]) => (
-        <Chip
-          key={name}
-          role="radio"
-          label={`${t(`products.list.filters.${name}`)} ${formatNumber(length)}`}
-          isSelected={name === filter}
-          onPress={() => onChange(name)}
-        />
-      ))}
+      {Object.entries(groupProductsByFilter(products)).map(
+        ([name, {length}]) => (
+          <Chip
+            key={name}
+            role="radio"
+            label={`${t(`products.list.filters.${name}`)} ${formatNumber(length)}`}
+            isSelected={name === filter}
+            onPress={() => onChange(name)}
+          />
+        ),
+      )}
     </ChipRow>
   );
 });
