@@ -53,10 +53,6 @@
       #root [style*='touch-action: none'] {
         touch-action: pan-y !important;
       }
-      /* A phone detaches inactive tabs. The preview only stacks them, and would style and paint them. */
-      #root [style*='z-index: -1'] {
-        content-visibility: hidden;
-      }
       /* A FlashList inside a screen with display: none measures for ever and freezes the page. */
       #root [style*='display: none'] {
         display: flex !important;
