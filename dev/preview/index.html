@@ -53,6 +53,10 @@
       #root [style*='touch-action: none'] {
         touch-action: pan-y !important;
       }
+      /* The front tab covers the others. If they inherited pointer-events: none, each tab switch would repaint two tabs. */
+      #root [style*='z-index: -1'] > * {
+        pointer-events: auto;
+      }
       /* A FlashList inside a screen with display: none measures for ever and freezes the page. */
       #root [style*='display: none'] {
         display: flex !important;
