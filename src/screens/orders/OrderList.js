@@ -7,6 +7,7 @@ import {StyleSheet, View} from 'react-native';
 import {DeferredItem, SectionTitle, useRefreshControl} from '../../components';
 import {LIST_DRAW_DISTANCE} from '../../components/listDrawDistance';
 import {useBusinessStore, useToday} from '../../hooks/stores';
+import {useScrollReset} from '../../hooks/useScrollReset';
 import {formatDayHeading, formatRecentTime} from '../../i18n/dates';
 import {GUTTER} from '../../theme';
 import {BulkReport} from './BulkReport';
@@ -27,9 +28,7 @@ export const OrderList = observer(function OrderList({list, onRowAction}) {
 
   const {filter, isDebouncing: isTyping} = list;
   const hasProblems = list.selection.problems.length > 0;
-  useEffect(() => {
-    listRef.current.scrollToOffset({offset: 0, animated: false});
-  }, [filter]);
+  useScrollReset(listRef, filter);
   useEffect(() => {
     if (hasProblems) {
       listRef.current.scrollToOffset({offset: 0});

@@ -1,7 +1,7 @@
 import {useNavigation} from '@react-navigation/native';
 import {FlashList} from '@shopify/flash-list';
 import {observer} from 'mobx-react-lite';
-import {useCallback, useEffect, useMemo, useRef} from 'react';
+import {useCallback, useMemo, useRef} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, useWindowDimensions, View} from 'react-native';
 import {
@@ -18,6 +18,7 @@ import {LIST_DRAW_DISTANCE} from '../../components/listDrawDistance';
 import {searchProducts} from '../../domain/search';
 import {useBusinessStore} from '../../hooks/stores';
 import {useIsTyping} from '../../hooks/useDebouncedQuery';
+import {useScrollReset} from '../../hooks/useScrollReset';
 import {GUTTER, radii} from '../../theme';
 import {ProductTile, TILE_MARGIN} from './ProductTile';
 
@@ -65,9 +66,7 @@ export const ProductGrid = observer(function ProductGrid({
     [columnCount, isTyping, onSelect],
   );
 
-  useEffect(() => {
-    listRef.current.scrollToOffset({offset: 0, animated: false});
-  }, [query]);
+  useScrollReset(listRef, query);
 
   return (
     <FlashList

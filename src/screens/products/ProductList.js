@@ -1,5 +1,5 @@
 import {FlashList} from '@shopify/flash-list';
-import {useCallback, useEffect, useRef} from 'react';
+import {useCallback, useRef} from 'react';
 import {StyleSheet} from 'react-native';
 import {
   CardSegment,
@@ -10,6 +10,7 @@ import {
 import {LIST_DRAW_DISTANCE} from '../../components/listDrawDistance';
 import {useBusinessStore} from '../../hooks/stores';
 import {useIsTyping} from '../../hooks/useDebouncedQuery';
+import {useScrollReset} from '../../hooks/useScrollReset';
 import {GUTTER} from '../../theme';
 import {ProductRow} from './ProductRow';
 
@@ -44,9 +45,7 @@ export function ProductList({products, query, onOpen, emptyState}) {
     [isTyping, lastIndex, onOpen],
   );
 
-  useEffect(() => {
-    listRef.current.scrollToOffset({offset: 0, animated: false});
-  }, [query]);
+  useScrollReset(listRef, query);
 
   return (
     <FlashList
