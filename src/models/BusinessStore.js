@@ -1,4 +1,10 @@
-import {action, makeObservable, observableRef, reaction} from 'mobx';
+import {
+  action,
+  computedStruct,
+  makeObservable,
+  observableRef,
+  reaction,
+} from 'mobx';
 import {CURRENCY_BY_COUNTRY} from '../domain/money';
 import * as businessApi from '../services/api/business';
 import {
@@ -24,11 +30,12 @@ export class BusinessStore {
     this.client = client;
     this.user = user;
     this.member = member;
-    this.business = business;
+    this.businessRow = business;
     makeObservable(this, {
       user: observableRef,
       member: observableRef,
-      business: observableRef,
+      businessRow: observableRef,
+      business: computedStruct,
       setProfile: action,
       setBusiness: action,
     });
@@ -42,6 +49,11 @@ export class BusinessStore {
     this.cart = new CartStore(this);
     this.media = new MediaStore(this);
     this.alerts = new AlertStore(this);
+  }
+
+  /** Omits the revision, which every sale raises, so that only a changed setting renders a screen. */
+  get business() {
+    return {...this.businessRow, revision: undefined};
   }
 
   get isOwner() {
@@ -59,7 +71,7 @@ export class BusinessStore {
       this.cart.load(),
     ]);
     await this.alerts.load();
-    this.setBusiness(business ?? this.business);
+    this.setBusiness(business ?? this.businessRow);
     this.orders.evictOldOrders();
   }
 
@@ -69,7 +81,7 @@ export class BusinessStore {
     this.deleteExportedFiles();
     this.disposers = [
       reaction(
-        () => this.business,
+        () => this.businessRow,
         // If this write fails, the next start takes the business from the change feed.
         business =>
           Promise.allSettled([this.cacheStorage.write(BUSINESS_KEY, business)]),
@@ -116,8 +128,8 @@ export class BusinessStore {
 
   /** Takes the row with the higher revision. After a database restore, `isRestored` overrides it. */
   setBusiness(business, {isRestored = false} = {}) {
-    if (isRestored || business.revision > this.business.revision) {
-      this.business = business;
+    if (isRestored || business.revision > this.businessRow.revision) {
+      this.businessRow = business;
     }
   }
 
