@@ -17,6 +17,7 @@ export * from './CustomerAvatar';
 export * from './CustomerPickerSheet';
 export * from './CustomLineSheet';
 export * from './DeferredItem';
+export * from './DeferredMount';
 export * from './Figure';
 export * from './Gradient';
 export * from './GradientCard';

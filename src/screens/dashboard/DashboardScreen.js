@@ -48,6 +48,7 @@ export const DashboardScreen = observer(function DashboardScreen() {
   return (
     <Screen
       header={<DashboardHeader dashboard={dashboard} isScrolled={isScrolled} />}
+      avoidsKeyboard={false}
       onRefresh={() =>
         Promise.all([businessStore.sync.refresh(), dashboard.load()])
       }

@@ -1,9 +1,10 @@
 import {observer} from 'mobx-react-lite';
-import {useCallback, useState} from 'react';
+import {memo, useCallback, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {
   Card,
   CardTitle,
+  DeferredMount,
   Header,
   IconButton,
   ResourceView,
@@ -59,7 +60,6 @@ function UncachedOrder({orderId}) {
 }
 
 function OrderDetail({order}) {
-  const {t} = useTranslation();
   const {sync} = useBusinessStore();
   const statusActions = useStatusActions();
   const [isScrolled, setIsScrolled] = useState(false);
@@ -73,12 +73,24 @@ function OrderDetail({order}) {
           statusActions={statusActions}
         />
       }
+      avoidsKeyboard={false}
       onRefresh={() => sync.refresh()}
       onScroll={({nativeEvent}) =>
         setIsScrolled(nativeEvent.contentOffset.y > SCROLLED_OFFSET)
       }>
       <OrderNotices order={order} />
       <ProgressCard order={order} onAdvance={statusActions.advanceOrder} />
+      <OrderCards order={order} />
+      {statusActions.trackingSheet}
+    </Screen>
+  );
+}
+
+/** Memoised, because scrolling and a running status change render `OrderDetail`. */
+const OrderCards = memo(function OrderCards({order}) {
+  const {t} = useTranslation();
+  return (
+    <>
       <CustomerCard order={order} />
       {order.notes ? (
         <Card gap={6}>
@@ -86,15 +98,16 @@ function OrderDetail({order}) {
           <Text selectable>{order.notes}</Text>
         </Card>
       ) : null}
-      <ItemsCard order={order} />
-      {order.shipment && <ShipmentCard order={order} />}
-      <ProofsCard order={order} />
-      <HistoryCard order={order} />
-      <ReferencesCard order={order} />
-      {statusActions.trackingSheet}
-    </Screen>
+      <DeferredMount>
+        <ItemsCard order={order} />
+        {order.shipment && <ShipmentCard order={order} />}
+        <ProofsCard order={order} />
+        <HistoryCard order={order} />
+        <ReferencesCard order={order} />
+      </DeferredMount>
+    </>
   );
-}
+});
 
 function OrderHeader({order, isScrolled, statusActions}) {
   const {t} = useTranslation();

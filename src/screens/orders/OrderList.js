@@ -46,7 +46,11 @@ export const OrderList = observer(function OrderList({list, onRowAction}) {
       ) : (
         <DeferredItem
           item={item.key}
-          isDeferred={isTyping && index >= ITEM_COUNT_ABOVE_KEYBOARD}
+          // In a burst of events, each page of changes replaces every row.
+          isDeferred={
+            list.sync.isDebouncingEvents ||
+            (isTyping && index >= ITEM_COUNT_ABOVE_KEYBOARD)
+          }
           blankHeight={MIN_ROW_HEIGHT}>
           {orderId => (
             <OrderRow

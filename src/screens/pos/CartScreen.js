@@ -5,6 +5,7 @@ import {useKeyboardState} from 'react-native-keyboard-controller';
 import {
   Button,
   Card,
+  DeferredMount,
   EmptyState,
   ErrorNotice,
   Header,
@@ -14,6 +15,7 @@ import {
   Row,
   RowGroup,
   Screen,
+  useIsFirstPaintDone,
 } from '../../components';
 import {calculateCartTotals, findCartError} from '../../domain/cart';
 import {formatMoney} from '../../domain/money';
@@ -25,11 +27,15 @@ import {useIsNarrow} from '../../hooks/useIsNarrow';
 import {CartLine, TEXT_INSET} from './CartLine';
 import {DiscountCard} from './DiscountCard';
 
+// The lines that fit above the totals. The first paint waits for no others.
+const VISIBLE_LINE_COUNT = 5;
+
 export const CartScreen = observer(function CartScreen({navigation}) {
   const {t} = useTranslation();
   const {cart} = useBusinessStore();
   const confirm = useConfirm();
   const isNarrow = useIsNarrow();
+  const isFirstPaintDone = useIsFirstPaintDone();
   // On a small phone, the keyboard and the totals together would cover the discount field.
   const isKeyboardVisible = useKeyboardState(state => state.isVisible);
   const clearing = useAction(async () => {
@@ -67,6 +73,9 @@ export const CartScreen = observer(function CartScreen({navigation}) {
   }
 
   const {items, customer} = cart.current;
+  const mountedItems = isFirstPaintDone
+    ? items
+    : items.slice(0, VISIBLE_LINE_COUNT);
   const totals = calculateCartTotals(cart.current);
   const pricingErrorCode = findPricingError({items});
   return (
@@ -115,7 +124,7 @@ export const CartScreen = observer(function CartScreen({navigation}) {
         </>
       }>
       <RowGroup dividerInset={isNarrow ? 12 : TEXT_INSET}>
-        {items.map(item => (
+        {mountedItems.map(item => (
           <CartLine
             key={item.id}
             item={item}
@@ -126,22 +135,24 @@ export const CartScreen = observer(function CartScreen({navigation}) {
           />
         ))}
       </RowGroup>
-      <Card padding={0}>
-        <ListRow
-          left={
-            <IconTile
-              icon={customer ? 'account-outline' : 'account-plus-outline'}
-              size={36}
-            />
-          }
-          title={customer?.name ?? customer?.phone ?? t('pos.customer.add')}
-          subtitle={customer?.name && customer.phone}
-          isTitleStrong
-          value={!customer && !isNarrow && t('pos.customer.optional')}
-          onPress={() => navigation.navigate('SaleCustomer')}
-        />
-      </Card>
-      <DiscountCard />
+      <DeferredMount>
+        <Card padding={0}>
+          <ListRow
+            left={
+              <IconTile
+                icon={customer ? 'account-outline' : 'account-plus-outline'}
+                size={36}
+              />
+            }
+            title={customer?.name ?? customer?.phone ?? t('pos.customer.add')}
+            subtitle={customer?.name && customer.phone}
+            isTitleStrong
+            value={!customer && !isNarrow && t('pos.customer.optional')}
+            onPress={() => navigation.navigate('SaleCustomer')}
+          />
+        </Card>
+        <DiscountCard />
+      </DeferredMount>
     </Screen>
   );
 });

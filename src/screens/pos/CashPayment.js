@@ -14,6 +14,7 @@ import {
 import {applyKeypadKey, listQuickAmounts} from '../../domain/cashEntry';
 import {formatMoney, parseAmount} from '../../domain/money';
 import {useServices} from '../../hooks/stores';
+import {useStableCallback} from '../../hooks/useStableCallback';
 import {createThemedStyles, MIN_TOUCH_SIZE, radii} from '../../theme';
 import {AmountPanel, isLongAmount, LargeAmount} from './AmountPanel';
 import {Keypad} from './Keypad';
@@ -34,10 +35,11 @@ export function CashPayment({
   // Empty while a preset amount is shown, so that the first key replaces that amount.
   const typedTextRef = useRef('');
 
-  function handleKey(key) {
+  // Stable, so that a new amount does not render the keys again.
+  const handleKey = useStableCallback(key => {
     typedTextRef.current = applyKeypadKey(typedTextRef.current, key);
     onChangeTendered(parseAmount(typedTextRef.current) ?? 0);
-  }
+  });
 
   function selectPreset(amount) {
     typedTextRef.current = '';

@@ -1,3 +1,4 @@
+import {memo} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Column, Icon, Row, Text, Touchable} from '../../components';
 import {useServices} from '../../hooks/stores';
@@ -15,7 +16,7 @@ const LABEL_KEYS = {
 };
 
 /** Fills the height that its siblings leave. */
-export function Keypad({onKeyPress, isCompact}) {
+export const Keypad = memo(function Keypad({onKeyPress, isCompact}) {
   const {t} = useTranslation();
   const styles = useStyles();
   const {haptics} = useServices();
@@ -49,7 +50,7 @@ export function Keypad({onKeyPress, isCompact}) {
       ))}
     </Column>
   );
-}
+});
 
 const useStyles = createThemedStyles(({colors, shadows}) => ({
   keypad: {flexGrow: 1},

@@ -1,11 +1,11 @@
 import {observer} from 'mobx-react-lite';
-import {useDeferredValue} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {
   Button,
   Card,
   Column,
+  DeferredMount,
   Footnote,
   Gradient,
   Icon,
@@ -91,11 +91,6 @@ export const SaleCompleteScreen = observer(function SaleCompleteScreen({
     </Screen>
   );
 });
-
-/** Mounts `children` after the first paint, so that the change due never waits for the receipt. */
-function DeferredMount({children}) {
-  return useDeferredValue(true, false) && children;
-}
 
 function ReceiptButtons({order}) {
   const {t} = useTranslation();

@@ -5,6 +5,7 @@ import {useTranslation} from 'react-i18next';
 import {
   Button,
   Card,
+  DeferredMount,
   Divider,
   Header,
   Icon,
@@ -72,6 +73,7 @@ const ProductDetail = observer(function ProductDetail({product, sales}) {
 
   return (
     <Screen
+      avoidsKeyboard={false}
       onRefresh={() => Promise.all([sync.refresh(), sales?.load()])}
       header={
         <Header
@@ -118,21 +120,23 @@ const ProductDetail = observer(function ProductDetail({product, sales}) {
       ) : (
         <StockCard product={product} onOpenHistory={openHistory} />
       )}
-      {sales && <ProductSales resource={sales} />}
-      <SectionTitle title={t('products.detail.details')} />
-      <RowGroup dividerInset={DIVIDER_INSET}>
-        <ListRow
-          title={t('products.lowStockThreshold')}
-          right={
-            <Text color="textMuted">
-              {formatNumber(product.lowStockThreshold)}
-            </Text>
-          }
-        />
-        {product.barcode && (
-          <ListRow title={t('products.barcode')} subtitle={product.barcode} />
-        )}
-      </RowGroup>
+      <DeferredMount>
+        {sales && <ProductSales resource={sales} />}
+        <SectionTitle title={t('products.detail.details')} />
+        <RowGroup dividerInset={DIVIDER_INSET}>
+          <ListRow
+            title={t('products.lowStockThreshold')}
+            right={
+              <Text color="textMuted">
+                {formatNumber(product.lowStockThreshold)}
+              </Text>
+            }
+          />
+          {product.barcode && (
+            <ListRow title={t('products.barcode')} subtitle={product.barcode} />
+          )}
+        </RowGroup>
+      </DeferredMount>
     </Screen>
   );
 });

@@ -12,7 +12,9 @@ export const MenuScreen = observer(function MenuScreen() {
   const {t} = useTranslation();
   const {isOwner} = useBusinessStore();
   return (
-    <Screen header={<Header title={t('common.tabs.Menu')} left={null} />}>
+    <Screen
+      header={<Header title={t('common.tabs.Menu')} left={null} />}
+      avoidsKeyboard={false}>
       <SyncBanner />
       <UnsentSalesNotice />
       <ProfileCard />
