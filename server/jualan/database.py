@@ -15,10 +15,10 @@ from sqlmodel import Session, create_engine
 from jualan.config import get_settings
 
 POOL_SIZE = 7
-LOCK_TIMEOUT = "20s"
+LOCK_TIMEOUT_SECONDS = 20
 CONNECTION_OPTIONS: dict[str, Any] = {
     # JIT compilation takes longer than any of these statements.
-    "options": f"-c timezone=UTC -c jit=off -c lock_timeout={LOCK_TIMEOUT}",
+    "options": f"-c timezone=UTC -c jit=off -c lock_timeout={LOCK_TIMEOUT_SECONDS}s",
     # libpq's defaults take minutes to give up on an unreachable host, hours to notice a lost one.
     "connect_timeout": 10,
     "keepalives_idle": 30,

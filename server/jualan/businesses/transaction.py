@@ -10,6 +10,7 @@ from uuid import UUID
 from sqlalchemy import bindparam
 from sqlmodel import Session, col, select, update
 
+from jualan.businesses.connection_limit import limit_business_connections
 from jualan.businesses.models import Business
 from jualan.businesses.queries import BusinessNotFoundError
 from jualan.database import begin_transaction
@@ -55,7 +56,7 @@ def begin_business_transaction(business_id: UUID, actor: Actor) -> Iterator[Busi
     The row lock serialises order numbers, stock and duplicate checks, and puts revisions in commit
     order, which the change feed relies on. Make no network call and write no file inside.
     """
-    with begin_transaction() as session:
+    with limit_business_connections(business_id), begin_transaction() as session:
         business = session.scalar(LOCK_BUSINESS, {"business_id": business_id})
         if business is None:
             raise BusinessNotFoundError(business_id)
