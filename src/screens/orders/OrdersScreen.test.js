@@ -3,6 +3,8 @@ import {buildRefusal, FakeServer} from '../../../dev/FakeServer';
 import {startSignedInPhone} from '../../../dev/testing/createTestPhone';
 import {buildOrder, buildProfile} from '../../../dev/testing/factories';
 import {renderApp, renderSignedInApp} from '../../../dev/testing/renderApp';
+import {renderScreen} from '../../../dev/testing/renderScreen';
+import {OrdersScreen} from './OrdersScreen';
 
 // Staff start on the Orders tab.
 function createServer(...orderOverrides) {
@@ -124,4 +126,19 @@ test('cancelling a selection asks first, and names the order that is already clo
 
   expect(await screen.findByText('Already closed: #2')).toBeOnTheScreen();
   expect(await findRow(1)).toHaveAccessibleName(/Cancelled/);
+});
+
+test('an order that is fetched while events keep arriving is shown', async () => {
+  const server = createServer({});
+  const phone = await startSignedInPhone(server);
+  renderScreen(phone, OrdersScreen);
+  await findRow(1);
+  server.saveOrder(buildOrder());
+
+  await act(async () => {
+    phone.store.sync.schedulePull();
+    await phone.sync();
+  });
+
+  expect(await findRow(2)).toBeOnTheScreen();
 });

@@ -124,3 +124,17 @@ test('two codes scanned before any search has run both reach the cart', async ()
   expect(getTile('Tote Bag')).toHaveAccessibleName(/2 in cart$/);
   expect(searchField).toHaveDisplayValue('');
 });
+
+test('a cart that is longer than the screen shows every line', async () => {
+  const server = new FakeServer();
+  const names = Array.from({length: 7}, (_, index) => `Item ${index}`);
+  names.forEach(name => server.addProduct({name}));
+  const {user} = await renderSignedInApp(server, 'Sell');
+  for (const name of names) {
+    await user.press(getTile(name));
+  }
+
+  await user.press(getTile('View cart'));
+
+  expect(screen.getAllByRole('button', {name: /^One more/})).toHaveLength(7);
+});
