@@ -1,5 +1,9 @@
 import {expect, test} from './support/fixtures.mjs';
-import {getButtonStartingWith} from './support/posSteps.mjs';
+import {
+  addToCart,
+  getButtonStartingWith,
+  sellForExactCash,
+} from './support/posSteps.mjs';
 import {getProductRow} from './support/productSteps.mjs';
 
 const PRODUCT_COUNT_PER_WORD = 30;
@@ -45,4 +49,27 @@ test('a search in a scrolled product list starts at its first result', async ({
   await getSearchField(phone).fill('zebra');
 
   await expect(getProductRow(phone, 'Zebra 10')).toBeInViewport();
+});
+
+test('Products is sorted by the current stock after a sale in Sell', async ({
+  owner,
+  openPhone,
+}) => {
+  await owner.createProduct({name: 'Apron', stock: 50});
+  await owner.createProduct({name: 'Beanie', stock: 51});
+  const phone = await openPhone(owner);
+  await phone.openTab('Products');
+  await phone.tap('Sort products');
+  await phone.page.getByRole('radio', {name: 'Lowest stock first'}).click();
+  await phone.openTab('Sell');
+  await addToCart(phone, 'Beanie', 'Beanie');
+  await sellForExactCash(phone, 'RM50.00');
+
+  await phone.openTab('Products');
+
+  const getRowTop = async name =>
+    (await getProductRow(phone, name).boundingBox()).y;
+  await expect
+    .poll(async () => (await getRowTop('Beanie')) - (await getRowTop('Apron')))
+    .toBeLessThan(0);
 });

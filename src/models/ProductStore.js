@@ -1,9 +1,13 @@
 import {compareShallow, computed, makeObservable} from 'mobx';
 import {hasShortage, hasSoldOutVariation} from '../domain/productList';
-import {createIncrementalSorter} from '../domain/rows';
+import {createIncrementalSorter, memoizeByRow} from '../domain/rows';
 import {compareProductNames} from '../domain/search';
 import {listStockChanges, sumByVariationId} from '../domain/stockChanges';
 import * as productsApi from '../services/api/products';
+
+const hasCachedShortage = memoizeByRow(product =>
+  hasShortage(product, ({stock}) => stock),
+);
 
 /** The cached catalogue. Reading works offline; writing needs the server. */
 export class ProductStore {
@@ -16,6 +20,7 @@ export class ProductStore {
     this.cache = businessStore.sync.productCache;
     makeObservable(this, {
       list: computed,
+      hasProducts: computed,
       sellable: computed,
       cachedLowStock: computed,
       lowStock: computed({equals: compareShallow}),
@@ -33,14 +38,16 @@ export class ProductStore {
     );
   }
 
+  get hasProducts() {
+    return this.list.length > 0;
+  }
+
   get sellable() {
     return this.list.filter(product => product.active);
   }
 
   get cachedLowStock() {
-    return this.list.filter(product =>
-      hasShortage(product, ({stock}) => stock),
-    );
+    return this.list.filter(hasCachedShortage);
   }
 
   /**

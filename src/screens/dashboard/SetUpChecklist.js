@@ -27,7 +27,7 @@ export const SetUpChecklist = observer(function SetUpChecklist() {
   const hasChannel = useRemoteResource(fetchHasConnectedChannel).data;
   const steps = [
     {name: 'business', isDone: true},
-    {name: 'product', isDone: products.list.length > 0, route: 'ProductForm'},
+    {name: 'product', isDone: products.hasProducts, route: 'ProductForm'},
     {name: 'channel', isDone: hasChannel, route: 'Channels'},
   ];
   const doneCount = steps.filter(step => step.isDone).length;

@@ -23,7 +23,7 @@ export const EmptyProductList = observer(function EmptyProductList({
   const {t} = useTranslation();
   const navigation = useNavigation();
   const {products, sync, isOwner} = useBusinessStore();
-  if (products.list.length === 0) {
+  if (!products.hasProducts) {
     return sync.isLoaded ? <EmptyCatalogue /> : <CatalogueLoading />;
   }
 

@@ -15,20 +15,13 @@ import {
   SyncBanner,
 } from '../../components';
 import {formatNumber} from '../../domain/money';
-import {sortProducts} from '../../domain/productList';
 import {findByCode} from '../../domain/products';
-import {searchProducts} from '../../domain/search';
 import {useBusinessStore} from '../../hooks/stores';
 import {GUTTER} from '../../theme';
 import {EmptyProductList} from './EmptyProductList';
 import {ProductList} from './ProductList';
 import {SortSheet} from './SortSheet';
-
-const groupProductsByFilter = products => ({
-  all: products.list,
-  low: products.lowStock,
-  soldOut: products.soldOut,
-});
+import {SELECTORS_BY_FILTER, useVisibleProducts} from './useVisibleProducts';
 
 export const ProductsScreen = observer(function ProductsScreen({
   navigation,
@@ -46,13 +39,8 @@ export const ProductsScreen = observer(function ProductsScreen({
     name => navigation.setParams({filter: name}),
     [navigation],
   );
-  const getStock = variation => products.getStock(variation);
-  const visibleProducts = sortProducts(
-    searchProducts(groupProductsByFilter(products)[filter], query),
-    sortOrder,
-    getStock,
-  );
-  const hasProducts = products.list.length > 0;
+  const visibleProducts = useVisibleProducts({filter, query, sortOrder});
+  const {hasProducts} = products;
 
   const openSortSheet = useCallback(() => setIsSortOpen(true), []);
   const openProduct = useCallback(
@@ -126,7 +114,7 @@ const ProductsHeader = observer(function ProductsHeader({onSort}) {
     <Header
       title={t('common.tabs.Products')}
       left={
-        products.list.length > 0 && (
+        products.hasProducts && (
           <IconButton
             icon="sort"
             label={t('products.sort.title')}
@@ -161,17 +149,15 @@ const StockFilterChips = observer(function StockFilterChips({
   const {products} = useBusinessStore();
   return (
     <ChipRow>
-      {Object.entries(groupProductsByFilter(products)).map(
-        ([name, {length}]) => (
-          <Chip
-            key={name}
-            role="radio"
-            label={`${t(`products.list.filters.${name}`)} ${formatNumber(length)}`}
-            isSelected={name === filter}
-            onPress={() => onChange(name)}
-          />
-        ),
-      )}
+      {Object.entries(SELECTORS_BY_FILTER).map(([name, selectProducts]) => (
+        <Chip
+          key={name}
+          role="radio"
+          label={`${t(`products.list.filters.${name}`)} ${formatNumber(selectProducts(products).length)}`}
+          isSelected={name === filter}
+          onPress={() => onChange(name)}
+        />
+      ))}
     </ChipRow>
   );
 });
