@@ -2,7 +2,7 @@
 
 from collections.abc import Iterator
 from contextlib import contextmanager
-from threading import Semaphore
+from threading import Lock, Semaphore
 from uuid import UUID
 from weakref import WeakValueDictionary
 
@@ -10,16 +10,19 @@ from sqlalchemy.exc import TimeoutError as PoolTimeoutError
 
 from jualan.database import LOCK_TIMEOUT_SECONDS
 
-# One transaction holds the lock, and the next waits in PostgreSQL to follow it without a gap.
+# One transaction holds the lock, and the next acquires it as soon as it is released.
 MAX_CONNECTIONS_PER_BUSINESS = 2
 
 semaphores: WeakValueDictionary[UUID, Semaphore] = WeakValueDictionary()
+# `WeakValueDictionary.setdefault` is not atomic.
+semaphores_lock = Lock()
 
 
 @contextmanager
 def limit_business_connections(business_id: UUID) -> Iterator[None]:
     """Wait until the business may take a write connection in this process."""
-    semaphore = semaphores.setdefault(business_id, Semaphore(MAX_CONNECTIONS_PER_BUSINESS))
+    with semaphores_lock:
+        semaphore = semaphores.setdefault(business_id, Semaphore(MAX_CONNECTIONS_PER_BUSINESS))
     if not semaphore.acquire(timeout=LOCK_TIMEOUT_SECONDS):
         raise PoolTimeoutError(
             f"Business {business_id} got no write connection in {LOCK_TIMEOUT_SECONDS} seconds."

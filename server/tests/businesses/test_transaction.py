@@ -29,7 +29,7 @@ def test_waiting_writers_commit_once_the_lock_is_released(owner):
     assert len({sale.result()["number"] for sale in waiting_sales}) == POOL_SIZE
 
 
-def test_writer_that_waits_too_long_gets_a_retryable_error(owner, monkeypatch):
+def test_connection_timeout_returns_503(owner, monkeypatch, caplog):
     monkeypatch.setattr(connection_limit, "MAX_CONNECTIONS_PER_BUSINESS", 1)
     monkeypatch.setattr(connection_limit, "LOCK_TIMEOUT_SECONDS", 0)
 
@@ -37,3 +37,4 @@ def test_writer_that_waits_too_long_gets_a_retryable_error(owner, monkeypatch):
         response = owner.post("/orders", json=build_order())
 
     assert get_error(response) == (503, "service_unavailable")
+    assert "got no write connection" in caplog.text
