@@ -51,7 +51,7 @@ export class BusinessStore {
     this.alerts = new AlertStore(this);
   }
 
-  /** Omits the revision, which every sale raises, so that only a changed setting renders a screen. */
+  /** Omits the revision, which every sale increments, so that only a changed setting renders a screen. */
   get business() {
     return {...this.businessRow, revision: undefined};
   }

@@ -90,6 +90,11 @@ export class SyncStore {
     return this.isOnline && this.socket.isConnected;
   }
 
+  /** Whether events keep arriving that this phone's own outbox did not cause. */
+  get isReceivingBurst() {
+    return this.isDebouncingEvents && !this.sender.isSendingOrders;
+  }
+
   /** Whether the caches hold a complete first load. */
   get isLoaded() {
     return this.feed.position !== null;

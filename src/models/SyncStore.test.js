@@ -119,3 +119,22 @@ test('a refusal that arrives after sign-out does not store a sent sale again', a
 
   expect(listStoredEntryKeys()).toEqual([]);
 });
+
+test("another phone's events are a burst until they stop", async () => {
+  const {sync} = phone.store;
+
+  sync.handleSocketMessage({type: 'order.created'});
+
+  expect(sync.isReceivingBurst).toBe(true);
+  await jest.advanceTimersByTimeAsync(1000);
+  expect(sync.isReceivingBurst).toBe(false);
+});
+
+test('events that arrive while the outbox is being sent are not a burst', async () => {
+  const {sync} = phone.store;
+  await startSlowSend();
+
+  sync.handleSocketMessage({type: 'order.created'});
+
+  expect(sync.isReceivingBurst).toBe(false);
+});

@@ -46,9 +46,9 @@ export const OrderList = observer(function OrderList({list, onRowAction}) {
       ) : (
         <DeferredItem
           item={item.key}
-          // In a burst of events, each page of changes replaces every row.
+          // In a burst of events, each page of changes replaces every row at the top.
           isDeferred={
-            list.sync.isDebouncingEvents ||
+            (list.sync.isReceivingBurst && !isScrolled) ||
             (isTyping && index >= ITEM_COUNT_ABOVE_KEYBOARD)
           }
           blankHeight={MIN_ROW_HEIGHT}>
@@ -63,7 +63,7 @@ export const OrderList = observer(function OrderList({list, onRowAction}) {
           )}
         </DeferredItem>
       ),
-    [isTyping, list, onRowAction],
+    [isScrolled, isTyping, list, onRowAction],
   );
 
   return (

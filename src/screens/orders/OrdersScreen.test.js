@@ -1,4 +1,5 @@
 import {act, fireEvent, screen, waitFor} from '@testing-library/react-native';
+import {runInAction} from 'mobx';
 import {buildRefusal, FakeServer} from '../../../dev/FakeServer';
 import {startSignedInPhone} from '../../../dev/testing/createTestPhone';
 import {buildOrder, buildProfile} from '../../../dev/testing/factories';
@@ -134,11 +135,11 @@ test('an order that is fetched while events keep arriving is shown', async () =>
   renderScreen(phone, OrdersScreen);
   await findRow(1);
   server.saveOrder(buildOrder());
-
-  await act(async () => {
-    phone.store.sync.schedulePull();
-    await phone.sync();
+  runInAction(() => {
+    phone.store.sync.isDebouncingEvents = true;
   });
+
+  await act(() => phone.sync());
 
   expect(await findRow(2)).toBeOnTheScreen();
 });

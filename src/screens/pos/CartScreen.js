@@ -13,9 +13,7 @@ import {
   ListRow,
   OrderTotals,
   Row,
-  RowGroup,
   Screen,
-  useIsFirstPaintDone,
 } from '../../components';
 import {calculateCartTotals, findCartError} from '../../domain/cart';
 import {formatMoney} from '../../domain/money';
@@ -24,18 +22,14 @@ import {useBusinessStore} from '../../hooks/stores';
 import {useAction} from '../../hooks/useAction';
 import {useConfirm} from '../../hooks/useConfirm';
 import {useIsNarrow} from '../../hooks/useIsNarrow';
-import {CartLine, TEXT_INSET} from './CartLine';
+import {CartLines, VISIBLE_LINE_COUNT} from './CartLines';
 import {DiscountCard} from './DiscountCard';
-
-// The lines that fit above the totals. The first paint waits for no others.
-const VISIBLE_LINE_COUNT = 5;
 
 export const CartScreen = observer(function CartScreen({navigation}) {
   const {t} = useTranslation();
   const {cart} = useBusinessStore();
   const confirm = useConfirm();
   const isNarrow = useIsNarrow();
-  const isFirstPaintDone = useIsFirstPaintDone();
   // On a small phone, the keyboard and the totals together would cover the discount field.
   const isKeyboardVisible = useKeyboardState(state => state.isVisible);
   const clearing = useAction(async () => {
@@ -73,9 +67,6 @@ export const CartScreen = observer(function CartScreen({navigation}) {
   }
 
   const {items, customer} = cart.current;
-  const mountedItems = isFirstPaintDone
-    ? items
-    : items.slice(0, VISIBLE_LINE_COUNT);
   const totals = calculateCartTotals(cart.current);
   const pricingErrorCode = findPricingError({items});
   return (
@@ -123,19 +114,8 @@ export const CartScreen = observer(function CartScreen({navigation}) {
           </Row>
         </>
       }>
-      <RowGroup dividerInset={isNarrow ? 12 : TEXT_INSET}>
-        {mountedItems.map(item => (
-          <CartLine
-            key={item.id}
-            item={item}
-            hasPicture={!isNarrow}
-            shortageStock={
-              cart.shortages.find(shortage => shortage.item === item)?.stock
-            }
-          />
-        ))}
-      </RowGroup>
-      <DeferredMount>
+      <CartLines />
+      <DeferredMount isDeferred={items.length >= VISIBLE_LINE_COUNT}>
         <Card padding={0}>
           <ListRow
             left={
