@@ -98,8 +98,8 @@ const OrderCards = memo(function OrderCards({order}) {
           <Text selectable>{order.notes}</Text>
         </Card>
       ) : null}
+      <ItemsCard order={order} />
       <DeferredMount>
-        <ItemsCard order={order} />
         {order.shipment && <ShipmentCard order={order} />}
         <ProofsCard order={order} />
         <HistoryCard order={order} />
