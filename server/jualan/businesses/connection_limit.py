@@ -1,8 +1,8 @@
-"""Keeps the writers that wait for one business's lock from occupying the connection pool."""
+"""Keeps the writers that wait for one business's row lock from occupying the connection pool."""
 
 from collections.abc import Iterator
 from contextlib import contextmanager
-from threading import Lock, Semaphore
+from threading import Lock
 from uuid import UUID
 from weakref import WeakValueDictionary
 
@@ -10,24 +10,21 @@ from sqlalchemy.exc import TimeoutError as PoolTimeoutError
 
 from jualan.database import LOCK_TIMEOUT_SECONDS
 
-# One transaction holds the lock, and the next acquires it as soon as it is released.
-MAX_CONNECTIONS_PER_BUSINESS = 2
-
-semaphores: WeakValueDictionary[UUID, Semaphore] = WeakValueDictionary()
+locks_by_business_id: WeakValueDictionary[UUID, Lock] = WeakValueDictionary()
 # `WeakValueDictionary.setdefault` is not atomic.
-semaphores_lock = Lock()
+dictionary_lock = Lock()
 
 
 @contextmanager
 def limit_business_connections(business_id: UUID) -> Iterator[None]:
-    """Wait until the business may take a write connection in this process."""
-    with semaphores_lock:
-        semaphore = semaphores.setdefault(business_id, Semaphore(MAX_CONNECTIONS_PER_BUSINESS))
-    if not semaphore.acquire(timeout=LOCK_TIMEOUT_SECONDS):
+    """Wait until no other thread of this process holds a write connection for the business."""
+    with dictionary_lock:
+        lock = locks_by_business_id.setdefault(business_id, Lock())
+    if not lock.acquire(timeout=LOCK_TIMEOUT_SECONDS):
         raise PoolTimeoutError(
             f"Business {business_id} got no write connection in {LOCK_TIMEOUT_SECONDS} seconds."
         )
     try:
         yield
     finally:
-        semaphore.release()
+        lock.release()

@@ -30,7 +30,6 @@ def test_waiting_writers_commit_once_the_lock_is_released(owner):
 
 
 def test_connection_timeout_returns_503(owner, monkeypatch, caplog):
-    monkeypatch.setattr(connection_limit, "MAX_CONNECTIONS_PER_BUSINESS", 1)
     monkeypatch.setattr(connection_limit, "LOCK_TIMEOUT_SECONDS", 0)
 
     with lock_business(owner):
