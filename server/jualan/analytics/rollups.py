@@ -5,21 +5,20 @@ from collections.abc import Iterable
 from typing import Any, get_args
 from uuid import UUID
 
-from pydantic_core import to_json
 from sqlmodel import Session, SQLModel
 
 from jualan.analytics.models import DailySales, OrderCounter, ProductSales
-from jualan.inserts import build_insert_sql, combine_statements
 from jualan.orders.models import OrderBase, OrderItemBase
 from jualan.orders.transitions import VOID_STATUSES
 from jualan.periods import Period, get_local_date, get_period_start
 from jualan.tables import get_table
+from jualan.writes import Write, build_insert, execute_writes
 
 ROLLUP_MODELS: tuple[type[SQLModel], ...] = (OrderCounter, DailySales, ProductSales)
 
 
-def build_increment_sql(model: type[SQLModel]) -> str:
-    """Return an upsert that adds to every column of `model` outside its primary key."""
+def build_increment_clause(model: type[SQLModel]) -> str:
+    """Return the clause that adds to every column of `model` outside its primary key."""
     table = get_table(model)
     key_names = table.primary_key.columns.keys()
     increments = [
@@ -27,14 +26,11 @@ def build_increment_sql(model: type[SQLModel]) -> str:
         for column in table.columns
         if not column.primary_key
     ]
-    return (
-        f"{build_insert_sql(model)} "
-        f"ON CONFLICT ({', '.join(key_names)}) DO UPDATE SET {', '.join(increments)}"
-    )
+    return f"ON CONFLICT ({', '.join(key_names)}) DO UPDATE SET {', '.join(increments)}"
 
 
-# It is text because SQLAlchemy compiles `on_conflict_do_update` on every execution.
-INCREMENT_ROLLUPS = combine_statements([build_increment_sql(model) for model in ROLLUP_MODELS])
+# They are text because SQLAlchemy compiles `on_conflict_do_update` on every execution.
+INCREMENT_CLAUSES = {model: build_increment_clause(model) for model in ROLLUP_MODELS}
 
 
 class RollupChanges:
@@ -52,12 +48,14 @@ class RollupChanges:
     def subtract_order(self, order: OrderBase, items: Iterable[OrderItemBase]) -> None:
         self._apply_order(order, items, sign=-1)
 
+    def build_writes(self) -> list[Write]:
+        return [
+            build_insert(model, self._list_rows(model), clause)
+            for model, clause in INCREMENT_CLAUSES.items()
+        ]
+
     def save(self, session: Session) -> None:
-        parameters = {
-            get_table(model).name: to_json(self._list_rows(model)).decode()
-            for model in ROLLUP_MODELS
-        }
-        session.connection().execute(INCREMENT_ROLLUPS, parameters)
+        execute_writes(session, self.build_writes())
 
     def _list_rows(self, model: type[SQLModel]) -> list[dict[str, Any]]:
         return [

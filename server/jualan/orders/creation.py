@@ -3,13 +3,14 @@ from datetime import datetime
 from uuid import UUID
 
 from sqlalchemy import bindparam, select
+from sqlalchemy.orm.attributes import set_committed_value
 from sqlmodel import col
 
 from jualan.analytics.rollups import RollupChanges
+from jualan.businesses.models import Business
 from jualan.businesses.transaction import BusinessTransaction
 from jualan.customers.rollups import update_customers
 from jualan.errors import InvalidFieldError
-from jualan.inserts import insert_rows
 from jualan.money import CURRENCY_BY_COUNTRY, Currency
 from jualan.orders.models import Order, OrderBase, OrderFlag, OrderItem, OrderStatus, StatusEvent
 from jualan.orders.payments import set_payment
@@ -19,14 +20,16 @@ from jualan.orders.status import build_status_event
 from jualan.orders.totals import Totals, calculate_totals, reconcile_channel_totals
 from jualan.orders.transitions import VOID_STATUSES
 from jualan.periods import clamp_client_time
-from jualan.products.stock import take_stock
+from jualan.products.stock import build_sale_writes
 from jualan.shipments.service import build_shipment
+from jualan.writes import Write, build_insert, execute_writes
 
 SHORT_REFERENCE_LENGTH = 8
 
 SELECT_ORDER_ID = select(col(Order.id)).where(
     col(Order.business_id) == bindparam("business_id"), col(Order.id) == bindparam("order_id")
 )
+UPDATE_LAST_NUMBER = "UPDATE business SET last_order_number = :number WHERE id = :business_id"
 
 
 @dataclass(frozen=True, kw_only=True)
@@ -103,6 +106,12 @@ def build_order(
     return order
 
 
+def build_last_number_write(business: Business, number: int) -> Write:
+    # A plain assignment would make the next flush repeat the update.
+    set_committed_value(business, "last_order_number", number)
+    return Write(UPDATE_LAST_NUMBER, {"business_id": business.id, "number": number})
+
+
 def create_order(
     transaction: BusinessTransaction, request: OrderCreate, channel: ChannelFacts | None = None
 ) -> None:
@@ -121,15 +130,21 @@ def create_order(
     update_search_columns(order, shipment)
     items = build_items(order, request.items)
     event = build_status_event(transaction, order, from_status=None)
-    insert_rows(session, {Order: [order], OrderItem: items, StatusEvent: [event]})
-    if shipment:
-        session.add(shipment)
-
-    if order.status not in VOID_STATUSES and not order.is_history_import:
-        take_stock(transaction, order.id, count_quantities(items), order.created_at)
-    business.last_order_number = order.number
     rollup_changes = RollupChanges(business.id)
     rollup_changes.add_order(order, items)
-    rollup_changes.save(session)
+    writes = [
+        build_insert(Order, [order]),
+        build_insert(OrderItem, items),
+        build_insert(StatusEvent, [event]),
+        build_last_number_write(business, order.number),
+        *rollup_changes.build_writes(),
+    ]
+    if order.status not in VOID_STATUSES and not order.is_history_import:
+        quantities = count_quantities(items)
+        writes += build_sale_writes(transaction, order.id, quantities, order.created_at)
+    execute_writes(session, writes)
+
+    if shipment:
+        session.add(shipment)
     update_customers(transaction, {order.customer_phone_e164})
     transaction.add_event("order.created", order.id)

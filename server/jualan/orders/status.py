@@ -4,7 +4,6 @@ from uuid import UUID
 
 from jualan.businesses.transaction import Actor, BusinessTransaction
 from jualan.errors import ApiError
-from jualan.inserts import insert_rows
 from jualan.orders.models import Order, OrderBase, OrderStatus, StatusEvent, StatusEventBase
 from jualan.orders.records import (
     OrderRecord,
@@ -18,6 +17,7 @@ from jualan.orders.transitions import FORWARD_STATUSES, VOID_STATUSES, is_move_a
 from jualan.periods import clamp_client_time
 from jualan.products.stock import restore_stock
 from jualan.shipments.service import replace_shipment
+from jualan.writes import build_insert, execute_writes
 
 COURIER_ACTOR = Actor("courier")
 # An order only moves forward through this sequence, so the index orders its history.
@@ -67,7 +67,7 @@ def change_status(
     order.status = to_status
     order.status_changed_at = clamp_client_time(changed_at, transaction.now)
     event = build_status_event(transaction, order, from_status)
-    insert_rows(transaction.session, {StatusEvent: [event]})
+    execute_writes(transaction.session, [build_insert(StatusEvent, [event])])
     if to_status in VOID_STATUSES:
         order.flag = None
         if should_restore_stock:

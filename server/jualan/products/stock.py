@@ -5,33 +5,32 @@ from datetime import datetime
 from uuid import UUID, uuid4
 
 from sqlalchemy import bindparam
-from sqlmodel import col, func, select, update
+from sqlalchemy.orm.attributes import set_committed_value
+from sqlmodel import col, func, select
 
 from jualan.businesses.transaction import BusinessTransaction
 from jualan.errors import NotFoundError
-from jualan.inserts import insert_rows
 from jualan.products.models import (
     MovementReason,
-    Product,
     StockMovement,
     StockMovementBase,
     Variation,
 )
 from jualan.products.schemas import StockAdjustment
-from jualan.tables import get_table
+from jualan.writes import Write, build_insert, execute_writes
 
 SELECT_TRACKED_VARIATIONS = select(Variation).where(
     Variation.business_id == bindparam("business_id"),
     col(Variation.id).in_(bindparam("variation_ids", expanding=True)),
     col(Variation.stock).is_not(None),
 )
+UPDATE_STOCKS = (
+    "UPDATE variation SET stock = (CAST(:stocks AS bigint[]))[array_position(:variation_ids, id)] "
+    "WHERE business_id = :business_id AND id = ANY(:variation_ids)"
+)
 UPDATE_PRODUCT_REVISIONS = (
-    update(get_table(Product))
-    .where(
-        col(Product.business_id) == bindparam("locked_business_id"),
-        col(Product.id).in_(bindparam("product_ids", expanding=True)),
-    )
-    .values(revision=bindparam("business_revision"))
+    "UPDATE product SET revision = :revision "
+    "WHERE business_id = :business_id AND id = ANY(:product_ids)"
 )
 
 
@@ -65,18 +64,32 @@ def save_movements(
 ) -> None:
     """Append to the ledger. A new variation must have been flushed."""
     if movements:
-        insert_rows(transaction.session, {StockMovement: movements})
+        execute_writes(transaction.session, [build_insert(StockMovement, movements)])
 
 
-def stamp_products(transaction: BusinessTransaction, variations: Sequence[Variation]) -> None:
-    """Put the variations' products in the change feed, so that phones see the new stock."""
-    if variations:
-        parameters = {
-            "locked_business_id": transaction.business.id,
-            "product_ids": list({variation.product_id for variation in variations}),
-            "business_revision": transaction.business.revision,
-        }
-        transaction.session.connection().execute(UPDATE_PRODUCT_REVISIONS, parameters)
+def build_stock_writes(
+    transaction: BusinessTransaction,
+    variations: Sequence[Variation],
+    movements: Sequence[StockMovementBase],
+) -> list[Write]:
+    """Return the writes of the stock, the ledger and the revisions that the change feed reads."""
+    if not variations:
+        return []
+    for variation in variations:
+        # Otherwise the next flush would repeat the update.
+        set_committed_value(variation, "stock", variation.stock)
+    parameters = {
+        "business_id": transaction.business.id,
+        "variation_ids": [variation.id for variation in variations],
+        "stocks": [variation.stock for variation in variations],
+        "product_ids": [variation.product_id for variation in variations],
+        "revision": transaction.business.revision,
+    }
+    return [
+        Write(UPDATE_STOCKS, parameters),
+        build_insert(StockMovement, movements),
+        Write(UPDATE_PRODUCT_REVISIONS, parameters),
+    ]
 
 
 def load_tracked_variations(
@@ -99,14 +112,14 @@ def get_taken_quantities(transaction: BusinessTransaction, order_id: UUID) -> di
     return {variation_id: -int(quantity) for variation_id, quantity in rows}
 
 
-def move_order_stock(
+def build_order_stock_writes(
     transaction: BusinessTransaction,
     order_id: UUID,
     reason: MovementReason,
     stock_changes: Mapping[UUID, int],
     moved_at: datetime | None = None,
-) -> None:
-    """Record an order's change to each variation. `moved_at` may precede the last count."""
+) -> list[Write]:
+    """Apply an order's change to each variation. `moved_at` may precede the last count."""
     variations = load_tracked_variations(transaction, stock_changes)
     movements = []
     for variation in variations:
@@ -119,8 +132,17 @@ def move_order_stock(
         if moved_at and variation.counted_at and moved_at < variation.counted_at:
             # The count includes the movement, which stays in the ledger for the order's sum.
             movements.append(apply_movement(transaction, variation, "already_counted", -quantity))
-    save_movements(transaction, movements)
-    stamp_products(transaction, variations)
+    return build_stock_writes(transaction, variations, movements)
+
+
+def build_sale_writes(
+    transaction: BusinessTransaction,
+    order_id: UUID,
+    quantities: Mapping[UUID, int],
+    sold_at: datetime,
+) -> list[Write]:
+    stock_changes = {variation_id: -quantity for variation_id, quantity in quantities.items()}
+    return build_order_stock_writes(transaction, order_id, "sale", stock_changes, sold_at)
 
 
 def take_stock(
@@ -129,8 +151,8 @@ def take_stock(
     quantities: Mapping[UUID, int],
     sold_at: datetime,
 ) -> None:
-    stock_changes = {variation_id: -quantity for variation_id, quantity in quantities.items()}
-    move_order_stock(transaction, order_id, "sale", stock_changes, sold_at)
+    writes = build_sale_writes(transaction, order_id, quantities, sold_at)
+    execute_writes(transaction.session, writes)
 
 
 def move_stock_for_edit(
@@ -142,12 +164,16 @@ def move_stock_for_edit(
         variation_id: min(-quantity_change, taken_quantities.get(variation_id, 0))
         for variation_id, quantity_change in quantity_changes.items()
     }
-    move_order_stock(transaction, order_id, "edit", stock_changes)
+    writes = build_order_stock_writes(transaction, order_id, "edit", stock_changes)
+    execute_writes(transaction.session, writes)
 
 
 def restore_stock(transaction: BusinessTransaction, order_id: UUID, restored_at: datetime) -> None:
     taken_quantities = get_taken_quantities(transaction, order_id)
-    move_order_stock(transaction, order_id, "restore", taken_quantities, restored_at)
+    writes = build_order_stock_writes(
+        transaction, order_id, "restore", taken_quantities, restored_at
+    )
+    execute_writes(transaction.session, writes)
 
 
 def adjust_stock(
@@ -171,6 +197,5 @@ def adjust_stock(
         case "untrack":
             reason, quantity = "untrack", -stock
     movement = apply_movement(transaction, variation, reason, quantity, movement_id=adjustment.id)
-    save_movements(transaction, [movement])
-    stamp_products(transaction, [variation])
+    execute_writes(session, build_stock_writes(transaction, [variation], [movement]))
     transaction.add_event("product.updated", product_id)
