@@ -4,6 +4,7 @@ from collections.abc import Mapping, Sequence
 from dataclasses import dataclass
 from functools import cache
 from typing import Any
+from uuid import UUID
 
 from pydantic_core import to_json
 from sqlalchemy import TextClause, text
@@ -14,7 +15,7 @@ from jualan.tables import get_table
 
 @dataclass(frozen=True)
 class Write:
-    """A constant INSERT or UPDATE. Writes that run together share their parameters' names."""
+    """An INSERT or UPDATE. Writes that run together must have different parameter names."""
 
     sql: str
     parameters: Mapping[str, Any]
@@ -35,6 +36,39 @@ def build_insert(model: type[SQLModel], rows: Sequence[Any], conflict_clause: st
     """Each row is a dictionary or an instance of the base class, with every non-identity column."""
     parameters = {get_table(model).name: to_json(rows).decode()}
     return Write(f"{build_insert_sql(model)} {conflict_clause}", parameters)
+
+
+def build_integer_update(
+    model: type[SQLModel],
+    column_name: str,
+    business_id: UUID,
+    values_by_id: Mapping[UUID, int | None],
+) -> Write:
+    """Set `column_name` in some of a business's rows.
+
+    It joins on the whole key: with `id = ANY(:ids)`, the generic plan is costed for an average
+    business and scans all rows of a large one. The LIMIT removes no row. It lowers the generic
+    plan's row estimate from 10 to 1, without which PostgreSQL plans every execution again.
+    """
+    name = get_table(model).name
+    sql = f"""
+        UPDATE {name} SET {column_name} = changed.value
+        FROM (
+            SELECT * FROM unnest(
+                CAST(:{name}_business_ids AS uuid[]),
+                CAST(:{name}_ids AS uuid[]),
+                CAST(:{name}_values AS bigint[])
+            ) LIMIT :{name}_row_count
+        ) AS changed (business_id, id, value)
+        WHERE {name}.business_id = changed.business_id AND {name}.id = changed.id
+    """
+    parameters = {
+        f"{name}_business_ids": [business_id] * len(values_by_id),
+        f"{name}_ids": list(values_by_id),
+        f"{name}_values": list(values_by_id.values()),
+        f"{name}_row_count": len(values_by_id),
+    }
+    return Write(sql, parameters)
 
 
 @cache

@@ -12,25 +12,18 @@ from jualan.businesses.transaction import BusinessTransaction
 from jualan.errors import NotFoundError
 from jualan.products.models import (
     MovementReason,
+    Product,
     StockMovement,
     StockMovementBase,
     Variation,
 )
 from jualan.products.schemas import StockAdjustment
-from jualan.writes import Write, build_insert, execute_writes
+from jualan.writes import Write, build_insert, build_integer_update, execute_writes
 
 SELECT_TRACKED_VARIATIONS = select(Variation).where(
     Variation.business_id == bindparam("business_id"),
     col(Variation.id).in_(bindparam("variation_ids", expanding=True)),
     col(Variation.stock).is_not(None),
-)
-UPDATE_STOCKS = (
-    "UPDATE variation SET stock = (CAST(:stocks AS bigint[]))[array_position(:variation_ids, id)] "
-    "WHERE business_id = :business_id AND id = ANY(:variation_ids)"
-)
-UPDATE_PRODUCT_REVISIONS = (
-    "UPDATE product SET revision = :revision "
-    "WHERE business_id = :business_id AND id = ANY(:product_ids)"
 )
 
 
@@ -78,17 +71,13 @@ def build_stock_writes(
     for variation in variations:
         # Otherwise the next flush would repeat the update.
         set_committed_value(variation, "stock", variation.stock)
-    parameters = {
-        "business_id": transaction.business.id,
-        "variation_ids": [variation.id for variation in variations],
-        "stocks": [variation.stock for variation in variations],
-        "product_ids": [variation.product_id for variation in variations],
-        "revision": transaction.business.revision,
-    }
+    business = transaction.business
+    stocks = {variation.id: variation.stock for variation in variations}
+    revisions = {variation.product_id: business.revision for variation in variations}
     return [
-        Write(UPDATE_STOCKS, parameters),
+        build_integer_update(Variation, "stock", business.id, stocks),
+        build_integer_update(Product, "revision", business.id, revisions),
         build_insert(StockMovement, movements),
-        Write(UPDATE_PRODUCT_REVISIONS, parameters),
     ]
 
 
