@@ -1,6 +1,6 @@
-import {useFocusEffect} from '@react-navigation/native';
+import {useNavigation, useRoute} from '@react-navigation/native';
 import {action, compareShallow, observable} from 'mobx';
-import {useCallback, useMemo, useState} from 'react';
+import {useEffect, useMemo, useState} from 'react';
 import {sortProducts} from '../../domain/productList';
 import {searchProducts} from '../../domain/search';
 import {useBusinessStore} from '../../hooks/stores';
@@ -13,30 +13,38 @@ export const SELECTORS_BY_FILTER = {
   soldOut: products => products.soldOut,
 };
 
-/** Unlike `useIsFocused`, a change of focus does not render the screen. */
-function useObservableFocus() {
-  const [focus] = useState(() => observable.box(false));
-  useFocusEffect(
-    useCallback(() => {
-      const setFocus = action(isFocused => focus.set(isFocused));
-      setFocus(true);
-      return () => setFocus(false);
-    }, [focus]),
+/**
+ * Returns an observable box, so that a tab switch does not render the screen. Unlike the focus, it
+ * stays true below a pushed screen, whose back gesture shows this one.
+ */
+function useIsTabSelected() {
+  const navigation = useNavigation();
+  const {key} = useRoute();
+  const [isSelected] = useState(() => observable.box(navigation.isFocused()));
+  useEffect(
+    () =>
+      navigation.addListener(
+        'state',
+        action(({data: {state}}) =>
+          isSelected.set(state.routes[state.index].key === key),
+        ),
+      ),
+    [isSelected, key, navigation],
   );
-  return focus;
+  return isSelected;
 }
 
 /**
  * Returns the rows of the Products tab. Call it in an `observer`. Any `sortOrder` but 'name' sorts
- * the whole catalogue after each sale, so it pauses while the tab is hidden.
+ * the whole catalogue after each sale, so it pauses while another tab is selected.
  */
 export function useVisibleProducts({filter, query, sortOrder}) {
   const {products} = useBusinessStore();
-  const focus = useObservableFocus();
+  const isTabSelected = useIsTabSelected();
   return useMemo(
     () =>
       createPausableComputed(
-        () => sortOrder !== 'name' && !focus.get(),
+        () => sortOrder !== 'name' && !isTabSelected.get(),
         () =>
           sortProducts(
             searchProducts(SELECTORS_BY_FILTER[filter](products), query),
@@ -45,6 +53,6 @@ export function useVisibleProducts({filter, query, sortOrder}) {
           ),
         {equals: compareShallow},
       ),
-    [filter, focus, products, query, sortOrder],
+    [filter, isTabSelected, products, query, sortOrder],
   ).get();
 }
