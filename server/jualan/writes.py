@@ -46,27 +46,27 @@ def build_integer_update(
 ) -> Write:
     """Set `column_name` in some of a business's rows.
 
-    It joins on the whole key: with `id = ANY(:ids)`, the generic plan is costed for an average
-    business and scans all rows of a large one. The LIMIT removes no row. It lowers the generic
-    plan's row estimate from 10 to 1, without which PostgreSQL plans every execution again.
+    It joins on the composite primary key: with `id = ANY(:ids)`, the generic plan is costed for an
+    average business and scans all rows of a large one. The LIMIT removes no row. It lowers the
+    generic plan's row estimate from 10 to 1, without which PostgreSQL plans every execution again.
     """
-    name = get_table(model).name
+    table_name = get_table(model).name
     sql = f"""
-        UPDATE {name} SET {column_name} = changed.value
+        UPDATE {table_name} SET {column_name} = changed.value
         FROM (
             SELECT * FROM unnest(
-                CAST(:{name}_business_ids AS uuid[]),
-                CAST(:{name}_ids AS uuid[]),
-                CAST(:{name}_values AS bigint[])
-            ) LIMIT :{name}_row_count
+                CAST(:{table_name}_business_ids AS uuid[]),
+                CAST(:{table_name}_ids AS uuid[]),
+                CAST(:{table_name}_values AS bigint[])
+            ) LIMIT :{table_name}_row_count
         ) AS changed (business_id, id, value)
-        WHERE {name}.business_id = changed.business_id AND {name}.id = changed.id
+        WHERE {table_name}.business_id = changed.business_id AND {table_name}.id = changed.id
     """
     parameters = {
-        f"{name}_business_ids": [business_id] * len(values_by_id),
-        f"{name}_ids": list(values_by_id),
-        f"{name}_values": list(values_by_id.values()),
-        f"{name}_row_count": len(values_by_id),
+        f"{table_name}_business_ids": [business_id] * len(values_by_id),
+        f"{table_name}_ids": list(values_by_id),
+        f"{table_name}_values": list(values_by_id.values()),
+        f"{table_name}_row_count": len(values_by_id),
     }
     return Write(sql, parameters)
 
@@ -82,7 +82,11 @@ def execute_writes(session: Session, writes: Sequence[Write]) -> None:
 
     None of them reads another's rows, but foreign keys are checked only after all have run.
     """
+    parameters: dict[str, Any] = {}
+    for write in writes:
+        if repeated_names := parameters.keys() & write.parameters.keys():
+            raise ValueError(f"writes repeat the parameter names {sorted(repeated_names)}")
+        parameters |= write.parameters
     if writes:
         statement = combine_statements(*(write.sql for write in writes))
-        parameters = {name: value for write in writes for name, value in write.parameters.items()}
         session.connection().execute(statement, parameters)

@@ -29,7 +29,7 @@ def build_increment_clause(model: type[SQLModel]) -> str:
     return f"ON CONFLICT ({', '.join(key_names)}) DO UPDATE SET {', '.join(increments)}"
 
 
-# They are text because SQLAlchemy compiles `on_conflict_do_update` on every execution.
+# SQL strings, because SQLAlchemy compiles `on_conflict_do_update` on every execution.
 INCREMENT_CLAUSES = {model: build_increment_clause(model) for model in ROLLUP_MODELS}
 
 

@@ -17,12 +17,12 @@ dictionary_lock = Lock()
 
 @contextmanager
 def limit_business_connections(business_id: UUID) -> Iterator[None]:
-    """Wait until no other thread of this process holds a write connection for the business."""
+    """Wait until no other thread of this process is in a transaction of the business."""
     with dictionary_lock:
         lock = locks_by_business_id.setdefault(business_id, Lock())
     if not lock.acquire(timeout=LOCK_TIMEOUT_SECONDS):
         raise PoolTimeoutError(
-            f"Business {business_id} got no write connection in {LOCK_TIMEOUT_SECONDS} seconds."
+            f"Timed out after {LOCK_TIMEOUT_SECONDS} s waiting for the mutex of {business_id=}."
         )
     try:
         yield

@@ -20,7 +20,7 @@ from jualan.orders.status import build_status_event
 from jualan.orders.totals import Totals, calculate_totals, reconcile_channel_totals
 from jualan.orders.transitions import VOID_STATUSES
 from jualan.periods import clamp_client_time
-from jualan.products.stock import build_sale_writes
+from jualan.products.stock import stage_sale_writes
 from jualan.shipments.service import build_shipment
 from jualan.writes import Write, build_insert, execute_writes
 
@@ -106,8 +106,8 @@ def build_order(
     return order
 
 
-def build_last_number_write(business: Business, number: int) -> Write:
-    # A plain assignment would make the next flush repeat the update.
+def stage_last_number_write(business: Business, number: int) -> Write:
+    """Set the number in memory only, so that no flush repeats the returned write."""
     set_committed_value(business, "last_order_number", number)
     return Write(UPDATE_LAST_NUMBER, {"business_id": business.id, "number": number})
 
@@ -136,12 +136,12 @@ def create_order(
         build_insert(Order, [order]),
         build_insert(OrderItem, items),
         build_insert(StatusEvent, [event]),
-        build_last_number_write(business, order.number),
+        stage_last_number_write(business, order.number),
         *rollup_changes.build_writes(),
     ]
     if order.status not in VOID_STATUSES and not order.is_history_import:
         quantities = count_quantities(items)
-        writes += build_sale_writes(transaction, order.id, quantities, order.created_at)
+        writes += stage_sale_writes(transaction, order.id, quantities, order.created_at)
     execute_writes(session, writes)
 
     if shipment:

@@ -1,4 +1,8 @@
-"""The stock ledger. Only `apply_movement` and the CSV import write `Variation.stock`."""
+"""The stock ledger. Only `apply_movement` and the CSV import write `Variation.stock`.
+
+A `stage_` function sets the stock in memory only. Its caller must pass the result to
+`execute_writes`, because no flush stores that stock.
+"""
 
 from collections.abc import Iterable, Mapping, Sequence
 from datetime import datetime
@@ -36,7 +40,7 @@ def apply_movement(
     order_id: UUID | None = None,
     movement_id: UUID | None = None,
 ) -> StockMovementBase:
-    """Change the variation's stock, and return the entry that `save_movements` must store."""
+    """Change the stock, and return the entry for `save_movements` or `stage_stock_writes`."""
     stock_after = (variation.stock or 0) + quantity
     variation.stock = None if reason == "untrack" else stock_after
     return StockMovementBase(
@@ -60,7 +64,7 @@ def save_movements(
         execute_writes(transaction.session, [build_insert(StockMovement, movements)])
 
 
-def build_stock_writes(
+def stage_stock_writes(
     transaction: BusinessTransaction,
     variations: Sequence[Variation],
     movements: Sequence[StockMovementBase],
@@ -101,7 +105,7 @@ def get_taken_quantities(transaction: BusinessTransaction, order_id: UUID) -> di
     return {variation_id: -int(quantity) for variation_id, quantity in rows}
 
 
-def build_order_stock_writes(
+def stage_order_stock_writes(
     transaction: BusinessTransaction,
     order_id: UUID,
     reason: MovementReason,
@@ -121,17 +125,17 @@ def build_order_stock_writes(
         if moved_at and variation.counted_at and moved_at < variation.counted_at:
             # The count includes the movement, which stays in the ledger for the order's sum.
             movements.append(apply_movement(transaction, variation, "already_counted", -quantity))
-    return build_stock_writes(transaction, variations, movements)
+    return stage_stock_writes(transaction, variations, movements)
 
 
-def build_sale_writes(
+def stage_sale_writes(
     transaction: BusinessTransaction,
     order_id: UUID,
     quantities: Mapping[UUID, int],
     sold_at: datetime,
 ) -> list[Write]:
     stock_changes = {variation_id: -quantity for variation_id, quantity in quantities.items()}
-    return build_order_stock_writes(transaction, order_id, "sale", stock_changes, sold_at)
+    return stage_order_stock_writes(transaction, order_id, "sale", stock_changes, sold_at)
 
 
 def take_stock(
@@ -140,7 +144,7 @@ def take_stock(
     quantities: Mapping[UUID, int],
     sold_at: datetime,
 ) -> None:
-    writes = build_sale_writes(transaction, order_id, quantities, sold_at)
+    writes = stage_sale_writes(transaction, order_id, quantities, sold_at)
     execute_writes(transaction.session, writes)
 
 
@@ -153,13 +157,13 @@ def move_stock_for_edit(
         variation_id: min(-quantity_change, taken_quantities.get(variation_id, 0))
         for variation_id, quantity_change in quantity_changes.items()
     }
-    writes = build_order_stock_writes(transaction, order_id, "edit", stock_changes)
+    writes = stage_order_stock_writes(transaction, order_id, "edit", stock_changes)
     execute_writes(transaction.session, writes)
 
 
 def restore_stock(transaction: BusinessTransaction, order_id: UUID, restored_at: datetime) -> None:
     taken_quantities = get_taken_quantities(transaction, order_id)
-    writes = build_order_stock_writes(
+    writes = stage_order_stock_writes(
         transaction, order_id, "restore", taken_quantities, restored_at
     )
     execute_writes(transaction.session, writes)
@@ -186,5 +190,5 @@ def adjust_stock(
         case "untrack":
             reason, quantity = "untrack", -stock
     movement = apply_movement(transaction, variation, reason, quantity, movement_id=adjustment.id)
-    execute_writes(session, build_stock_writes(transaction, [variation], [movement]))
+    execute_writes(session, stage_stock_writes(transaction, [variation], [movement]))
     transaction.add_event("product.updated", product_id)

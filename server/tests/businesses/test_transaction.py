@@ -29,11 +29,11 @@ def test_waiting_writers_commit_once_the_lock_is_released(owner):
     assert len({sale.result()["number"] for sale in waiting_sales}) == POOL_SIZE
 
 
-def test_connection_timeout_returns_503(owner, monkeypatch, caplog):
+def test_mutex_timeout_returns_503(owner, monkeypatch, caplog):
     monkeypatch.setattr(connection_limit, "LOCK_TIMEOUT_SECONDS", 0)
 
     with lock_business(owner):
         response = owner.post("/orders", json=build_order())
 
     assert get_error(response) == (503, "service_unavailable")
-    assert "got no write connection" in caplog.text
+    assert "waiting for the mutex" in caplog.text

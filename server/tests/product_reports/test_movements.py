@@ -1,4 +1,12 @@
-from tests.support.factories import build_item, create_product, create_sale, move_order, read_json
+from tests.support.factories import (
+    adjust_stock,
+    build_item,
+    create_product,
+    create_sale,
+    format_past_time,
+    move_order,
+    read_json,
+)
 
 
 def get_movements_path(product, variation_product=None):
@@ -47,3 +55,16 @@ def test_variation_of_another_product_is_not_found(owner):
 
 def test_variation_of_another_business_is_not_found(owner, other_owner):
     assert other_owner.get(get_movements_path(create_product(owner))).status_code == 404
+
+
+def test_sale_made_before_count_is_listed_with_its_correction(owner):
+    product = create_product(owner, stock=5)
+    adjust_stock(owner, product, "count", quantity=3)
+    create_sale(owner, items=[build_item(product)], createdAt=format_past_time(hours=1))
+
+    movements = read_json(owner.get(get_movements_path(product)))["items"]
+
+    assert [(row["reason"], row["stockAfter"]) for row in movements[:2]] == [
+        ("already_counted", 3),
+        ("sale", 2),
+    ]

@@ -151,6 +151,16 @@ def test_link_moves_stock_once_for_existing_lines(shop):
     assert get_stock(shop.owner, product) == 9
 
 
+def test_link_moves_stock_for_each_existing_order(shop):
+    product = create_product(shop.owner, stock=10)
+    shop.place_order()
+    shop.place_order()
+
+    link_listing(shop.owner, product).raise_for_status()
+
+    assert get_stock(shop.owner, product) == 8
+
+
 def test_link_applies_to_later_orders(shop):
     product = create_product(shop.owner, stock=10)
     shop.place_order()
